@@ -1,0 +1,104 @@
+"""The forecast's arithmetic, as pure functions.
+
+A daily usage such as 1/3 has no exact decimal form, so it is a `Fraction`. Results are rounded
+once, when they become quantities.
+"""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from fractions import Fraction
+
+USAGE_WINDOW_DAYS = 90
+MIN_HISTORY_DAYS = 14
+MIN_LEVEL_COVERAGE_DAYS = 14
+MAX_LEVEL_COVERAGE_DAYS = 45
+
+
+@dataclass(frozen=True, slots=True)
+class LotStock:
+    """A quantity with the number of days on which it can still be used; None never expires."""
+
+    quantity: Decimal
+    usable_days: int | None
+
+
+@dataclass(frozen=True, slots=True)
+class Levels:
+    min_level: Decimal
+    max_level: Decimal
+
+
+def count_usable_days(*, expiry_date: date | None, today: date) -> int | None:
+    """Count the days from `today` through `expiry_date`, both included."""
+    if expiry_date is None:
+        return None
+    return max((expiry_date - today).days + 1, 0)
+
+
+def compute_daily_usage(*, used_quantity: Decimal, history_days: int) -> Fraction | None:
+    """Average `used_quantity` over the history; None if `history_days` is too short."""
+    if history_days < MIN_HISTORY_DAYS:
+        return None
+    return Fraction(used_quantity) / min(history_days, USAGE_WINDOW_DAYS)
+
+
+def compute_at_risk_quantities(lots: Sequence[LotStock], *, daily_usage: Fraction) -> list[Decimal]:
+    """Return the quantity of each lot that expires unused. `lots` must be in FEFO order."""
+    used_quantities = _simulate_usage(lots, daily_usage=daily_usage)
+    return [
+        _round_down(Fraction(lot.quantity) - used_quantity, like=lot.quantity)
+        for lot, used_quantity in zip(lots, used_quantities, strict=True)
+    ]
+
+
+def compute_days_of_stock(lots: Sequence[LotStock], *, daily_usage: Fraction) -> int | None:
+    """Count the whole days that `lots` cover, without what expires unused; None without usage."""
+    if daily_usage == 0:
+        return None
+    return math.floor(sum(_simulate_usage(lots, daily_usage=daily_usage)) / daily_usage)
+
+
+def compute_absorbable_quantity(
+    offered_lot: LotStock, *, own_lots: Sequence[LotStock], daily_usage: Fraction
+) -> Decimal:
+    """Return how much of `offered_lot` a center would use in time without wasting `own_lots`."""
+    combined_lots = sorted([*own_lots, offered_lot], key=_get_fefo_key)
+    usage_with_offer = sum(_simulate_usage(combined_lots, daily_usage=daily_usage))
+    usage_without_offer = sum(_simulate_usage(own_lots, daily_usage=daily_usage))
+    return _round_down(Fraction(usage_with_offer - usage_without_offer), like=offered_lot.quantity)
+
+
+def suggest_levels(daily_usage: Fraction) -> Levels | None:
+    """Return whole-number levels that cover the fixed periods; None without usage."""
+    if daily_usage == 0:
+        return None
+    min_level = math.ceil(daily_usage * MIN_LEVEL_COVERAGE_DAYS)
+    max_level = max(math.ceil(daily_usage * MAX_LEVEL_COVERAGE_DAYS), min_level + 1)
+    return Levels(min_level=Decimal(min_level), max_level=Decimal(max_level))
+
+
+def _simulate_usage(lots: Sequence[LotStock], *, daily_usage: Fraction) -> list[Fraction]:
+    """Return the quantity used from each lot before it expires, taking `lots` in order."""
+    used_quantities = []
+    total_used = Fraction(0)
+    for lot in lots:
+        used_quantity = Fraction(lot.quantity)
+        if lot.usable_days is not None:
+            used_quantity = min(used_quantity, daily_usage * lot.usable_days - total_used)
+        used_quantities.append(used_quantity)
+        total_used += used_quantity
+    return used_quantities
+
+
+def _get_fefo_key(lot: LotStock) -> float:
+    return math.inf if lot.usable_days is None else lot.usable_days
+
+
+def _round_down(value: Fraction, *, like: Decimal) -> Decimal:
+    """Round to a whole number if `like` is one, and otherwise to three decimal places."""
+    if like == like.to_integral_value():
+        return Decimal(math.floor(value))
+    return Decimal(math.floor(value * 1000)) / 1000
