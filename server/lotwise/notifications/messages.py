@@ -35,7 +35,7 @@ class NoteReadyPush(BaseModel):
 
 class LotRecalledPush(BaseModel):
     kind: Literal["lot_recalled"] = "lot_recalled"
-    product_id: UUID
+    recall_id: UUID
     product_name: str
     lot: str
 

@@ -11,7 +11,7 @@ from lotwise.notifications.messages import Push
 # Keeps a message below Expo's limit of 4,096 bytes, with 4 bytes per character.
 MAX_VALUE_LENGTH = 120
 # The app opens the screen of `kind` with whichever of these ids the push has.
-TARGET_FIELDS = {"kind", "product_id", "delivery_note_id", "transfer_id"}
+TARGET_FIELDS = {"kind", "product_id", "delivery_note_id", "recall_id", "transfer_id"}
 
 # A title and a body by language and kind. The suffix "_one" marks the text for one product.
 TEMPLATES = {
