@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/buttons/IconButton';
+import { Row } from '@/components/layout/Row';
+import { Stack } from '@/components/layout/Stack';
+import { AppText } from '@/components/ui/AppText';
+import { createStyles } from '@/styles/theme';
+import { radii, spacing } from '@/styles/tokens';
+
+import { Overlay } from './Overlay';
+
+interface BottomSheetProps {
+  visible?: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Main actions, kept above the keyboard. */
+  footer?: ReactNode;
+  /** Pads and scrolls `children`. Turn it off for a list, which does both itself. */
+  scrollable?: boolean;
+  /** Takes the screen's height, so that a changing list does not resize the sheet. */
+  fullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** Render a dialog that opens over a sheet among the sheet's children, as iOS requires. */
+export function BottomSheet({
+  visible = true,
+  title,
+  subtitle,
+  onClose,
+  footer,
+  scrollable = true,
+  fullHeight,
+  children,
+}: BottomSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  if (!visible) return null;
+  return (
+    <Overlay justify="flex-end" onClose={onClose}>
+      <View style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom }]}>
+        <Row gap="xs" align="flex-start" style={styles.header}>
+          <Stack gap="none" fill style={styles.titles}>
+            <AppText variant="title" role="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="small" color="secondary" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </Stack>
+          <IconButton icon="close" color="secondary" label={t('actions.close')} onPress={onClose} />
+        </Row>
+        {scrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { flex: 1 },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  titles: { paddingTop: 10 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+}));

@@ -1,0 +1,5 @@
+import type { deliveryNotes as english } from '../en/deliveryNotes';
+
+export const deliveryNotes: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,35 @@
+import { alerts } from './alerts';
+import { common } from './common';
+import { deliveryNotes } from './deliveryNotes';
+import { forecasts } from './forecasts';
+import { home } from './home';
+import { movements } from './movements';
+import { orders } from './orders';
+import { products } from './products';
+import { recalls } from './recalls';
+import { scan } from './scan';
+import { session } from './session';
+import { settings } from './settings';
+import { spreadsheets } from './spreadsheets';
+import { stockCounts } from './stockCounts';
+import { suppliers } from './suppliers';
+import { transfers } from './transfers';
+
+export const es = {
+  common,
+  alerts,
+  deliveryNotes,
+  forecasts,
+  home,
+  movements,
+  orders,
+  products,
+  recalls,
+  scan,
+  session,
+  settings,
+  spreadsheets,
+  stockCounts,
+  suppliers,
+  transfers,
+};

@@ -1,0 +1,5 @@
+import type { recalls as english } from '../en/recalls';
+
+export const recalls: typeof english = {
+  errors: {},
+};

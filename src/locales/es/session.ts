@@ -1,0 +1,5 @@
+import type { session as english } from '../en/session';
+
+export const session: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { spreadsheets as english } from '../en/spreadsheets';
+
+export const spreadsheets: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { stockCounts as english } from '../en/stockCounts';
+
+export const stockCounts: typeof english = {
+  errors: {},
+};

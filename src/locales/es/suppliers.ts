@@ -1,0 +1,5 @@
+import type { suppliers as english } from '../en/suppliers';
+
+export const suppliers: typeof english = {
+  errors: {},
+};
