@@ -1,0 +1,63 @@
+"""Authentication, the role check and the request's one transaction."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Header, Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from lotwise.auth.context import CenterContext, CurrentUser
+from lotwise.auth.tokens import authenticate_token
+from lotwise.auth.users import build_session_expired_error
+from lotwise.core.clock import RequestTime
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+def get_current_user(request: Request, credentials: BearerCredentials) -> CurrentUser:
+    if credentials is None:
+        raise build_session_expired_error()
+    state = request.app.state
+    return authenticate_token(state.database, state.settings, credentials.credentials)
+
+
+SignedInUser = Annotated[CurrentUser, Depends(get_current_user)]
+
+
+async def open_request_context(
+    request: Request, user: SignedInUser, now: RequestTime, x_center_id: Annotated[UUID, Header()]
+) -> AsyncIterator[CenterContext]:
+    center = user.get_center(x_center_id)
+    state = request.app.state
+    # Waiting for a connection here, and not in a thread, leaves threads for the requests that
+    # hold one.
+    async with state.connection_semaphore:
+        session = state.database.create_request_session(user_id=user.id, center_id=center.id)
+        try:
+            yield CenterContext(session, user, center, now)
+            await run_in_threadpool(session.commit)
+        except BaseException:
+            await run_in_threadpool(session.close)
+            raise
+
+
+# The function scope commits before the response is sent, so a failed commit is not a 200.
+StaffContext = Annotated[CenterContext, Depends(open_request_context, scope="function")]
+
+
+async def require_manager(context: StaffContext) -> CenterContext:
+    context.center.require_role("manager")
+    return context
+
+
+async def require_admin(context: StaffContext) -> CenterContext:
+    context.center.require_role("admin")
+    return context
+
+
+ManagerContext = Annotated[CenterContext, Depends(require_manager)]
+AdminContext = Annotated[CenterContext, Depends(require_admin)]

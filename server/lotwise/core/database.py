@@ -1,0 +1,102 @@
+"""Engines and sessions.
+
+The request engine connects as a role that row-level security applies to. The owner engine bypasses
+the policies, and serves only accounts, background jobs, the CLI and migrations.
+"""
+
+import logging
+from collections.abc import Callable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import URL, Connection, Engine, event, make_url, text
+from sqlalchemy.orm import SessionTransaction
+from sqlmodel import Session, create_engine
+
+logger = logging.getLogger(__name__)
+
+REQUEST_ROLE = "lotwise_request"
+REQUEST_POOL_SIZE = 10
+OWNER_POOL_SIZE = 4
+
+SET_SCOPE = text(
+    "SELECT set_config('lotwise.user_id', :user_id, true),"
+    " set_config('lotwise.center_id', :center_id, true)"
+)
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_pooled_engine(database_url: str, *, pool_size: int, options: str = "") -> Engine:
+    return create_engine(
+        build_engine_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=10,
+        hide_parameters=True,
+        connect_args={"connect_timeout": 5, "options": f"-c jit=off -c timezone=UTC {options}"},
+    )
+
+
+class Database:
+    def __init__(self, database_url: str) -> None:
+        self.owner_engine = create_pooled_engine(database_url, pool_size=OWNER_POOL_SIZE)
+        # Shares the owner's pool, and saves a single read the BEGIN and COMMIT round trips.
+        self.autocommit_engine = self.owner_engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.request_engine = create_pooled_engine(
+            database_url, pool_size=REQUEST_POOL_SIZE, options=f"-c role={REQUEST_ROLE}"
+        )
+
+    def create_owner_session(self) -> Session:
+        return Session(self.owner_engine, expire_on_commit=False)
+
+    def create_request_session(self, *, user_id: UUID, center_id: UUID) -> Session:
+        """Return a session that sees the rows of `center_id`, if `user_id` belongs to it."""
+        session = Session(self.request_engine, expire_on_commit=False)
+        set_session_scope(session, user_id=user_id, center_id=center_id)
+        return session
+
+    def dispose_engines(self) -> None:
+        self.owner_engine.dispose()
+        self.request_engine.dispose()
+
+
+def set_session_scope(session: Session, *, user_id: UUID, center_id: UUID) -> None:
+    """Set the user and center that the policies check, from this statement on."""
+    session.flush()
+    session.info["scope"] = {"user_id": str(user_id), "center_id": str(center_id)}
+    if session.in_transaction():
+        session.connection().execute(SET_SCOPE, session.info["scope"])
+
+
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
+    """Call `callback` once the transaction has committed. Its failure is logged, never raised."""
+    session.info.setdefault("commit_callbacks", []).append(callback)
+
+
+@event.listens_for(Session, "after_begin")
+def apply_session_scope(
+    session: Session, transaction: SessionTransaction, connection: Connection
+) -> None:
+    # The settings are local to a transaction, so a pooled connection never keeps them.
+    if scope := session.info.get("scope"):
+        connection.execute(SET_SCOPE, scope)
+
+
+@event.listens_for(Session, "after_commit")
+def run_commit_callbacks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for callback in session.info.pop("commit_callbacks", []):
+        try:
+            callback()
+        except Exception:
+            logger.exception("commit callback %r failed", callback)
+
+
+@event.listens_for(Session, "after_soft_rollback")
+def discard_commit_callbacks(session: Session, previous_transaction: Any) -> None:
+    if previous_transaction.parent is None:
+        session.info.pop("commit_callbacks", None)

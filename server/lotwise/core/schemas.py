@@ -1,0 +1,52 @@
+"""Base classes and field types for request and response bodies."""
+
+from datetime import date
+from typing import Annotated
+
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
+
+MAX_LINE_COUNT = 500
+
+
+class RequestModel(BaseModel):
+    """Refuses unknown fields, so that a misspelled one is not silently lost."""
+
+    model_config = ConfigDict(extra="forbid")
+
+
+class ResponseModel(BaseModel):
+    model_config = ConfigDict(
+        from_attributes=True, json_schema_serialization_defaults_required=True
+    )
+
+
+def reject_null_character(text: str) -> str:
+    if "\x00" in text:
+        raise ValueError("must not contain a NUL character")
+    return text
+
+
+# PostgreSQL cannot store or compare a NUL character, so every text input carries this check.
+Storable = AfterValidator(reject_null_character)
+NullAsEmpty = BeforeValidator(lambda value: "" if value is None else value)
+
+Name = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200), Storable
+]
+ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=100), Storable]
+LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=1000), Storable]
+
+# Not trimmed: the check character of an HIBC code can be a space.
+ScannedCode = Annotated[str, StringConstraints(min_length=1, max_length=1000), Storable]
+
+# A package without a lot has the empty string.
+Lot = Annotated[ShortText, NullAsEmpty]
+
+CalendarDate = Annotated[date, Field(ge=date(1990, 1, 1), le=date(2199, 12, 31))]

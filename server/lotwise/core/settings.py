@@ -1,0 +1,41 @@
+"""Configuration, read from environment variables."""
+
+from typing import Annotated, TypeVar
+
+from pydantic import AfterValidator, Field, SecretStr, StringConstraints, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def validate_database_url(database_url: str) -> str:
+    if not database_url.startswith(("postgresql://", "postgres://")):
+        raise ValueError("must start with postgresql:// or postgres://")
+    return database_url
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that migrations and account commands need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
+
+
+class Settings(DatabaseSettings):
+    redis_url: Annotated[str, StringConstraints(pattern=r"^rediss?://")]
+    secret_key: SecretStr = Field(min_length=32)
+    smtp_url: Annotated[str, StringConstraints(pattern=r"^smtp[a-z+]*://")] | None = None
+    email_from: str | None = None
+    expo_push_url: str = "https://exp.host/--/api/v2/push/send"
+    expo_access_token: SecretStr | None = None
+
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with a message that names each missing or invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        problems = [f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()]
+        raise SystemExit("\n".join(["Invalid configuration", *problems])) from None
