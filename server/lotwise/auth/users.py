@@ -47,9 +47,7 @@ SELECT_USER_BY_LOGIN_SESSION = SELECT_USER.join(
 )
 
 
-def find_user(
-    database: Database, statement: Select[Any], **parameters: Any
-) -> CurrentUser | None:
+def find_user(database: Database, statement: Select[Any], **parameters: Any) -> CurrentUser | None:
     with database.autocommit_engine.connect() as connection:
         rows = connection.execute(statement, parameters).all()
     if not rows:

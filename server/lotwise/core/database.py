@@ -5,7 +5,7 @@ the policies, and serves only accounts, background jobs, the CLI and migrations.
 """
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -41,7 +41,9 @@ def create_pooled_engine(database_url: str, *, pool_size: int, options: str = ""
 
 
 class Database:
-    def __init__(self, database_url: str) -> None:
+    def __init__(self, database_url: str, session_info: Mapping[str, object] | None = None) -> None:
+        """Every session's `info` starts as a copy of `session_info`."""
+        self.session_info = dict(session_info or {})
         self.owner_engine = create_pooled_engine(database_url, pool_size=OWNER_POOL_SIZE)
         # Shares the owner's pool, and saves a single read the BEGIN and COMMIT round trips.
         self.autocommit_engine = self.owner_engine.execution_options(isolation_level="AUTOCOMMIT")
@@ -50,11 +52,11 @@ class Database:
         )
 
     def create_owner_session(self) -> Session:
-        return Session(self.owner_engine, expire_on_commit=False)
+        return Session(self.owner_engine, expire_on_commit=False, info=self.session_info)
 
     def create_request_session(self, *, user_id: UUID, center_id: UUID) -> Session:
         """Return a session that sees the rows of `center_id`, if `user_id` belongs to it."""
-        session = Session(self.request_engine, expire_on_commit=False)
+        session = Session(self.request_engine, expire_on_commit=False, info=self.session_info)
         set_session_scope(session, user_id=user_id, center_id=center_id)
         return session
 

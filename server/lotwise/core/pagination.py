@@ -1,10 +1,10 @@
 """Keyset pagination. A cursor is the encoded sort key of a page's last row."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Hashable, Sequence
 from dataclasses import dataclass
 from functools import cache
-from typing import Annotated, Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar, cast
 
 from fastapi import Depends, Query
 from pydantic import BaseModel, TypeAdapter
@@ -47,7 +47,7 @@ class PageRequest:
             key_json = urlsafe_b64decode(self.cursor)
             if b"\\u0000" in key_json:
                 raise ValueError("cursor contains a NUL character")
-            key: KeyT = get_key_adapter(key_type).validate_json(key_json)
+            key: KeyT = get_key_adapter(cast(Hashable, key_type)).validate_json(key_json)
         except ValueError:
             raise InvalidInputError(
                 "invalid_input", "cursor must be a next_cursor of this list", field="cursor"

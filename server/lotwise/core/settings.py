@@ -23,7 +23,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     redis_url: Annotated[str, StringConstraints(pattern=r"^rediss?://")]
     secret_key: SecretStr = Field(min_length=32)
-    smtp_url: Annotated[str, StringConstraints(pattern=r"^smtp[a-z+]*://")] | None = None
+    smtp_url: SecretStr | None = None
     email_from: str | None = None
     expo_push_url: str = "https://exp.host/--/api/v2/push/send"
     expo_access_token: SecretStr | None = None

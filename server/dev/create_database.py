@@ -1,0 +1,7 @@
+"""Creates and migrates the database that DATABASE_URL names."""
+
+from dev.databases import create_database
+from lotwise.core.settings import DatabaseSettings, load_settings
+
+if __name__ == "__main__":
+    create_database(load_settings(DatabaseSettings).database_url)
