@@ -36,10 +36,10 @@ class Scan:
 
 
 def merge_scans(primary: Scan, secondary: Scan) -> Scan:
-    """Combine the two barcodes of a split label. Values in `primary` take precedence."""
-    if secondary.product_code is not None:
+    """Combine two barcodes of one package. Values in `primary` take precedence."""
+    if secondary.product_code not in (None, primary.product_code):
         raise InvalidBarcodeError(
-            f"secondary barcode must have no product code, got {secondary.product_code!r}"
+            f"product code must be {primary.product_code!r}, got {secondary.product_code!r}"
         )
     link_characters = {primary.link_character, secondary.link_character} - {None}
     if len(link_characters) > 1:

@@ -29,6 +29,15 @@ def test_secondary_barcode_without_a_date_keeps_the_expiry():
     assert scan.expiry_date == date(2028, 7, 31)
 
 
+def test_data_matrix_completes_the_ean_of_the_same_product():
+    assert merge_codes("8437719042656", "01084377190426561729043010LD4471").lot == "LD4471"
+
+
+def test_barcode_of_another_product_is_rejected():
+    with pytest.raises(InvalidBarcodeError, match="product code"):
+        merge_codes("54713826", "01084377190426561729043010LD4471")
+
+
 def test_hibc_secondary_barcode_of_another_product_is_rejected():
     with pytest.raises(InvalidBarcodeError, match="link character"):
         merge_codes("+E742GZ104522", "+$$3290615W2041C")

@@ -1,0 +1,109 @@
+"""The SQL that computes a `ProductResponse`, with the parameters of `build_date_parameters`."""
+
+from datetime import date
+
+from sqlalchemy import Date, Text, bindparam, cast, false, func, literal_column, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlmodel import col
+
+from lotwise.auth.context import CenterContext
+from lotwise.models.order import IS_OPEN_ORDER, OrderLine, PurchaseOrder
+from lotwise.models.product import Product, ProductBarcode
+from lotwise.models.stock import IS_BATCH_OF_PRODUCT, IS_IN_STOCK, Batch
+from lotwise.models.supplier import Supplier
+from lotwise.products.schemas import ProductResponse
+
+ZERO = literal_column("0")
+ONE = literal_column("1")
+
+IS_ACTIVE_PRODUCT = col(Product.archived_at).is_(None)
+IS_BARCODE_OF_PRODUCT = (col(ProductBarcode.center_id) == Product.center_id) & (
+    col(ProductBarcode.product_id) == Product.id
+)
+IS_ORDER_LINE_OF_PRODUCT = (col(OrderLine.center_id) == Product.center_id) & (
+    col(OrderLine.product_id) == Product.id
+)
+IS_ORDER_OF_LINE = (col(PurchaseOrder.center_id) == OrderLine.center_id) & (
+    col(PurchaseOrder.id) == OrderLine.order_id
+)
+IS_EXPIRED = col(Batch.expiry_date) < bindparam("today", type_=Date)
+
+STOCK = (
+    select(
+        func.coalesce(func.sum(Batch.quantity), ZERO).label("total_quantity"),
+        func.coalesce(func.sum(Batch.quantity).filter(IS_EXPIRED), ZERO).label("expired_quantity"),
+        func.min(Batch.expiry_date).label("next_expiry_date"),
+    )
+    .where(IS_BATCH_OF_PRODUCT, IS_IN_STOCK)
+    .correlate(Product)
+    .lateral("stock")
+)
+
+FILTER_CONDITIONS = {
+    "below_min": STOCK.c.total_quantity < Product.min_level,
+    "above_max": STOCK.c.total_quantity > Product.max_level,
+    "expiring": STOCK.c.next_expiry_date <= bindparam("expiry_warning_date", type_=Date),
+}
+
+ON_ORDER_QUANTITY = (
+    select(
+        func.coalesce(
+            func.sum(func.greatest(col(OrderLine.quantity) - OrderLine.received_quantity, ZERO)),
+            ZERO,
+        )
+    )
+    .join_from(OrderLine, PurchaseOrder, IS_ORDER_OF_LINE)
+    .where(IS_ORDER_LINE_OF_PRODUCT, IS_OPEN_ORDER)
+    .correlate(Product)
+    .scalar_subquery()
+)
+
+# `unit_count` is cast to text because the driver would decode a JSON number as a float.
+BARCODE_OBJECT = func.json_build_object(
+    "code", ProductBarcode.code, "unit_count", cast(ProductBarcode.unit_count, Text)
+)
+BARCODES = (
+    select(func.json_agg(aggregate_order_by(BARCODE_OBJECT, col(ProductBarcode.position))))
+    .where(IS_BARCODE_OF_PRODUCT)
+    .correlate(Product)
+    .scalar_subquery()
+)
+
+SUPPLIER_NAME = (
+    select(col(Supplier.name))
+    .where(col(Supplier.id) == Product.supplier_id)
+    .correlate(Product)
+    .scalar_subquery()
+)
+
+# Every movement has a batch. With EXISTS, the planner may hash all batches of the center.
+HAS_MOVEMENTS = (
+    select(ONE).where(IS_BATCH_OF_PRODUCT).correlate(Product).limit(ONE).scalar_subquery()
+).is_not(None)
+
+STORED_COLUMNS = [
+    column
+    for column in Product.metadata.tables["products"].c
+    if column.name in ProductResponse.model_fields
+]
+
+SELECT_PRODUCTS = (
+    select(
+        *STORED_COLUMNS,
+        *STOCK.c,
+        *[
+            func.coalesce(condition, false()).label(f"is_{name}")
+            for name, condition in FILTER_CONDITIONS.items()
+        ],
+        ON_ORDER_QUANTITY.label("on_order_quantity"),
+        func.coalesce(BARCODES, func.json_build_array()).label("barcodes"),
+        SUPPLIER_NAME.label("supplier_name"),
+        HAS_MOVEMENTS.label("has_movements"),
+    )
+    .join_from(Product, STOCK, true())
+    .where(IS_ACTIVE_PRODUCT)
+)
+
+
+def build_date_parameters(context: CenterContext) -> dict[str, date]:
+    return {"today": context.today, "expiry_warning_date": context.expiry_warning_date}

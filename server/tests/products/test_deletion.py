@@ -1,0 +1,61 @@
+import pytest
+
+from tests.products.documents import insert_order, insert_pending_note
+from tests.support.api import create_product, read_error, record_entry, record_exit
+
+
+def delete_product(client, product):
+    return client.delete(f"/products/{product['id']}")
+
+
+def test_deleted_product_leaves_the_list(manager):
+    assert delete_product(manager, create_product(manager)).status_code == 204
+    assert manager.list_items("/products") == []
+
+
+def test_staff_cannot_delete_a_product(staff):
+    assert read_error(delete_product(staff, create_product(staff))) == (403, "manager_required")
+
+
+def test_product_with_stock_cannot_be_deleted(manager):
+    product = create_product(manager)
+    record_entry(manager, product, 1)
+
+    assert read_error(delete_product(manager, product)) == (409, "product_has_stock")
+
+
+@pytest.mark.parametrize("status", ["draft", "sent", "partially_received"])
+def test_product_on_an_unfinished_order_cannot_be_deleted(tenant, manager, status):
+    product = create_product(manager)
+    insert_order(tenant, manager, product, status=status)
+
+    assert read_error(delete_product(manager, product)) == (409, "product_on_order")
+
+
+def test_product_on_a_cancelled_order_can_be_deleted(tenant, manager):
+    product = create_product(manager)
+    insert_order(tenant, manager, product, status="cancelled")
+
+    assert delete_product(manager, product).status_code == 204
+
+
+def test_product_on_a_pending_note_cannot_be_deleted(tenant, manager):
+    product = create_product(manager)
+    insert_pending_note(tenant, manager, product)
+
+    assert read_error(delete_product(manager, product)) == (409, "product_on_delivery_note")
+
+
+def test_movements_of_a_deleted_product_stay(manager):
+    product = create_product(manager)
+    record_entry(manager, product, 1)
+    record_exit(manager, product, 1)
+
+    assert delete_product(manager, product).status_code == 204
+    assert len(manager.list_items("/movements", product_id=product["id"])) == 2
+
+
+def test_codes_of_a_deleted_product_become_free(manager):
+    delete_product(manager, create_product(manager, sku="GLV", barcode="GLV-1"))
+
+    assert create_product(manager, sku="GLV", barcode="GLV-1")["barcode"] == "GLV-1"
