@@ -21,8 +21,15 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_by", sa.Uuid(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_status", sa.Text(), nullable=True),
+        sa.Column("email_recipient", sa.String(), nullable=True),
+        sa.CheckConstraint(
+            "email_status IN ('queued', 'sent', 'failed')",
+            name=op.f("ck_purchase_orders_email_status"),
+        ),
         sa.CheckConstraint(
             "\"status\" IN ('draft', 'sent', 'partially_received', 'received', 'cancelled')",
             name=op.f("ck_purchase_orders_status"),
@@ -41,6 +48,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["supplier_id"], ["suppliers.id"], name=op.f("fk_purchase_orders_supplier_id")
         ),
+        sa.ForeignKeyConstraint(["sent_by"], ["users.id"], name=op.f("fk_purchase_orders_sent_by")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_orders")),
         sa.UniqueConstraint("center_id", "id", name=op.f("uq_purchase_orders_center_id_id")),
         sa.UniqueConstraint(
@@ -49,6 +57,11 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_purchase_orders_center_id_status"), "purchase_orders", ["center_id", "status"]
+    )
+    op.create_index(
+        op.f("ix_purchase_orders_center_id_created_at_id"),
+        "purchase_orders",
+        ["center_id", "created_at", "id"],
     )
     op.create_index(op.f("ix_purchase_orders_supplier_id"), "purchase_orders", ["supplier_id"])
     op.create_table(
