@@ -6,10 +6,10 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.databases import create_database, drop_database, replace_database_name
+from dev.recording_publisher import RecordingPublisher
 from lotwise.core.clock import get_request_time
 from lotwise.core.settings import Settings
 from lotwise.main import create_app
-from tests.support.publisher import FakePublisher
 from tests.support.tenant import Tenant
 
 
@@ -45,7 +45,7 @@ def settings():
 
 @pytest.fixture(scope="session")
 def app(settings):
-    return create_app(settings, FakePublisher())
+    return create_app(settings, RecordingPublisher())
 
 
 @pytest.fixture(scope="session")
@@ -61,9 +61,9 @@ def http_client(app):
 
 @pytest.fixture
 def publisher(database):
-    fake_publisher = database.session_info["publisher"]
-    fake_publisher.clear()
-    return fake_publisher
+    recording_publisher = database.session_info["publisher"]
+    recording_publisher.clear()
+    return recording_publisher
 
 
 @pytest.fixture

@@ -60,3 +60,12 @@ class LoginResponse(ResponseModel):
     token: str
     profile: ProfileResponse
     memberships: list[MembershipResponse]
+
+
+class PasswordInput(RequestModel):
+    password: NewPassword
+
+
+class UserCreateRequest(RequestModel):
+    email: Annotated[Email, StringConstraints(pattern=r"^[^@\s]+@[^@\s]+$")]
+    display_name: Name

@@ -20,6 +20,10 @@ def validate_time_zone(name: str) -> str:
 TimeZoneName = Annotated[Name, AfterValidator(validate_time_zone)]
 
 
+class OrganizationCreateRequest(RequestModel):
+    name: Name
+
+
 class CenterCreateRequest(RequestModel):
     organization_id: UUID
     name: Name

@@ -149,6 +149,13 @@ def upgrade() -> None:
         ["transfer_id"],
         postgresql_where=sa.text("transfer_id IS NOT NULL"),
     )
+    op.create_index(
+        "ix_movements_exits",
+        "movements",
+        ["center_id", "product_id", "created_at"],
+        postgresql_include=["quantity"],
+        postgresql_where=sa.text("type = 'exit'"),
+    )
 
     create_center_policy("batches", "SELECT, INSERT, UPDATE")
     create_center_policy("movements", "SELECT, INSERT")
