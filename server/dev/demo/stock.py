@@ -5,7 +5,7 @@ from datetime import timedelta
 from random import Random
 from uuid import UUID
 
-from lotwise.products.schemas import ProductCreate
+from lotwise.products.schemas import ProductCreateRequest
 from lotwise.products.service import create_product
 
 from dev.demo.catalog import SUPPLIERS, CatalogRow, read_catalog
@@ -57,8 +57,8 @@ def vary_stock(row: CatalogRow, random: Random) -> CatalogRow:
 
 
 def seed_product(demo: Demo, context: CenterContext, row: CatalogRow) -> UUID:
-    request = ProductCreate(
-        **row.model_dump(include=set(ProductCreate.model_fields)),
+    request = ProductCreateRequest(
+        **row.model_dump(include=set(ProductCreateRequest.model_fields)),
         supplier_id=demo.supplier_ids[row.supplier],
         supplier_sku=row.barcode[6:12],
     )
