@@ -1,0 +1,7 @@
+import type { FakeRoute } from '../route';
+
+export function createAlertState() {
+  return {};
+}
+
+export const alertRoutes: FakeRoute[] = [];

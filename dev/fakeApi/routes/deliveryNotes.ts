@@ -1,0 +1,7 @@
+import type { FakeRoute } from '../route';
+
+export function createDeliveryNoteState() {
+  return {};
+}
+
+export const deliveryNoteRoutes: FakeRoute[] = [];

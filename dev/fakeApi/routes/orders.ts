@@ -1,0 +1,7 @@
+import type { FakeRoute } from '../route';
+
+export function createOrderState() {
+  return {};
+}
+
+export const orderRoutes: FakeRoute[] = [];

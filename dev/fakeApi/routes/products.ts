@@ -1,0 +1,7 @@
+import type { FakeRoute } from '../route';
+
+export function createProductState() {
+  return {};
+}
+
+export const productRoutes: FakeRoute[] = [];

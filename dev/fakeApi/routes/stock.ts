@@ -1,0 +1,7 @@
+import type { FakeRoute } from '../route';
+
+export function createStockState() {
+  return {};
+}
+
+export const stockRoutes: FakeRoute[] = [];

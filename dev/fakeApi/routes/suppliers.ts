@@ -1,0 +1,7 @@
+import type { FakeRoute } from '../route';
+
+export function createSupplierState() {
+  return {};
+}
+
+export const supplierRoutes: FakeRoute[] = [];

@@ -1,0 +1,33 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { UnsavedChangesModal } from '@/components/dialogs/UnsavedChangesModal';
+
+/** Asks before a screen with unsaved changes is closed, by Android's back button too. */
+export function useUnsavedChangesGuard(hasChanges: boolean) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (isLeavingAllowed.current) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  return {
+    /** Call after a successful save or delete, before navigating away. */
+    allowLeaving() {
+      isLeavingAllowed.current = true;
+    },
+    /** Render this anywhere in the screen. */
+    modal: blockedAction && (
+      <UnsavedChangesModal
+        onStay={() => setBlockedAction(null)}
+        onLeave={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+      />
+    ),
+  };
+}

@@ -1,0 +1,17 @@
+import { useLayoutEffect } from 'react';
+
+import { i18n, languages } from '@/locales/i18n';
+import { useDevice } from '@/services/dependencies';
+import { useAppSelector } from '@/store/hooks';
+import { selectProfile } from '@/store/sessionSlice';
+
+/** Shows texts in the profile's language, and in the device's before sign-in. */
+export function useLanguageSync() {
+  const { system } = useDevice();
+  const profileLanguage = useAppSelector((state) => selectProfile(state)?.language);
+
+  useLayoutEffect(() => {
+    const deviceLanguage = languages.find((language) => language === system.getLanguageCode());
+    void i18n.changeLanguage(profileLanguage ?? deviceLanguage ?? 'en');
+  }, [profileLanguage, system]);
+}

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../types';
+
+export type MovementRoutes = {
+  Movements: { productId?: string } | undefined;
+};
+
+export const movementScreens: ScreenMap<MovementRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../types';
+
+export type RecallRoutes = {
+  LotTrace: { productId?: string; lot?: string } | undefined;
+};
+
+export const recallScreens: ScreenMap<RecallRoutes> = {};

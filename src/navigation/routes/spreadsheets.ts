@@ -1,0 +1,8 @@
+import type { ScreenMap } from '../types';
+
+export type SpreadsheetRoutes = {
+  ImportProducts: undefined;
+  ExportRecords: undefined;
+};
+
+export const spreadsheetScreens: ScreenMap<SpreadsheetRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../types';
+
+export type StockCountRoutes = {
+  StockCounts: undefined;
+};
+
+export const stockCountScreens: ScreenMap<StockCountRoutes> = {};

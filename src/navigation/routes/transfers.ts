@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../types';
+
+export type TransferRoutes = {
+  Transfers: undefined;
+};
+
+export const transferScreens: ScreenMap<TransferRoutes> = {};

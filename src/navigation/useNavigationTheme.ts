@@ -1,0 +1,23 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useTheme } from '@/styles/theme';
+
+export function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        ...DefaultTheme.colors,
+        primary: colors.accent,
+        background: colors.page,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.border,
+      },
+    }),
+    [colors, isDark],
+  );
+}

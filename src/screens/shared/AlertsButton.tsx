@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/buttons/IconButton';
+import { AppText } from '@/components/ui/AppText';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { type ContentColor, createStyles } from '@/styles/theme';
+import { radii, spacing } from '@/styles/tokens';
+
+const MAX_SHOWN_COUNT = 99;
+
+export function AlertsButton({ color }: { color?: ContentColor }) {
+  const { t } = useTranslation('session');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const alertCount: number = 0;
+
+  return (
+    <View>
+      <IconButton
+        icon="notifications-none"
+        color={color}
+        label={alertCount ? t('header.alertCount', { count: alertCount }) : t('header.alerts')}
+        onPress={() => navigation.navigate('Alerts')}
+      />
+      {alertCount > 0 && (
+        <View aria-hidden style={styles.count}>
+          <AppText variant="captionStrong" color="onSolid" maxFontSizeMultiplier={1.2}>
+            {alertCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : alertCount}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  count: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: 2,
+    minWidth: 20,
+    minHeight: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: tones.danger.solid,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,7 @@
+import type { PermissionResponse } from 'expo';
+
+import type { PermissionStatus } from '../types';
+
+export function toPermissionStatus({ status }: PermissionResponse): PermissionStatus {
+  return `${status}`;
+}

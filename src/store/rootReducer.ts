@@ -1,0 +1,8 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { api } from '@/services/core/api';
+
+import { connectionSlice } from './connectionSlice';
+import { sessionSlice } from './sessionSlice';
+
+export const rootReducer = combineSlices(api, sessionSlice, connectionSlice);

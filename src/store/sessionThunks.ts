@@ -1,0 +1,46 @@
+import type { Credentials } from '@/models/session';
+import { authApi } from '@/services/entities/auth';
+
+import { loadAccount } from './accountStorage';
+import { signedIn, signedOut } from './sessionSlice';
+import type { AppThunk } from './types';
+
+/** Resumes the stored session without a request, so that the app starts offline too. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device, queryStorage }) => {
+    try {
+      const [token, account] = await Promise.all([
+        device.tokenStorage.getToken(),
+        loadAccount(),
+        queryStorage.load(),
+      ]);
+      dispatch(token && account ? signedIn({ token, account }) : signedOut());
+    } catch (error) {
+      console.warn('Could not read the stored session', error);
+      dispatch(signedOut());
+    }
+  };
+}
+
+/** Rejects with an `ApiError` if the server refuses the credentials or cannot be reached. */
+export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device }) => {
+    const login = authApi.endpoints.login.initiate(credentials, { track: false });
+    const { token, profile, memberships } = await dispatch(login).unwrap();
+    await device.tokenStorage.setToken(token);
+
+    const centers = memberships.map(({ center }) => center);
+    const onlyCenter = centers.length === 1 ? centers[0] : undefined;
+    dispatch(
+      signedIn({ token, account: { profile, centers, activeCenterId: onlyCenter?.id ?? null } }),
+    );
+  };
+}
+
+/** Ends the session on this device even if the server cannot be reached. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(authApi.endpoints.logout.initiate(undefined, { track: false }));
+    dispatch(signedOut());
+  };
+}
