@@ -103,3 +103,9 @@ def other_center_manager(tenant):
 @pytest.fixture
 def other_organization_admin(http_client, database, settings):
     return Tenant(http_client, database, settings).create_user("admin")
+
+
+@pytest.fixture
+def deployment(settings):
+    with Deployment(settings) as started_deployment:
+        yield started_deployment

@@ -1,3 +1,39 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import partial
 
-router = APIRouter(tags=["notifications"])
+from fastapi import APIRouter, FastAPI, WebSocket
+
+from lotwise.auth.dependencies import SignedInUser
+from lotwise.core.dependencies import AppDatabase, AppSettings
+from lotwise.notifications import devices
+from lotwise.notifications.access import find_valid_access
+from lotwise.notifications.hub import LiveHub
+from lotwise.notifications.live_socket import serve_socket
+from lotwise.notifications.schemas import DeviceRequest
+
+
+@asynccontextmanager
+async def run_live_hub(app: FastAPI) -> AsyncIterator[None]:
+    app.state.live_hub = LiveHub(
+        redis_url=app.state.settings.redis_url,
+        find_valid_access=partial(find_valid_access, app.state.database),
+    )
+    async with app.state.live_hub.run_in_background():
+        yield
+
+
+router = APIRouter(tags=["notifications"], lifespan=run_live_hub)
+
+
+@router.post("/devices", status_code=204)
+def register_device(body: DeviceRequest, user: SignedInUser, database: AppDatabase) -> None:
+    devices.register_device(database, user, token=body.token)
+
+
+@router.websocket("/live")
+async def stream_live_updates(
+    websocket: WebSocket, database: AppDatabase, settings: AppSettings
+) -> None:
+    hub = websocket.app.state.live_hub
+    await serve_socket(websocket, hub=hub, database=database, settings=settings)

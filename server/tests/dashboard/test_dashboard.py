@@ -1,0 +1,120 @@
+import pytest
+
+from tests.support.api import create_product, read_json, record_entry
+
+
+def get_dashboard(client):
+    return read_json(client.get("/dashboard"))
+
+
+def create_low_product(manager, **fields):
+    return create_product(manager, min_level=10, max_level=30, **fields)
+
+
+@pytest.fixture
+def supplier_id(manager):
+    return read_json(manager.post("/suppliers", {"name": "Norte Dental Supply"}))["id"]
+
+
+def create_order(manager, supplier_id, product):
+    lines = [{"product_id": product["id"], "quantity": 20}]
+    return read_json(manager.post("/orders", {"supplier_id": supplier_id, "lines": lines}))
+
+
+def send_order(manager, supplier_id, product):
+    order = create_order(manager, supplier_id, product)
+    return read_json(manager.post(f"/orders/{order['id']}/send"))
+
+
+def create_note(manager, supplier_id, note_number):
+    note = {"supplier_id": supplier_id, "note_number": note_number, "note_date": "2027-01-11"}
+    return read_json(manager.post("/delivery-notes", {**note, "lines": []}))
+
+
+def test_center_sees_nothing_of_another_center(manager, supplier_id, other_center_manager):
+    product = create_low_product(manager)
+    record_entry(manager, product, 1, expiry_date="2027-01-20")
+    send_order(manager, supplier_id, product)
+    create_note(manager, supplier_id, "A-1")
+
+    assert get_dashboard(other_center_manager) == {
+        "below_min_count": 0,
+        "below_min_on_order_count": 0,
+        "expiring_batch_count": 0,
+        "expired_batch_count": 0,
+        "expiry_warning_days": 30,
+        "open_order_count": 0,
+        "oldest_open_order_sent_at": None,
+        "pending_note_count": 0,
+        "has_products": False,
+        "urgent_alerts": [],
+    }
+
+
+def test_below_min_count_equals_the_filtered_stock_list(manager):
+    for quantity in (1, 9, 10):
+        record_entry(manager, create_low_product(manager), quantity)
+
+    products = manager.list_items("/products", filter="below_min")
+
+    assert get_dashboard(manager)["below_min_count"] == len(products) == 2
+
+
+def test_only_a_sent_order_counts_as_on_order(manager, supplier_id):
+    send_order(manager, supplier_id, create_low_product(manager))
+    create_order(manager, supplier_id, create_low_product(manager))
+
+    assert get_dashboard(manager)["below_min_on_order_count"] == 1
+
+
+def test_expiring_count_equals_its_list(manager):
+    product = create_product(manager)
+    for lot, expiry_date in [("A", "01-20"), ("A", "01-20"), ("B", "01-01"), ("C", "06-01")]:
+        record_entry(
+            manager, product, 1, lot=lot, expiry_date=f"2027-{expiry_date}", confirm_expired=True
+        )
+
+    dashboard = get_dashboard(manager)
+
+    assert dashboard["expiring_batch_count"] == len(manager.list_items("/alerts", kind="expiring"))
+    assert (dashboard["expiring_batch_count"], dashboard["expired_batch_count"]) == (2, 1)
+
+
+def test_expiring_count_uses_and_reports_the_window_of_the_user(manager):
+    record_entry(manager, create_product(manager), 1, expiry_date="2027-03-01")
+    read_json(manager.patch("/profile", {"expiry_warning_days": 60}))
+
+    dashboard = get_dashboard(manager)
+
+    assert (dashboard["expiring_batch_count"], dashboard["expiry_warning_days"]) == (1, 60)
+
+
+def test_open_orders_exclude_drafts_and_report_the_oldest(manager, supplier_id, clock):
+    product = create_product(manager)
+    oldest_order = send_order(manager, supplier_id, product)
+    clock.advance(days=1)
+    send_order(manager, supplier_id, product)
+    create_order(manager, supplier_id, product)
+
+    dashboard = get_dashboard(manager)
+
+    assert dashboard["open_order_count"] == 2
+    assert dashboard["oldest_open_order_sent_at"] == oldest_order["sent_at"]
+
+
+def test_pending_note_count_excludes_a_rejected_note(manager, supplier_id):
+    create_note(manager, supplier_id, "A-1")
+    rejected_note = create_note(manager, supplier_id, "A-2")
+    read_json(manager.post(f"/delivery-notes/{rejected_note['id']}/reject"))
+
+    assert get_dashboard(manager)["pending_note_count"] == 1
+
+
+def test_many_alerts_of_one_urgency_do_not_hide_the_others(manager):
+    for _ in range(5):
+        create_low_product(manager)
+    record_entry(manager, create_product(manager), 1, expiry_date="2027-01-20")
+
+    urgencies = [alert["urgency"] for alert in get_dashboard(manager)["urgent_alerts"]]
+
+    assert urgencies == ["out_of_stock", "out_of_stock", "out_of_stock", "expiring"]
