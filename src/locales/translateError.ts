@@ -21,9 +21,13 @@ export function translateError(error: unknown, preferredNamespace: Namespace = '
   if (!isCodedError(error)) {
     return i18n.t('errors.unknown');
   }
+  // The `detail` of a 404 names a table and an id, so it is not shown.
+  const isNotFound = error.code.endsWith('_not_found');
   return i18n.t(`errors.${error.code}`, {
     ns: [preferredNamespace, ...namespaces],
-    defaultValue: error.detail || i18n.t('errors.unknown'),
+    defaultValue: isNotFound
+      ? i18n.t('errors.not_found')
+      : error.detail || i18n.t('errors.unknown'),
     replace: error.params ?? {},
   });
 }

@@ -1,24 +1,23 @@
-import type { ContentColor } from '@/styles/theme';
-import type { TextVariant } from '@/styles/tokens';
 import { formatQuantity, type Quantity } from '@/utils/quantities';
 import { formatUnit } from '@/utils/units';
 
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 
-interface QuantityTextProps {
+interface QuantityTextProps extends AppTextProps {
   quantity: Quantity;
   unit: string;
-  variant?: TextVariant;
-  color?: ContentColor;
+  /** Follows the unit. */
+  note?: string;
 }
 
 /** A bold quantity followed by its unit in small type. */
-export function QuantityText({ quantity, unit, variant = 'title', color }: QuantityTextProps) {
+export function QuantityText({ quantity, unit, note, ...textProps }: QuantityTextProps) {
   return (
-    <AppText variant={variant} color={color}>
+    <AppText variant="title" {...textProps}>
       {formatQuantity(quantity)}
       <AppText variant="small" color="secondary" style={{ lineHeight: undefined }}>
         {` ${formatUnit(unit, quantity)}`}
+        {note ? ` ${note}` : null}
       </AppText>
     </AppText>
   );

@@ -1,7 +1,9 @@
+import { MovementsScreen } from '@/screens/movements/MovementsScreen';
+
 import type { ScreenMap } from '../types';
 
 export type MovementRoutes = {
   Movements: { productId?: string } | undefined;
 };
 
-export const movementScreens: ScreenMap<MovementRoutes> = {};
+export const movementScreens: ScreenMap<MovementRoutes> = { Movements: MovementsScreen };

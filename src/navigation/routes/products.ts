@@ -1,12 +1,18 @@
+import type { ProductFilter } from '@/models/products';
+import { ProductDetailScreen } from '@/screens/products/ProductDetailScreen';
+
 import type { ScreenMap } from '../types';
 
 export type ProductRoutes = {
   ProductDetail: { productId: string };
+  /** Without `productId`, creates a product; `barcode` prefills it. */
   ProductEditor: { productId?: string; barcode?: string } | undefined;
 };
 
-export const productScreens: ScreenMap<ProductRoutes> = {};
+export const productScreens: ScreenMap<ProductRoutes> = {
+  ProductDetail: ProductDetailScreen,
+};
 
-export type StockTabParams = { filter?: 'below_min' | 'above_max' | 'expiring' } | undefined;
+export type StockTabParams = { filter?: ProductFilter } | undefined;
 
-export { View as StockTabScreen } from 'react-native';
+export { StockScreen as StockTabScreen } from '@/screens/products/StockScreen';

@@ -1,0 +1,98 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, type FieldPath } from 'react-hook-form';
+
+import { useWrite } from '@/hooks/core/useWrite';
+import { translateError } from '@/locales/translateError';
+import type { Product } from '@/models/products';
+import type { ApiError } from '@/services/core/apiError';
+import { useCreateProductMutation, useUpdateProductMutation } from '@/services/entities/products';
+
+import {
+  createBarcodeRow,
+  productSchema,
+  toFormValues,
+  toProductCreate,
+  toProductUpdate,
+  type ProductFormValues,
+} from './productForm';
+
+interface ProductFormOptions {
+  /** The latest known version of the edited product; undefined to create one. */
+  product: Product | undefined;
+  /** Prefills a new product. */
+  barcode: string | undefined;
+  onSaved: (product: Product) => void;
+}
+
+/** Returns the input that `error.params.field` names, if the form has one. */
+function getErrorField(
+  { params }: ApiError,
+  { barcodes }: ProductFormValues,
+): FieldPath<ProductFormValues> | undefined {
+  const [name, sentIndex] = String(params.field).split('.');
+  if (name === 'sku' || name === 'unit' || name === 'max_level') return name;
+  if (name !== 'barcode' && name !== 'barcodes') return undefined;
+
+  // Blank rows are not sent. `barcode_in_use` has no index, only the code in its stored form.
+  const sentRows = barcodes.filter(({ code }) => code.trim() !== '');
+  const row = sentIndex
+    ? sentRows[Number(sentIndex)]
+    : sentRows.find(({ code }) => String(params.barcode).endsWith(code.trim()));
+  return row && `barcodes.${barcodes.indexOf(row)}.code`;
+}
+
+export function useProductForm({ product, barcode, onSaved }: ProductFormOptions) {
+  const [createProduct] = useCreateProductMutation();
+  const [updateProduct] = useUpdateProductMutation();
+  // The version that the form started from; `product` follows other users' edits.
+  const [baseProduct, setBaseProduct] = useState(product);
+  // The `updated_at` of the other user's edit, once a save has met it.
+  const [conflictTimestamp, setConflictTimestamp] = useState<string | null>(null);
+
+  const form = useForm<ProductFormValues>({
+    resolver: yupResolver(productSchema),
+    defaultValues: {
+      ...toFormValues(product),
+      ...(barcode && { barcodes: [createBarcodeRow(barcode)] }),
+    },
+  });
+
+  const write = useWrite({
+    send(values: ProductFormValues, idempotencyKey) {
+      if (!baseProduct)
+        return createProduct({ body: toProductCreate(values), idempotencyKey }).unwrap();
+      const body = {
+        ...toProductUpdate(values, baseProduct),
+        expected_updated_at: conflictTimestamp ?? baseProduct.updated_at,
+      };
+      return updateProduct({ productId: baseProduct.id, body }).unwrap();
+    },
+    onSuccess: onSaved,
+    onError(error, values) {
+      if (error.code === 'edit_conflict') {
+        setConflictTimestamp(String(error.params.updated_at));
+        return true;
+      }
+      const field = getErrorField(error, values);
+      if (field)
+        form.setError(field, { message: translateError(error, 'products') }, { shouldFocus: true });
+      return field !== undefined;
+    },
+  });
+
+  function resetForm(latestProduct: Product) {
+    setBaseProduct(latestProduct);
+    setConflictTimestamp(null);
+    form.reset(toFormValues(latestProduct));
+  }
+
+  return {
+    form,
+    save: form.handleSubmit(write.submit),
+    isSaving: write.isPending,
+    /** While true, saving again applies this form's changes over the other user's version. */
+    hasConflict: conflictTimestamp !== null,
+    resetForm,
+  };
+}

@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '@/components/data/ListRow';
+import { RecordList } from '@/components/data/RecordList';
+import { BottomSheet } from '@/components/dialogs/BottomSheet';
+import { SearchField } from '@/components/form/SearchField';
+import { useProductSearch } from '@/hooks/products/useProductSearch';
+import type { Product } from '@/models/products';
+import { spacing } from '@/styles/tokens';
+import { joinDetails } from '@/utils/text';
+import { formatQuantityWithUnit } from '@/utils/units';
+
+interface ProductSearchSheetProps {
+  visible?: boolean;
+  title?: string;
+  /** The sheet stays open until its parent hides it. */
+  onSelect: (product: Product) => void;
+  onClose: () => void;
+}
+
+const MatchRow = memo(function MatchRow({
+  product,
+  onSelect,
+}: Pick<ProductSearchSheetProps, 'onSelect'> & { product: Product }) {
+  const { t } = useTranslation('products');
+  const quantity = formatQuantityWithUnit(product.total_quantity, product.unit);
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={joinDetails(product.sku, t('search.inStock', { quantity }))}
+      onPress={() => onSelect(product)}
+    />
+  );
+});
+
+function ProductSearch({ onSelect }: Pick<ProductSearchSheetProps, 'onSelect'>) {
+  const { t } = useTranslation('products');
+  const { query, search, setSearch, matches } = useProductSearch();
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          autoFocus
+          value={search}
+          onChangeText={setSearch}
+          placeholder={t('search.placeholder')}
+        />
+      </View>
+      <RecordList
+        items={matches}
+        query={query}
+        renderItem={({ item }) => <MatchRow product={item} onSelect={onSelect} />}
+        empty={{
+          icon: 'inventory',
+          title: t('search.emptyTitle'),
+          message: t('search.emptyMessage'),
+        }}
+        isFiltered={Boolean(query.data?.length)}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+/** Picks one product of the active center by name, SKU or barcode. Works offline. */
+export function ProductSearchSheet({ visible, title, onSelect, onClose }: ProductSearchSheetProps) {
+  const { t } = useTranslation('products');
+  return (
+    <BottomSheet
+      visible={visible}
+      title={title ?? t('search.title')}
+      scrollable={false}
+      fullHeight
+      onClose={onClose}
+    >
+      <ProductSearch onSelect={onSelect} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg },
+  list: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

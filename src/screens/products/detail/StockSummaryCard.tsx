@@ -1,0 +1,39 @@
+import { StockLevelBar } from '@/components/data/StockLevelBar';
+import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { QuantityText } from '@/components/ui/QuantityText';
+import type { Product } from '@/models/products';
+
+import { formatExpiredNote, formatLevels } from '../productTexts';
+import { StockStatusPills } from '../StockStatusPills';
+
+export function StockSummaryCard({ product }: { product: Product }) {
+  return (
+    <Card>
+      <Row>
+        <QuantityText
+          variant="display"
+          quantity={product.total_quantity}
+          unit={product.unit}
+          note={formatExpiredNote(product)}
+          color={product.is_below_min ? 'danger' : 'text'}
+          style={{ maxWidth: '58%' }}
+        />
+        <StockStatusPills product={product} showsExpiry={false} />
+      </Row>
+      {product.max_level !== null && (
+        <StockLevelBar
+          quantity={product.total_quantity}
+          minLevel={product.min_level}
+          maxLevel={product.max_level}
+        />
+      )}
+      <Row wrap justify="space-between">
+        <AppText variant="caption" color="secondary">
+          {formatLevels(product)}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
