@@ -7,9 +7,9 @@ import httpx
 
 from dev.databases import create_database, drop_database, replace_database_name
 from dev.push_recorder import PushRecorder
+from dev.recording_publisher import RecordingPublisher
 from lotwise.core.database import Database
 from tests.support.processes import ApiProcess, RedisServer, WorkerProcess
-from tests.support.publisher import FakePublisher
 from tests.support.pushes import serve_push_recorder
 from tests.support.tenant import Tenant
 
@@ -27,7 +27,7 @@ class Deployment(ExitStack):
         )
         create_database(database_url)
         self.callback(drop_database, database_url)
-        self.database = Database(database_url, session_info={"publisher": FakePublisher()})
+        self.database = Database(database_url, session_info={"publisher": RecordingPublisher()})
         self.callback(self.database.dispose_engines)
         self.redis = self.enter_context(RedisServer())
         self.push_recorder = PushRecorder()
