@@ -1,4 +1,8 @@
+import { CenterEditorScreen } from '@/screens/centers/CenterEditorScreen';
+import { CenterListScreen } from '@/screens/centers/CenterListScreen';
 import { CenterPickerScreen } from '@/screens/centers/CenterPickerScreen';
+import { PasswordScreen } from '@/screens/settings/PasswordScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import type { ScreenMap } from '../types';
 
@@ -12,4 +16,8 @@ export type SettingsRoutes = {
 
 export const settingsScreens: ScreenMap<SettingsRoutes> = {
   CenterPicker: CenterPickerScreen,
+  Centers: CenterListScreen,
+  CenterEditor: CenterEditorScreen,
+  Settings: SettingsScreen,
+  ChangePassword: PasswordScreen,
 };
