@@ -51,6 +51,8 @@ export class QueryStorage {
     const storageKeys = (await AsyncStorage.getAllKeys()).filter((key) =>
       key.startsWith(KEY_PREFIX),
     );
+    // If the read fails, `clear` must still know which keys to remove.
+    this.writtenValues = new Map(storageKeys.map((key) => [key, null]));
     this.writtenValues = new Map(await AsyncStorage.multiGet(storageKeys));
 
     const index: IndexRow[] = JSON.parse(this.writtenValues.get(INDEX_KEY) ?? '[]');

@@ -1,35 +1,33 @@
-import { isRejectedWithValue } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { api } from '@/services/core/api';
 import { isConnectionError, toApiError } from '@/services/core/apiError';
 
-import { storedDataShown } from './connectionSlice';
+import { selectIsOnline, storedDataShown } from './connectionSlice';
 import { selectCacheScope } from './sessionSlice';
 import type { AppThunk, StartListening } from './types';
 
-/** Gives each query that has no data, and failed for lack of a connection, its stored result. */
-function restoreFailedQueries(): AppThunk {
+/** Gives a query that has no data its stored result, unless the server has refused the query. */
+function restoreQuery(cacheKey: string): AppThunk {
   return (dispatch, getState, { queryStorage }) => {
     const state = getState();
-    for (const [cacheKey, query] of Object.entries(state.api.queries)) {
-      if (query?.status !== QueryStatus.rejected || query.data !== undefined) continue;
-      if (!isConnectionError(toApiError(query.error))) continue;
-      const stored = queryStorage.get(`${selectCacheScope(state)}/${cacheKey}`);
-      if (!stored) continue;
+    const query = state.api.queries[cacheKey];
+    if (!query || query.data !== undefined) return;
+    if (query.error && !isConnectionError(toApiError(query.error))) return;
+    const stored = queryStorage.get(`${selectCacheScope(state)}/${cacheKey}`);
+    if (!stored) return;
 
-      // Endpoints are injected, so `api` has no type for their names and arguments.
-      const endpointName = query.endpointName as never;
-      const replaceData = { op: 'replace' as const, path: [], value: stored.data };
-      dispatch(api.util.patchQueryData(endpointName, query.originalArgs as never, [replaceData]));
-      dispatch(storedDataShown({ timestamp: stored.timestamp }));
-    }
+    // Endpoints are injected, so `api` has no type for their names and arguments.
+    const endpointName = query.endpointName as never;
+    const replaceData = { op: 'replace' as const, path: [], value: stored.data };
+    dispatch(api.util.patchQueryData(endpointName, query.originalArgs as never, [replaceData]));
+    dispatch(storedDataShown({ timestamp: stored.timestamp }));
   };
 }
 
 /**
  * Copies every query result to storage, keyed by user and center. A stored result is shown only
- * when the server cannot be reached, so no form starts from outdated values while online.
+ * while offline, so that online no form starts from outdated values.
  */
 export function startCacheListeners(startListening: StartListening) {
   startListening({
@@ -55,9 +53,10 @@ export function startCacheListeners(startListening: StartListening) {
   });
 
   startListening({
-    matcher: isRejectedWithValue(),
-    effect(_action, { dispatch }) {
-      dispatch(restoreFailedQueries());
+    predicate: (_action, state, previousState) =>
+      !selectIsOnline(state) && (selectIsOnline(previousState) || state.api.queries !== previousState.api.queries),
+    effect(_action, { dispatch, getState }) {
+      Object.keys(getState().api.queries).forEach((cacheKey) => dispatch(restoreQuery(cacheKey)));
     },
   });
 }

@@ -1,9 +1,11 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 
 import { api } from '@/services/core/api';
 import { connectionFailed } from '@/services/core/events';
 
 import { selectIsOnline, serverChecked } from './connectionSlice';
+import { signedIn } from './sessionSlice';
 import type { StartListening } from './types';
 
 const HEALTH_CHECK_INTERVAL_MS = 2_000;
@@ -18,7 +20,8 @@ function checkServerHealth(httpClient: AxiosInstance): Promise<boolean> {
 
 export function startConnectionListeners(startListening: StartListening) {
   startListening({
-    actionCreator: connectionFailed,
+    // At start-up the check detects a silent server before the first query times out.
+    matcher: isAnyOf(connectionFailed, signedIn),
     async effect(_action, { dispatch, delay, subscribe, unsubscribe, extra }) {
       unsubscribe();
       let isReachable = false;

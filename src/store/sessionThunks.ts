@@ -9,11 +9,8 @@ import type { AppThunk } from './types';
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device, queryStorage }) => {
     try {
-      const [token, account] = await Promise.all([
-        device.tokenStorage.getToken(),
-        loadAccount(),
-        queryStorage.load(),
-      ]);
+      await queryStorage.load();
+const [token, account] = await Promise.all([device.tokenStorage.getToken(), loadAccount()]);
       dispatch(token && account ? signedIn({ token, account }) : signedOut());
     } catch (error) {
       console.warn('Could not read the stored session', error);

@@ -58,15 +58,18 @@ export function useWrite<Input = void, Result = unknown>(
     latestOptions.current = options;
   });
 
-  function showRetryToast(message: string, retry: () => Promise<void>) {
+  function showRetryToast(message: string) {
+    function retry() {
+      if (unansweredAttempt.current) void sendAttempt(unansweredAttempt.current);
+    }
     showToast({ message, tone: 'error', action: { label: t('actions.retry'), onPress: retry } });
   }
 
-  function reportFailure(error: ApiError, attempt: Attempt<Input>) {
+  function reportFailure(error: ApiError, input: Input) {
     if (error.code === 'cancelled' || error.status === 401) return;
-    if (isUnansweredError(error) || error.code === 'offline') {
-      showRetryToast(translateError(error), () => sendAttempt(attempt));
-    } else if (!latestOptions.current.onError?.(error, attempt.input)) {
+    if (unansweredAttempt.current) {
+      showRetryToast(translateError(error));
+    } else if (!latestOptions.current.onError?.(error, input)) {
       showToast({ message: translateError(error), tone: 'error' });
     }
   }
@@ -83,7 +86,7 @@ export function useWrite<Input = void, Result = unknown>(
       // An offline retry is never sent, so it does not resolve the earlier request.
       if (error.code !== 'offline')
         unansweredAttempt.current = isUnansweredError(error) ? attempt : null;
-      reportFailure(error, attempt);
+      reportFailure(error, attempt.input);
     } finally {
       isSending.current = false;
       setStatus(unansweredAttempt.current ? 'unanswered' : 'idle');
@@ -104,7 +107,7 @@ export function useWrite<Input = void, Result = unknown>(
     if (unanswered && JSON.stringify(unanswered.input) === JSON.stringify(input)) {
       await sendAttempt(unanswered);
     } else if (unanswered) {
-      showRetryToast(t('write.unanswered'), () => sendAttempt(unanswered));
+      showRetryToast(t('write.unanswered'));
     } else if (selectIsOnline(store.getState())) {
       await sendAttempt(createAttempt(input));
     } else {
