@@ -1,3 +1,65 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query, UploadFile
+
+from lotwise.auth.dependencies import ManagerContext, StaffContext
+from lotwise.core.schemas import CalendarDate
+from lotwise.core.xlsx import XlsxResponse
+from lotwise.idempotency.dependencies import Idempotency
+from lotwise.models.user import Language
+from lotwise.spreadsheets import layout, movement_export, service, stock_export
+from lotwise.spreadsheets.schemas import ImportLayoutResponse, ImportOptions, ImportResponse, TableOptions
 
 router = APIRouter(tags=["spreadsheets"])
+
+
+@router.post("/imports/products/layout")
+def describe_import_layout(
+    context: ManagerContext, file: UploadFile, options: Annotated[TableOptions, Query()]
+) -> ImportLayoutResponse:
+    """Propose the sheet and the field of each column. Writes nothing."""
+    return layout.describe_layout(file.file.read(), options)
+
+
+@router.post("/imports/products")
+def import_products(
+    context: ManagerContext,
+    idempotency: Idempotency,
+    file: UploadFile,
+    options: Annotated[ImportOptions, Query()],
+) -> ImportResponse:
+    """Import a CSV, XLSX or XLS file in one transaction.
+
+    Without `dry_run` or `skip_invalid_rows`, a row error answers 422 with `params.errors`.
+    """
+    return idempotency.run_once(
+        ImportResponse, lambda: service.import_products(context, file.file.read(), options)
+    )
+
+
+@router.get("/exports/stock", response_class=XlsxResponse)
+def export_stock(context: StaffContext, language: Language | None = None) -> XlsxResponse:
+    content = stock_export.export_stock(context.session, language or context.user.language)
+    return XlsxResponse(content, file_name=f"stock-{context.today}.xlsx")
+
+
+@router.get("/exports/movements", response_class=XlsxResponse)
+def export_movements(
+    context: StaffContext,
+    start_date: CalendarDate,
+    end_date: CalendarDate,
+    language: Language | None = None,
+) -> XlsxResponse:
+    content = movement_export.export_movements(
+        context,
+        start_date=start_date,
+        end_date=end_date,
+        language=language or context.user.language,
+    )
+    return XlsxResponse(content, file_name=f"movements-{start_date}-{end_date}.xlsx")
+
+
+@router.get("/exports/template", response_class=XlsxResponse)
+def export_template(context: StaffContext, language: Language | None = None) -> XlsxResponse:
+    content = stock_export.export_template(language or context.user.language)
+    return XlsxResponse(content, file_name="template.xlsx")

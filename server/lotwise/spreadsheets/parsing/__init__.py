@@ -1,0 +1,1 @@
+"""Conversion of a file's bytes to validated rows. Pure functions, without database access."""

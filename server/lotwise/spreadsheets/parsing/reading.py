@@ -1,0 +1,164 @@
+"""Reading of CSV, XLSX and XLS files into sheets of cells."""
+
+import csv
+import math
+import re
+import zlib
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import suppress
+from dataclasses import dataclass
+from io import BytesIO, StringIO
+from itertools import islice
+from zipfile import BadZipFile, ZipFile
+
+from charset_normalizer import from_bytes
+from python_calamine import (
+    CalamineError,
+    CalamineWorkbook,
+    PasswordError,
+    SheetTypeEnum,
+    SheetVisibleEnum,
+)
+from xlsxwriter.utility import xl_cell_to_rowcol
+
+from lotwise.spreadsheets.parsing import limits
+from lotwise.spreadsheets.parsing.cells import Cell, convert_cell
+from lotwise.spreadsheets.parsing.errors import SpreadsheetError
+from lotwise.spreadsheets.parsing.headings import HEADER_SEARCH_ROW_COUNT, score_header
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# In order of preference: nearly all UTF-8 also decodes as Windows-1252, but not the reverse.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# The first wins a tie, so that a list of names is not split at its commas.
+DELIMITERS = "\t;,|"
+# zipfile reports some damaged headers with built-in exceptions.
+DAMAGED_WORKBOOK_ERRORS = (
+    CalamineError,
+    BadZipFile,
+    zlib.error,
+    EOFError,
+    OSError,
+    RuntimeError,
+    ValueError,
+)
+FILLED_CELL_PATTERN = re.compile(rb'\br="([A-Z]{1,3})([0-9]{1,9})"[^<>/]{0,80}><(?!/)')
+
+
+@dataclass(frozen=True, slots=True)
+class SheetRow:
+    # The one-based number that a spreadsheet program shows.
+    number: int
+    cells: list[Cell]
+
+    def get_cell(self, index: int) -> Cell:
+        return self.cells[index] if index < len(self.cells) else ""
+
+
+@dataclass(frozen=True)
+class Sheet:
+    # None for a CSV file.
+    name: str | None
+    # The rows that have a value.
+    rows: list[SheetRow]
+
+
+def read_sheets(content: bytes) -> list[Sheet]:
+    """Return the visible sheets that have a value. The format follows from the content."""
+    limits.check_file_size(len(content))
+    is_workbook = content.startswith((ZIP_SIGNATURE, XLS_SIGNATURE))
+    sheets = _read_workbook(content) if is_workbook else [_read_csv(content)]
+    if filled_sheets := [sheet for sheet in sheets if sheet.rows]:
+        return filled_sheets
+    raise SpreadsheetError("spreadsheet_empty")
+
+
+def _read_csv(content: bytes) -> Sheet:
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    if not matches:
+        raise SpreadsheetError("spreadsheet_unreadable")
+    text = str(min(matches, key=lambda match: ENCODINGS.index(match.encoding)))
+    delimiter = max(DELIMITERS, key=lambda delimiter: _score_delimiter(text, delimiter))
+    return Sheet(name=None, rows=_collect_rows(_split_records(text, delimiter)))
+
+
+def _score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
+    best_score = (0, 0)
+    with suppress(SpreadsheetError):
+        for record in islice(filter(any, _split_records(text, delimiter)), HEADER_SEARCH_ROW_COUNT):
+            best_score = max(best_score, score_header(record[: limits.MAX_COLUMN_COUNT]))
+    return best_score
+
+
+def _split_records(text: str, delimiter: str) -> Iterator[list[str]]:
+    lines = StringIO(text, newline="")
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+    record_count = 0
+    try:
+        for record in reader:
+            record_count += 1
+            yield record
+    except csv.Error as error:
+        raise SpreadsheetError("spreadsheet_unclosed_quote", row=record_count + 1) from error
+
+
+def _read_workbook(content: bytes) -> list[Sheet]:
+    try:
+        if content.startswith(ZIP_SIGNATURE):
+            _check_archive(content)
+        with CalamineWorkbook.from_filelike(BytesIO(content)) as workbook:
+            return [
+                _read_worksheet(workbook, sheet.name)
+                for sheet in workbook.sheets_metadata
+                if sheet.typ == SheetTypeEnum.WorkSheet
+                and sheet.visible == SheetVisibleEnum.Visible
+            ]
+    except PasswordError as error:
+        raise SpreadsheetError("spreadsheet_password_protected") from error
+    except DAMAGED_WORKBOOK_ERRORS as error:
+        raise SpreadsheetError("spreadsheet_unreadable") from error
+    except BaseException as error:
+        # calamine panics on some damaged XLS files, with a class that cannot be imported.
+        if type(error).__name__ == "PanicException":
+            raise SpreadsheetError("spreadsheet_unreadable") from error
+        raise
+
+
+def _check_archive(content: bytes) -> None:
+    """Refuse an XLSX file whose size in memory is out of proportion to its size on disk."""
+    with ZipFile(BytesIO(content)) as archive:
+        limits.check_unpacked_size(sum(member.file_size for member in archive.infolist()))
+        if "xl/workbook.xml" not in archive.namelist():
+            raise SpreadsheetError("spreadsheet_unreadable")
+        sheet_paths = [path for path in archive.namelist() if path.startswith("xl/worksheets/")]
+        limits.check_cell_count(sum(_measure_area(archive.read(path)) for path in sheet_paths))
+
+
+def _measure_area(sheet_xml: bytes) -> int:
+    """Return the number of cells that calamine allocates: all, up to the farthest value."""
+    columns, row_numbers = {b"A"}, {b"1"}
+    for cell in FILLED_CELL_PATTERN.finditer(sheet_xml):
+        columns.add(cell[1])
+        row_numbers.add(cell[2])
+    last_column_index: int = max(xl_cell_to_rowcol(f"{name.decode()}1")[1] for name in columns)
+    return (last_column_index + 1) * max(map(int, row_numbers))
+
+
+def _read_worksheet(workbook: CalamineWorkbook, name: str) -> Sheet:
+    sheet = workbook.get_sheet_by_name(name, load_merged_cells=False)
+    records = sheet.to_python(skip_empty_area=False, preserve_errors=True)
+    return Sheet(name=name, rows=_collect_rows(records))
+
+
+def _collect_rows(records: Iterable[Sequence[object]]) -> list[SheetRow]:
+    rows: list[SheetRow] = []
+    cell_count = 0
+    for number, record in enumerate(records, start=1):
+        cell_count += len(record) or 1
+        limits.check_cell_count(cell_count)
+        limits.check_column_count(len(record))
+        cells = [convert_cell(value) for value in record]
+        if cells.count("") < len(cells):
+            rows.append(SheetRow(number, cells))
+            limits.check_row_count(len(rows) - HEADER_SEARCH_ROW_COUNT)
+    return rows

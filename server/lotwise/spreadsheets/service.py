@@ -1,0 +1,106 @@
+"""The product import: validate, plan, then write."""
+
+from collections.abc import Sequence
+
+from psycopg.errors import ForeignKeyViolation, UniqueViolation
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import col, func, select
+
+from lotwise.auth.context import CenterContext
+from lotwise.core.errors import ConflictError, InvalidInputError
+from lotwise.core.text import normalize_search_text
+from lotwise.models.product import Product
+from lotwise.products.columns import IS_ACTIVE_PRODUCT
+from lotwise.spreadsheets import storage
+from lotwise.spreadsheets.catalog import load_stored_products, load_supplier_ids
+from lotwise.spreadsheets.layout import create_row_parser
+from lotwise.spreadsheets.parsing.errors import InvalidValueError, RowError
+from lotwise.spreadsheets.planning import ImportPlan, PlannedProduct
+from lotwise.spreadsheets.schemas import (
+    MAX_LISTED_ERROR_COUNT,
+    ImportOptions,
+    ImportResponse,
+    ImportRowErrorResponse,
+)
+
+
+def import_products(
+    context: CenterContext,
+    content: bytes,
+    options: ImportOptions,
+    report_progress: storage.ProgressCallback = lambda written_count, total_count: None,
+) -> ImportResponse:
+    plan, errors = _plan_import(context, content, options)
+    supplier_ids = load_supplier_ids(context.session)
+    new_supplier_names = _list_new_supplier_names(plan.products, known_keys=set(supplier_ids))
+    report = _build_report(context, plan, errors, len(new_supplier_names))
+    if options.dry_run:
+        return report
+    if errors and not options.skip_invalid_rows:
+        raise InvalidInputError(
+            "spreadsheet_has_errors",
+            f"Nothing was imported. {errors[0]}",
+            error_count=report.error_count,
+            errors=report.errors,
+        )
+
+    try:
+        supplier_ids |= storage.create_suppliers(context, new_supplier_names)
+        storage.write_products(context, plan.products, supplier_ids, report_progress)
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation | ForeignKeyViolation):
+            raise
+        detail = "Someone changed the products during the import. Nothing was imported; try again"
+        raise ConflictError("import_conflict", detail) from error
+    return report
+
+
+def _plan_import(
+    context: CenterContext, content: bytes, options: ImportOptions
+) -> tuple[ImportPlan, list[RowError]]:
+    parser = create_row_parser(content, options)
+    rows = list(parser.iterate_valid_rows())
+    if not options.dry_run:
+        _lock_catalog(context)
+    plan = ImportPlan(load_stored_products(context.session))
+    for row in rows:
+        try:
+            plan.add_row(row)
+        except InvalidValueError as error:
+            parser.add_error(row.source, error.field, error)
+    return plan, sorted(parser.errors, key=lambda error: error.row)
+
+
+def _lock_catalog(context: CenterContext) -> None:
+    """Wait for the organization's other imports, then keep the center's products unchanged."""
+    lock_key = func.hashtextextended(f"import {context.user.organization_id}", 0)
+    context.session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    products = select(Product.id).where(IS_ACTIVE_PRODUCT).order_by(col(Product.id))
+    context.session.exec(products.with_for_update(key_share=True))
+
+
+def _list_new_supplier_names(products: Sequence[PlannedProduct], known_keys: set[str]) -> list[str]:
+    names: dict[str, str] = {}
+    for name in dict.fromkeys(product.values.supplier for product in products):
+        if name and (key := normalize_search_text(name)) not in known_keys:
+            names.setdefault(key, name)
+    return list(names.values())
+
+
+def _build_report(
+    context: CenterContext, plan: ImportPlan, errors: list[RowError], created_supplier_count: int
+) -> ImportResponse:
+    products, today = plan.products, context.today
+    lots = [lot for product in products for lot in product.opening_lots]
+    return ImportResponse(
+        created_count=sum(product.is_created for product in products),
+        updated_count=sum(product.is_updated for product in products),
+        unchanged_count=sum(product.values == product.stored_values for product in products),
+        created_supplier_count=created_supplier_count,
+        lot_count=len(lots),
+        expired_lot_count=sum(lot.expiry_date < today for lot in lots if lot.expiry_date),
+        ignored_lot_count=plan.ignored_lot_count,
+        invalid_row_count=len({error.row for error in errors}),
+        error_count=len(errors),
+        errors=[ImportRowErrorResponse.model_validate(error) for error in errors[:MAX_LISTED_ERROR_COUNT]],
+    )
