@@ -2,7 +2,7 @@
 
 from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, Field, SecretStr, StringConstraints, ValidationError
+from pydantic import AfterValidator, Field, SecretStr, StringConstraints, ValidationError, ValidationInfo
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -10,6 +10,18 @@ def validate_database_url(database_url: str) -> str:
     if not database_url.startswith(("postgresql://", "postgres://")):
         raise ValueError("must start with postgresql:// or postgres://")
     return database_url
+
+
+def validate_smtp_url(smtp_url: SecretStr) -> SecretStr:
+    if not smtp_url.get_secret_value().startswith(("smtp://", "smtps://")):
+        raise ValueError("must start with smtp:// or smtps://")
+    return smtp_url
+
+
+def validate_email_from(email_from: str | None, info: ValidationInfo) -> str | None:
+    if info.data.get("smtp_url") and not email_from:
+        raise ValueError("is required when SMTP_URL is set")
+    return email_from
 
 
 class DatabaseSettings(BaseSettings):
@@ -23,8 +35,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     redis_url: Annotated[str, StringConstraints(pattern=r"^rediss?://")]
     secret_key: SecretStr = Field(min_length=32)
-    smtp_url: SecretStr | None = None
-    email_from: str | None = None
+    smtp_url: Annotated[SecretStr, AfterValidator(validate_smtp_url)] | None = None
+    email_from: Annotated[str | None, AfterValidator(validate_email_from)] = None
     expo_push_url: str = "https://exp.host/--/api/v2/push/send"
     expo_access_token: SecretStr | None = None
 

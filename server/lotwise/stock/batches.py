@@ -1,9 +1,11 @@
 """What a stock write reads before it posts: its products, locked, and then their batches."""
 
+from collections import defaultdict
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
@@ -42,6 +44,14 @@ class StockProduct:
     min_level: Decimal
 
 
+class LotKey(NamedTuple):
+    """Identifies the batches that screens show as one row."""
+
+    product_id: UUID
+    lot: str
+    expiry_date: date | None
+
+
 def load_products(
     context: CenterContext, product_ids: Collection[UUID], *, lock: bool = False
 ) -> dict[UUID, StockProduct]:
@@ -70,6 +80,13 @@ def load_batches(context: CenterContext, product_ids: Collection[UUID]) -> list[
         SELECT_AVAILABLE_BATCHES, {"product_ids": list(product_ids)}
     )
     return [AvailableBatch(*row) for row in rows]
+
+
+def group_lots(batches: Iterable[AvailableBatch]) -> defaultdict[LotKey, list[AvailableBatch]]:
+    lots = defaultdict(list)
+    for batch in batches:
+        lots[LotKey(batch.product_id, batch.lot, batch.expiry_date)].append(batch)
+    return lots
 
 
 def filter_lot(
