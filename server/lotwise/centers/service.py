@@ -12,6 +12,7 @@ from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
 from lotwise.models.organization import Center, Organization
 from lotwise.models.user import User
+from lotwise.notifications.events import queue_live_event
 
 
 def create_center(session: Session, request: CenterCreateRequest) -> Center:
@@ -38,6 +39,7 @@ def update_center(
     with database.create_owner_session() as session:
         center = session.get_one(Center, center_id)
         center.sqlmodel_update(request.model_dump(exclude_none=True))
+        queue_live_event(session, center_id=center_id, resource="centers", ids=[center_id])
         session.commit()
     return CenterResponse(**center.model_dump(), role=access.role)
 

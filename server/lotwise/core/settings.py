@@ -2,7 +2,14 @@
 
 from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, Field, SecretStr, StringConstraints, ValidationError, ValidationInfo
+from pydantic import (
+    AfterValidator,
+    Field,
+    SecretStr,
+    StringConstraints,
+    ValidationError,
+    ValidationInfo,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 

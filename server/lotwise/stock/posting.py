@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Numeric, Uuid, any_, bindparam, func, select, update
 from sqlmodel import col
 
+from lotwise.alerts.service import evaluate_below_min_alerts
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import ConflictError
 from lotwise.core.statements import insert_rows
@@ -17,6 +18,7 @@ from lotwise.core.text import normalize_identifier
 from lotwise.models.base import generate_id
 from lotwise.models.recall import Recall
 from lotwise.models.stock import AdjustmentReason, Batch, Movement, MovementType
+from lotwise.notifications.events import queue_live_event
 from lotwise.stock.batches import lock_products
 
 BATCH_IDS = bindparam("batch_ids", type_=ARRAY(Uuid))
@@ -96,6 +98,10 @@ def post_operation(
     update_batches(context, changes, differences)
     reject_recalled_lots(context, differences)
     insert_movements(context, changes, operation_id)
+
+    session, center_id = context.session, context.center.id
+    evaluate_below_min_alerts(session, center_id=center_id, product_ids=product_ids, notify=notify)
+    queue_live_event(session, center_id=center_id, resource="stock", ids=product_ids)
     return operation_id
 
 

@@ -122,7 +122,9 @@ def select_count_products(
     return statement.where(conditions[product_filter]) if product_filter else statement
 
 
-def load_lot_quantities(context: CenterContext, product_ids: Iterable[UUID]) -> dict[LotKey, Decimal]:
+def load_lot_quantities(
+    context: CenterContext, product_ids: Iterable[UUID]
+) -> dict[LotKey, Decimal]:
     lots = group_lots(load_batches(context, list(product_ids)))
     return {key: sum_quantities(batches) for key, batches in lots.items()}
 

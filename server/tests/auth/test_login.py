@@ -135,7 +135,9 @@ def test_password_change_needs_the_current_password(staff):
 
 
 def test_validation_error_does_not_echo_a_password(staff):
-    response = staff.post("/auth/password", {"current_password": PASSWORD, "new_password": "s3cr3t"})
+    response = staff.post(
+        "/auth/password", {"current_password": PASSWORD, "new_password": "s3cr3t"}
+    )
 
     assert response.status_code == 422
     assert "s3cr3t" not in response.text

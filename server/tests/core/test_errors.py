@@ -44,7 +44,11 @@ def test_oversized_body_is_refused(staff):
 
 
 def test_unknown_route_has_the_error_shape(staff):
-    assert staff.get("/nothing").json() == {"code": "not_found", "detail": "Not Found", "params": {}}
+    assert staff.get("/nothing").json() == {
+        "code": "not_found",
+        "detail": "Not Found",
+        "params": {},
+    }
 
 
 def test_health_succeeds_when_the_database_answers(http_client):
@@ -53,7 +57,9 @@ def test_health_succeeds_when_the_database_answers(http_client):
 
 def test_unavailable_database_answers_503(settings):
     database_url = replace_database_name(settings.database_url, "lotwise_missing_database")
-    app = create_app(settings.model_copy(update={"database_url": database_url}), RecordingPublisher())
+    app = create_app(
+        settings.model_copy(update={"database_url": database_url}), RecordingPublisher()
+    )
 
     assert read_error(TestClient(app).get("/health")) == (503, "service_unavailable")
 

@@ -72,7 +72,9 @@ def test_row_cannot_be_written_into_another_center(database, manager, other_cent
     product = create_product(other_center_manager)
 
     with open_request_session(database, manager) as session:
-        session.add(ProductBarcode(center_id=product["center_id"], product_id=product["id"], code="X"))
+        session.add(
+            ProductBarcode(center_id=product["center_id"], product_id=product["id"], code="X")
+        )
         with pytest.raises(ProgrammingError, match="row-level security"):
             session.flush()
 
@@ -102,7 +104,9 @@ def test_request_role_has_no_privilege_on_owner_only_tables(database):
     assert accessible & OWNER_ONLY_RELATIONS == set()
 
 
-@pytest.mark.parametrize("statement", ["UPDATE movements SET quantity = 1", "DELETE FROM movements"])
+@pytest.mark.parametrize(
+    "statement", ["UPDATE movements SET quantity = 1", "DELETE FROM movements"]
+)
 def test_request_role_cannot_change_a_movement(database, admin, statement):
     record_entry(admin, create_product(admin), 5)
 

@@ -53,7 +53,9 @@ class TestWithTwoLots:
     def test_previewed_allocation_is_accepted(self, staff, product):
         allocation = preview_exit(staff, product, 7)["allocation"]
 
-        assert record_exit(staff, product, 7, expected_allocation=allocation)["total_quantity"] == "3"
+        assert (
+            record_exit(staff, product, 7, expected_allocation=allocation)["total_quantity"] == "3"
+        )
 
     def test_changed_allocation_posts_nothing_and_returns_the_new_one(self, staff, product):
         allocation = preview_exit(staff, product, 5)["allocation"]
@@ -99,7 +101,9 @@ class TestWithExpiredLot:
         assert get_lot_quantities(staff, product) == {"B": "5", "A": "4"}
 
     def test_skip_expired_counts_only_in_date_stock_as_available(self, staff, product):
-        assert post_exit(staff, product, 6, skip_expired=True).json()["detail"] == "Only 5 available"
+        assert (
+            post_exit(staff, product, 6, skip_expired=True).json()["detail"] == "Only 5 available"
+        )
 
 
 def test_short_stock_blocks_the_exit_and_records_no_movement(staff, product):

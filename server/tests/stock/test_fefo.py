@@ -11,7 +11,9 @@ def build_batch(lot, expiry_date, *, quantity=5, received_day=1):
 
 
 def allocate_lots(batches, quantity):
-    return [(taken.batch.lot, taken.quantity) for taken in allocate_fefo(batches, Decimal(quantity))]
+    return [
+        (taken.batch.lot, taken.quantity) for taken in allocate_fefo(batches, Decimal(quantity))
+    ]
 
 
 def test_earliest_expiry_is_taken_first():
