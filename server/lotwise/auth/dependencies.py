@@ -12,6 +12,7 @@ from lotwise.auth.context import CenterContext, CurrentUser
 from lotwise.auth.tokens import authenticate_token
 from lotwise.auth.users import build_session_expired_error
 from lotwise.core.clock import RequestTime
+from lotwise.core.database import commit_session
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -39,10 +40,10 @@ async def open_request_context(
         session = state.database.create_request_session(user_id=user.id, center_id=center.id)
         try:
             yield CenterContext(session, user, center, now)
-            await run_in_threadpool(session.commit)
         except BaseException:
             await run_in_threadpool(session.close)
             raise
+        await run_in_threadpool(commit_session, session)
 
 
 # The function scope commits before the response is sent, so a failed commit is not a 200.

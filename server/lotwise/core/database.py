@@ -73,6 +73,15 @@ def set_session_scope(session: Session, *, user_id: UUID, center_id: UUID) -> No
         session.connection().execute(SET_SCOPE, session.info["scope"])
 
 
+def commit_session(session: Session) -> None:
+    """Commit. After a failure the connection's state is unknown, so it leaves the pool."""
+    try:
+        session.commit()
+    except Exception:
+        session.invalidate()
+        raise
+
+
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
     """Call `callback` once the transaction has committed. Its failure is logged, never raised."""
     session.info.setdefault("commit_callbacks", []).append(callback)
