@@ -1,4 +1,4 @@
-import { act, render, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -50,4 +50,11 @@ export async function renderApp({
   await advanceTime();
   if (route) await navigateTo(route, params);
   return { api, device, user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }) };
+}
+
+/** Closes the app once its cache is stored, and starts it again on the same device. */
+export async function restartApp({ api, device }) {
+  await advanceTime(1_000);
+  screen.unmount();
+  return renderApp({ api, device, role: null });
 }
