@@ -1,3 +1,45 @@
 export const suppliers = {
-  errors: {},
+  title: 'Suppliers',
+  sharedHint: 'Shared by all your centers',
+  search: 'Name, tax ID or email',
+  add: 'Add supplier',
+  new: 'New supplier',
+  edit: 'Edit supplier',
+  editNamed: 'Edit {{name}}',
+  saved: 'Saved {{name}}',
+  offline: 'Connection needed to change suppliers',
+  call: 'Call {{name}}',
+  write: 'Email {{name}}',
+  noApp: 'No app on this phone can open {{address}}',
+  noEmail: 'No email address',
+  taxIdValue: 'Tax ID {{taxId}}',
+  empty: {
+    title: 'No suppliers yet',
+    message: 'Add the companies you buy from, to send them orders and record their deliveries.',
+    staffMessage: 'Ask a manager to add your suppliers.',
+  },
+  fields: {
+    name: 'Name',
+    taxId: 'Tax ID',
+    email: 'Email',
+    emailHint: 'Orders are sent to this address.',
+    phone: 'Phone',
+  },
+  select: {
+    label: 'Supplier',
+    placeholder: 'Choose a supplier',
+    none: 'No supplier',
+    loadFailed: 'Suppliers could not be loaded',
+  },
+  delete: {
+    action: 'Delete supplier',
+    title: 'Delete {{name}}?',
+    message:
+      'It will be removed from all your centers, and as the preferred supplier of their products.',
+    done: 'Deleted {{name}}',
+  },
+  errors: {
+    supplier_in_use: '{{name}} has orders or delivery notes, so it cannot be deleted',
+    supplier_not_found: 'This supplier no longer exists',
+  },
 };

@@ -1,3 +1,6 @@
+import { SupplierEditorScreen } from '@/screens/suppliers/SupplierEditorScreen';
+import { SuppliersScreen } from '@/screens/suppliers/SuppliersScreen';
+
 import type { ScreenMap } from '../types';
 
 export type SupplierRoutes = {
@@ -5,4 +8,7 @@ export type SupplierRoutes = {
   SupplierEditor: { supplierId?: string } | undefined;
 };
 
-export const supplierScreens: ScreenMap<SupplierRoutes> = {};
+export const supplierScreens: ScreenMap<SupplierRoutes> = {
+  Suppliers: SuppliersScreen,
+  SupplierEditor: SupplierEditorScreen,
+};

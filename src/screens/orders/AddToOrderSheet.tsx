@@ -1,0 +1,80 @@
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
+import { BottomSheet } from '@/components/dialogs/BottomSheet';
+import { QuantityStepper } from '@/components/form/QuantityStepper';
+import { FormFooter } from '@/components/layout/FormFooter';
+import { Notice } from '@/components/ui/Notice';
+import { useAddToOrderForm } from '@/hooks/orders/useAddToOrderForm';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { SupplierSelect } from '@/screens/suppliers/SupplierSelect';
+import { useGetProductSuggestionQuery } from '@/services/entities/orders';
+
+import { formatOrderedQuantities, formatSupply } from './orderTexts';
+
+interface AddToOrderSheetProps {
+  product: { id: string; name: string };
+  onClose: () => void;
+}
+
+export function AddToOrderSheet({ product, onClose }: AddToOrderSheetProps) {
+  const { t } = useTranslation('orders');
+  const isOnline = useIsOnline();
+  const query = useGetProductSuggestionQuery(product.id, { refetchOnMountOrArgChange: true });
+  const suggestion = query.data;
+  const { control, submit, isSubmitting } = useAddToOrderForm(product.id, suggestion, onClose);
+  const orderedText = suggestion && formatOrderedQuantities(suggestion);
+
+  return (
+    <BottomSheet
+      title={product.name}
+      subtitle={suggestion && formatSupply(suggestion)}
+      onClose={onClose}
+      footer={
+        <FormFooter
+          primary={{
+            label: t('addToOrder.submit'),
+            icon: 'add-shopping-cart',
+            disabled: !suggestion,
+            loading: isSubmitting,
+            onPress: submit,
+          }}
+          disabledReason={isOnline ? null : t('offline')}
+        />
+      }
+    >
+      {suggestion ? (
+        <>
+          <Controller
+            control={control}
+            name="quantity"
+            render={({ field, fieldState }) => (
+              <QuantityStepper
+                unit={suggestion.unit}
+                step={suggestion.pack_size ?? undefined}
+                value={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          {orderedText ? <Notice tone="info" icon="local-shipping" message={orderedText} /> : null}
+          <Controller
+            control={control}
+            name="supplier_id"
+            render={({ field, fieldState }) => (
+              <SupplierSelect
+                value={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </>
+      ) : (
+        <QueryPlaceholder query={query} rowCount={2} />
+      )}
+    </BottomSheet>
+  );
+}
