@@ -46,6 +46,7 @@ export const browserDevice: DeviceServices = {
     isAvailable: true,
     configureChannel: async () => {},
     getToken: async () => pushToken,
+    clearToken: async () => {},
     subscribeToTaps: (listener) => subscribeToWindowEvent('fake-push-tap', listener),
   },
   DatePicker: BrowserDatePicker,

@@ -38,6 +38,7 @@ function createPush() {
     launchData: null,
     configureChannel: jest.fn(async () => {}),
     getToken: async () => 'ExponentPushToken[test-device]',
+    clearToken: jest.fn(async () => {}),
     subscribeToTaps(listener) {
       if (push.launchData) listener(push.launchData);
       push.launchData = null;

@@ -95,6 +95,15 @@ describe('signing out', () => {
     expect(api.state.loginSessions.size).toBe(0);
   });
 
+  it('clears the push token when the server is unreachable', async () => {
+    const { api, device, user } = await renderApp();
+    api.isReachable = false;
+
+    await signOut(user);
+
+    expect(device.push.clearToken).toHaveBeenCalled();
+  });
+
   it.each([true, false])(
     'leaves nothing on the device (server reachable: %s)',
     async (isReachable) => {

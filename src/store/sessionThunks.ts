@@ -10,7 +10,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device, queryStorage }) => {
     try {
       await queryStorage.load();
-const [token, account] = await Promise.all([device.tokenStorage.getToken(), loadAccount()]);
+      const [token, account] = await Promise.all([device.tokenStorage.getToken(), loadAccount()]);
       dispatch(token && account ? signedIn({ token, account }) : signedOut());
     } catch (error) {
       console.warn('Could not read the stored session', error);
@@ -36,7 +36,11 @@ export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
 
 /** Ends the session on this device even if the server cannot be reached. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { device: { push } }) => {
+    if (push.isAvailable)
+      push
+        .clearToken()
+        .catch((error: unknown) => console.warn('Could not clear the push token', error));
     await dispatch(authApi.endpoints.logout.initiate(undefined, { track: false }));
     dispatch(signedOut());
   };

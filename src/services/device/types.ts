@@ -35,6 +35,8 @@ export interface PushService {
   getPermission: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
   getToken: () => Promise<string>;
+  /** Stops this device's pushes without a request to the Lotwise server. */
+  clearToken: () => Promise<void>;
   /** Reports each tapped notification once, including the one that launched the app. */
   subscribeToTaps: (listener: (data: PushData) => void) => Unsubscribe;
 }

@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { PushService } from '../types';
-import { toPermissionStatus } from './permissions';
+import { toPromptableStatus } from './permissions';
 
 const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId;
 const isAndroid = Platform.OS === 'android';
@@ -29,9 +29,14 @@ export const push: PushService = {
     });
   },
 
-  getPermission: () => Notifications.getPermissionsAsync().then(toPermissionStatus),
-  requestPermission: () => Notifications.requestPermissionsAsync().then(toPermissionStatus),
+  getPermission: () => Notifications.getPermissionsAsync().then(toPromptableStatus),
+  requestPermission: () => Notifications.requestPermissionsAsync().then(toPromptableStatus),
   getToken: async () => (await Notifications.getExpoPushTokenAsync({ projectId })).data,
+
+  async clearToken() {
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
 
   subscribeToTaps(listener) {
     function reportTap(response: Notifications.NotificationResponse) {
