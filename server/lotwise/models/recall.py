@@ -2,9 +2,9 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Index, text
-from sqlmodel import Field
+from sqlmodel import Field, col
 
-from lotwise.models.base import CenterRecord, build_center_key, build_center_reference
+from lotwise.models.base import CenterRecord, build_center_key, build_center_reference, generate_id
 
 
 class Recall(CenterRecord, table=True):
@@ -24,10 +24,16 @@ class Recall(CenterRecord, table=True):
         ),
     )
 
+    # Shared by the recalls that one action opened in several centers.
+    group_id: UUID = Field(default_factory=generate_id, index=True)
     product_id: UUID
     lot: str
     lot_key: str
+    comment: str = ""
     created_by: UUID = Field(foreign_key="users.id")
     created_at: datetime
     lifted_by: UUID | None = Field(default=None, foreign_key="users.id")
     lifted_at: datetime | None = None
+
+
+IS_ACTIVE_RECALL = col(Recall.lifted_at).is_(None)

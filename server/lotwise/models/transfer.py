@@ -3,7 +3,8 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index
-from sqlmodel import Field
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field, col
 
 from lotwise.models.base import (
     CenterRecord,
@@ -53,8 +54,18 @@ class TransferLine(CenterRecord, table=True):
     product_id: UUID
     product_name: str
     sku: str
-    barcode: str | None
+    # Each code with its `unit_count`, as pairs of strings.
+    barcodes: list[list[str]] = Field(sa_type=JSONB)
     unit: str
     lot: str
+    lot_key: str
     expiry_date: date | None
     quantity: QuantityColumn
+    # Set when the sender recalls the lot in transit, so that the recall follows the goods.
+    recall_group_id: UUID | None = None
+
+
+IS_TRANSFER_OF_LINE = (col(Transfer.center_id) == TransferLine.center_id) & (
+    col(Transfer.id) == TransferLine.transfer_id
+)
+IS_IN_TRANSIT = col(Transfer.status) == "in_transit"

@@ -1,3 +1,63 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from lotwise.auth.dependencies import ManagerContext, StaffContext
+from lotwise.core.pagination import Page, Pagination
+from lotwise.idempotency.dependencies import Idempotency
+from lotwise.recalls import lifting, opening, queries, trace
+from lotwise.recalls.schemas import (
+    LotTraceResponse,
+    RecallCoverageResponse,
+    RecallRequest,
+    RecallResponse,
+    RecallSummaryResponse,
+    RequiredLot,
+    TracedMovementResponse,
+)
 
 router = APIRouter(tags=["recalls"])
+
+LotQuery = Annotated[RequiredLot, Query()]
+
+
+@router.get("/lot-trace")
+def trace_lot(lot: LotQuery, context: StaffContext) -> LotTraceResponse:
+    return trace.trace_lot(context, lot)
+
+
+@router.get("/lot-trace/movements")
+def list_traced_movements(
+    lot: LotQuery, context: StaffContext, page: Pagination
+) -> Page[TracedMovementResponse]:
+    return trace.list_traced_movements(context, lot, page)
+
+
+@router.get("/recalls")
+def list_recalls(context: StaffContext, page: Pagination) -> Page[RecallSummaryResponse]:
+    return queries.list_recalls(context, page)
+
+
+@router.post("/recalls/preview")
+def preview_recall(body: RecallRequest, context: ManagerContext) -> RecallCoverageResponse:
+    return opening.preview_recall(context, body)
+
+
+@router.post("/recalls", status_code=201)
+def create_recall(
+    body: RecallRequest, context: ManagerContext, idempotency: Idempotency
+) -> RecallResponse:
+    return idempotency.run_once(RecallResponse, lambda: opening.create_recall(context, body))
+
+
+@router.get("/recalls/{recall_id}")
+def get_recall(recall_id: UUID, context: StaffContext) -> RecallResponse:
+    return queries.get_recall(context, recall_id)
+
+
+@router.post("/recalls/{recall_id}/lift")
+def lift_recall(
+    recall_id: UUID, context: ManagerContext, idempotency: Idempotency
+) -> RecallResponse:
+    return idempotency.run_once(RecallResponse, lambda: lifting.lift_recall(context, recall_id))

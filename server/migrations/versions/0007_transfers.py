@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects.postgresql import JSONB
 
 from lotwise.core.policies import AUTHORIZED_CENTER_ID, create_policy
 
@@ -49,11 +50,13 @@ def upgrade() -> None:
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("product_name", sa.String(), nullable=False),
         sa.Column("sku", sa.String(), nullable=False),
-        sa.Column("barcode", sa.String(), nullable=True),
+        sa.Column("barcodes", JSONB(), nullable=False),
         sa.Column("unit", sa.String(), nullable=False),
         sa.Column("lot", sa.String(), nullable=False),
+        sa.Column("lot_key", sa.String(), nullable=False),
         sa.Column("expiry_date", sa.Date(), nullable=True),
         sa.Column("quantity", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("recall_group_id", sa.Uuid(), nullable=True),
         sa.CheckConstraint("quantity > 0", name=op.f("ck_transfer_lines_quantity")),
         sa.ForeignKeyConstraint(
             ["center_id", "product_id"],

@@ -14,9 +14,11 @@ def upgrade() -> None:
         "recalls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("lot", sa.String(), nullable=False),
         sa.Column("lot_key", sa.String(), nullable=False),
+        sa.Column("comment", sa.String(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("lifted_by", sa.Uuid(), nullable=True),
@@ -31,6 +33,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recalls")),
         sa.UniqueConstraint("center_id", "id", name=op.f("uq_recalls_center_id_id")),
     )
+    op.create_index(op.f("ix_recalls_group_id"), "recalls", ["group_id"])
     op.create_index(
         op.f("ix_recalls_center_id_product_id_lot_key"),
         "recalls",

@@ -1,0 +1,3 @@
+from tests.support.centers import pair
+
+__all__ = ["pair"]
