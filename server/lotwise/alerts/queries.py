@@ -2,7 +2,7 @@
 
 from datetime import date
 from decimal import Decimal
-from typing import Annotated, Any, get_args
+from typing import Annotated, Any, NamedTuple, get_args
 from uuid import UUID
 
 from pydantic import Field
@@ -19,10 +19,6 @@ from lotwise.models.stock import IS_BATCH_OF_PRODUCT, IS_IN_STOCK, Batch
 
 URGENCIES: tuple[Urgency, ...] = get_args(Urgency)
 EXPIRED, OUT_OF_STOCK, BELOW_MIN, EXPIRING = range(len(URGENCIES))
-
-SortKey = tuple[
-    Annotated[int, Field(ge=EXPIRED, le=EXPIRING)], Annotated[Decimal, Field(max_digits=20)], UUID
-]
 
 TODAY = bindparam("today", type_=Date)
 IS_EXPIRING_BATCH = IS_IN_STOCK & (col(Batch.expiry_date) <= bindparam("expiry_warning_date"))
@@ -72,6 +68,12 @@ OPEN_ALERTS = union_all(BELOW_MIN_ROWS, EXPIRING_ROWS).subquery("open_alerts")
 SORT_COLUMNS = (OPEN_ALERTS.c.urgency_index, OPEN_ALERTS.c.remainder, OPEN_ALERTS.c.id)
 
 
+class SortKey(NamedTuple):
+    urgency_index: Annotated[int, Field(ge=EXPIRED, le=EXPIRING)]
+    remainder: Annotated[Decimal, Field(max_digits=20)]
+    id: UUID
+
+
 def select_with_products(alerts: FromClause) -> Select[Any]:
     """Add the product's columns to rows of `OPEN_ALERTS`, after these have been limited."""
     is_product_of_alert = (col(Product.center_id) == alerts.c.center_id) & (
@@ -106,7 +108,7 @@ def list_alerts(
     if kind:
         alerts = alerts.where(OPEN_ALERTS.c.kind == kind)
     if sort_key := page.decode_cursor(SortKey):
-        alerts = alerts.where(tuple_(*SORT_COLUMNS) > sort_key)
+        alerts = alerts.where(tuple_(*SORT_COLUMNS) > tuple_(*sort_key))
     statement = select_with_products(alerts.subquery())
     rows = context.session.connection().execute(statement, build_date_parameters(context)).all()
     sort_keys = {row.id: (row.urgency_index, row.remainder, row.id) for row in rows}

@@ -68,7 +68,7 @@ def resolve_alerts(session: Session, alert_ids: Sequence[UUID]) -> None:
         )
 
 
-def build_push(low_products: Sequence[Row[Any]]) -> Push:
+def build_push(low_products: Sequence[Row[*tuple[Any, ...]]]) -> Push:
     if len(low_products) > 1:
         return BelowMinSummaryPush(product_count=len(low_products))
     product = low_products[0]

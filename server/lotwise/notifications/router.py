@@ -1,8 +1,9 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import partial
+from http import HTTPStatus
 
-from fastapi import APIRouter, FastAPI, WebSocket
+from fastapi import APIRouter, FastAPI, HTTPException, WebSocket
 
 from lotwise.auth.dependencies import SignedInUser
 from lotwise.core.dependencies import AppDatabase, AppSettings
@@ -10,7 +11,7 @@ from lotwise.notifications import devices
 from lotwise.notifications.access import find_valid_access
 from lotwise.notifications.hub import LiveHub
 from lotwise.notifications.live_socket import serve_socket
-from lotwise.notifications.schemas import DeviceRequest
+from lotwise.notifications.schemas import DeviceRequest, LiveMessage
 
 
 @asynccontextmanager
@@ -29,6 +30,20 @@ router = APIRouter(tags=["notifications"], lifespan=run_live_hub)
 @router.post("/devices", status_code=204)
 def register_device(body: DeviceRequest, user: SignedInUser, database: AppDatabase) -> None:
     devices.register_device(database, user, token=body.token)
+
+
+@router.get("/live", response_description="Each message of the WebSocket")
+async def require_websocket_upgrade() -> LiveMessage:
+    """A WebSocket with the changes of one center.
+
+    The client's first message is `{"token": ..., "center_id": ...}`. The server closes with 4403
+    if the login session is not valid, or if the role in the center is missing or has changed.
+    """
+    raise HTTPException(
+        HTTPStatus.UPGRADE_REQUIRED,
+        "/live must be opened as a WebSocket; a proxy must forward the Upgrade header",
+        headers={"Upgrade": "websocket"},
+    )
 
 
 @router.websocket("/live")

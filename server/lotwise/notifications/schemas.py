@@ -2,7 +2,7 @@ from enum import IntEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import RootModel, StringConstraints
 
 from lotwise.core.schemas import RequestModel, ResponseModel, Storable
 from lotwise.notifications.publisher import LiveResource
@@ -39,6 +39,10 @@ class ChangeMessage(ResponseModel):
     type: Literal["change"] = "change"
     resource: LiveResource
     ids: list[UUID] | None
+
+
+class LiveMessage(RootModel[ReadyMessage | HeartbeatMessage | ChangeMessage]):
+    """What the server sends over the WebSocket."""
 
 
 class CloseCode(IntEnum):

@@ -9,7 +9,7 @@ import pytest
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
-from tests.support.api import create_product, record_entry, record_exit
+from tests.support.api import create_product, read_error, record_entry, record_exit
 from tests.support.deployment import Deployment
 from tests.support.processes import wait_until
 
@@ -169,3 +169,7 @@ def test_events_resume_when_redis_is_back(deployment, manager, staff_socket):
     product = create_product(manager)
 
     assert receive_change(staff_socket, "products")["ids"] == [product["id"]]
+
+
+def test_plain_request_is_told_to_upgrade(http_client):
+    assert read_error(http_client.get("/live")) == (426, "upgrade_required")
