@@ -19,6 +19,7 @@ from lotwise.core.database import Database
 from lotwise.core.settings import DatabaseSettings, load_settings
 from lotwise.models.organization import Center, CenterType, Organization
 from lotwise.models.user import Membership, Role, User
+from lotwise.spreadsheets.commands import import_products
 
 app = typer.Typer(
     help="Manage Lotwise's organizations, centers and accounts. Needs DATABASE_URL.",
@@ -161,3 +162,6 @@ def list_users() -> None:
             access = (membership.center_id, membership.role) if membership else ("-", "-")
             fields = (user.id, user.email, user.display_name, status, *access)
             typer.echo("\t".join(map(str, fields)))
+
+
+app.command()(import_products)

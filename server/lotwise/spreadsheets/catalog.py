@@ -23,9 +23,9 @@ def load_product_values(session: Session) -> dict[UUID, ProductValues]:
     """Return the active products by id, in name order."""
     barcodes: defaultdict[UUID, dict[str, Decimal]] = defaultdict(dict)
     for product_id, code, unit_count in session.exec(
-        select(ProductBarcode.product_id, ProductBarcode.code, ProductBarcode.unit_count).order_by(
-            col(ProductBarcode.position), col(ProductBarcode.id)
-        )
+        select(
+            col(ProductBarcode.product_id), col(ProductBarcode.code), col(ProductBarcode.unit_count)
+        ).order_by(col(ProductBarcode.position), col(ProductBarcode.id))
     ):
         barcodes[product_id][code] = unit_count
 

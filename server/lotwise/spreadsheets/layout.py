@@ -17,7 +17,12 @@ from lotwise.spreadsheets.parsing.table import (
     get_sheet,
     propose_mapping,
 )
-from lotwise.spreadsheets.schemas import ImportColumnResponse, ImportLayoutResponse, ImportOptions, TableOptions
+from lotwise.spreadsheets.schemas import (
+    ImportColumnResponse,
+    ImportLayoutResponse,
+    ImportOptions,
+    TableOptions,
+)
 
 SAMPLE_COUNT = 3
 

@@ -8,7 +8,12 @@ from lotwise.core.xlsx import XlsxResponse
 from lotwise.idempotency.dependencies import Idempotency
 from lotwise.models.user import Language
 from lotwise.spreadsheets import layout, movement_export, service, stock_export
-from lotwise.spreadsheets.schemas import ImportLayoutResponse, ImportOptions, ImportResponse, TableOptions
+from lotwise.spreadsheets.schemas import (
+    ImportLayoutResponse,
+    ImportOptions,
+    ImportResponse,
+    TableOptions,
+)
 
 router = APIRouter(tags=["spreadsheets"])
 

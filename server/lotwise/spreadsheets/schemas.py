@@ -8,6 +8,10 @@ from lotwise.spreadsheets.parsing.headings import ImportField
 from lotwise.spreadsheets.parsing.numbers import DecimalSeparator
 
 MAX_LISTED_ERROR_COUNT = 1000
+COLUMNS_DESCRIPTION = (
+    "The field of each column from A on, empty to ignore a column: `sku,name,,quantity`. "
+    "Default: taken from the headings."
+)
 
 
 def validate_columns(columns: str) -> str:
@@ -26,10 +30,7 @@ class TableOptions(BaseModel):
 
 class ImportOptions(TableOptions):
     columns: Annotated[str, AfterValidator(validate_columns)] | None = Field(
-        None,
-        max_length=1000,
-        description="The field of each column from A on, empty to ignore a column: "
-        "`sku,name,,quantity`. Default: taken from the headings.",
+        None, max_length=1000, description=COLUMNS_DESCRIPTION
     )
     date_order: DateOrder | None = None
     decimal_separator: DecimalSeparator | None = None
@@ -73,4 +74,6 @@ class ImportResponse(ResponseModel):
     ignored_lot_count: int
     invalid_row_count: int
     error_count: int
-    errors: list[ImportRowErrorResponse] = Field(description=f"The first {MAX_LISTED_ERROR_COUNT} errors.")
+    errors: list[ImportRowErrorResponse] = Field(
+        description=f"The first {MAX_LISTED_ERROR_COUNT} errors."
+    )

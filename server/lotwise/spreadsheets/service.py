@@ -14,7 +14,7 @@ from lotwise.products.columns import IS_ACTIVE_PRODUCT
 from lotwise.spreadsheets import storage
 from lotwise.spreadsheets.catalog import load_stored_products, load_supplier_ids
 from lotwise.spreadsheets.layout import create_row_parser
-from lotwise.spreadsheets.parsing.errors import InvalidValueError, RowError
+from lotwise.spreadsheets.parsing.errors import InvalidValueError, RowError, describe_row_error
 from lotwise.spreadsheets.planning import ImportPlan, PlannedProduct
 from lotwise.spreadsheets.schemas import (
     MAX_LISTED_ERROR_COUNT,
@@ -24,11 +24,23 @@ from lotwise.spreadsheets.schemas import (
 )
 
 
+class InvalidRowsError(InvalidInputError):
+    def __init__(self, report: ImportResponse) -> None:
+        first = report.errors[0]
+        super().__init__(
+            "spreadsheet_has_errors",
+            f"Nothing was imported. {describe_row_error(first.row, first.column, first.detail)}",
+            error_count=report.error_count,
+            errors=report.errors,
+        )
+        self.report = report
+
+
 def import_products(
     context: CenterContext,
     content: bytes,
     options: ImportOptions,
-    report_progress: storage.ProgressCallback = lambda written_count, total_count: None,
+    report_progress: storage.ProgressCallback = lambda ratio: None,
 ) -> ImportResponse:
     plan, errors = _plan_import(context, content, options)
     supplier_ids = load_supplier_ids(context.session)
@@ -37,12 +49,7 @@ def import_products(
     if options.dry_run:
         return report
     if errors and not options.skip_invalid_rows:
-        raise InvalidInputError(
-            "spreadsheet_has_errors",
-            f"Nothing was imported. {errors[0]}",
-            error_count=report.error_count,
-            errors=report.errors,
-        )
+        raise InvalidRowsError(report)
 
     try:
         supplier_ids |= storage.create_suppliers(context, new_supplier_names)
@@ -102,5 +109,8 @@ def _build_report(
         ignored_lot_count=plan.ignored_lot_count,
         invalid_row_count=len({error.row for error in errors}),
         error_count=len(errors),
-        errors=[ImportRowErrorResponse.model_validate(error) for error in errors[:MAX_LISTED_ERROR_COUNT]],
+        errors=[
+            ImportRowErrorResponse.model_validate(error)
+            for error in errors[:MAX_LISTED_ERROR_COUNT]
+        ],
     )

@@ -22,7 +22,7 @@ BARCODE_FIELDS = list(chain.from_iterable(UNIT_COUNT_FIELDS.items()))
 def export_stock(session: Session, language: Language) -> bytes:
     batches: defaultdict[UUID, list[Sequence[XlsxValue]]] = defaultdict(list)
     for product_id, *batch_cells in session.exec(
-        select(Batch.product_id, Batch.quantity, Batch.lot, Batch.expiry_date)
+        select(col(Batch.product_id), col(Batch.quantity), col(Batch.lot), col(Batch.expiry_date))
         .where(IS_IN_STOCK)
         .order_by(col(Batch.expiry_date), col(Batch.received_at), col(Batch.id))
     ):

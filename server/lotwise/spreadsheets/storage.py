@@ -21,8 +21,8 @@ from lotwise.products.skus import generate_skus
 from lotwise.spreadsheets.planning import PlannedProduct, ProductValues
 from lotwise.stock.posting import NewBatch, StockChange, post_operation
 
-# Receives the number of products written so far, and their total.
-ProgressCallback = Callable[[int, int], None]
+# Receives the share of the products that has been written, from 0 to 1.
+ProgressCallback = Callable[[float], None]
 
 CHUNK_PRODUCT_COUNT = 2500
 UPDATE_PRODUCT = update(Product).where(col(Product.id) == bindparam("product_id"))
@@ -38,6 +38,10 @@ def create_suppliers(context: CenterContext, names: Sequence[str]) -> dict[str, 
         for name in names
     ]
     insert_rows(context.session, Supplier, [supplier.model_dump() for supplier in suppliers])
+    if suppliers:
+        ids = [supplier.id for supplier in suppliers]
+        for center in context.user.centers:
+            queue_live_event(context.session, center_id=center.id, resource="suppliers", ids=ids)
     return {supplier.search_text: supplier.id for supplier in suppliers}
 
 
@@ -59,7 +63,7 @@ def write_products(
             product_ids=[product.id for product in chunk],
             notify=False,
         )
-        report_progress(start + len(chunk), len(products))
+        report_progress((start + len(chunk)) / len(products))
     product_ids = [product.id for product in products]
     queue_live_event(
         context.session, center_id=context.center.id, resource="products", ids=product_ids

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.spreadsheets.requests import import_file, list_product_values, post_import
+from tests.spreadsheets.api import import_file, list_product_values, post_import
 from tests.support.api import (
     create_product,
     get_lot_quantities,

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.spreadsheets.requests import import_file, list_error_codes, list_product_values
+from tests.spreadsheets.api import import_file, list_error_codes, list_product_values
 from tests.support.api import create_product, read_json, record_entry
 
 

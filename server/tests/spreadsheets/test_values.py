@@ -83,7 +83,7 @@ def test_invalid_cell_is_reported_with_row_column_and_cause(heading, cell, expec
 def test_lot_without_a_quantity_is_an_error():
     _, [error] = parse_file("Name,Quantity,Lot\nGauze,,L1")
 
-    assert str(error) == "Row 2, column Quantity: A lot or expiry needs a quantity"
+    assert (error.column, error.detail) == ("Quantity", "A lot or expiry needs a quantity")
 
 
 def test_unquoted_delimiter_is_an_error():

@@ -91,6 +91,6 @@ class RowError:
     def detail(self) -> str:
         return ROW_MESSAGES[self.code].format(**self.params)
 
-    def __str__(self) -> str:
-        column = f", column {self.column}" if self.column else ""
-        return f"Row {self.row}{column}: {self.detail}"
+
+def describe_row_error(row: int, column: str | None, detail: str) -> str:
+    return f"Row {row}, column {column}: {detail}" if column else f"Row {row}: {detail}"

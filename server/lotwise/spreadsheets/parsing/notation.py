@@ -49,7 +49,7 @@ def _infer_notation(
                     row=next(row.number for row in table.rows if row.get_cell(index) == cell),
                     column=table.get_column_label(index),
                     value=cell,
-                    **readings,
+                    **{str(notation): reading for notation, reading in readings.items()},
                 )
     if ambiguity and len(proof_counts) != 1:
         raise ambiguity

@@ -12,13 +12,17 @@ from lotwise.spreadsheets.parsing.errors import InvalidValueError
 DecimalSeparator = Literal["point", "comma"]
 
 MAX_DECIMAL_PLACES = 3
+DECIMAL_AND_GROUP_MARKS: dict[DecimalSeparator, tuple[str, str]] = {
+    "point": (".", ","),
+    "comma": (",", "."),
+}
 NUMBER_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
     separator: re.compile(
         rf"(?P<sign>[-+]?)(?=.?\d)(?P<whole>[1-9]\d{{0,2}}(?:[ '’{group}]\d{{3}})+|\d*)"
         rf"(?:[{mark}](?P<fraction>\d*))?(?P<exponent>[eE][-+]?\d{{1,2}})?",
         re.ASCII,
     )
-    for separator, mark, group in (("point", ".", ","), ("comma", ",", "."))
+    for separator, (mark, group) in DECIMAL_AND_GROUP_MARKS.items()
 }
 
 
