@@ -8,7 +8,13 @@ from lotwise.auth.context import CenterContext
 from lotwise.core.errors import ConflictError
 from lotwise.models.delivery_note import DeliveryNote, DeliveryNoteStatus
 from lotwise.models.order import PurchaseOrder
-from lotwise.orders.records import lock_order, mark_order_changed, queue_order_event, require_status
+from lotwise.orders.records import (
+    lock_order,
+    mark_order_changed,
+    queue_on_order_event,
+    queue_order_event,
+    require_status,
+)
 
 
 def cancel_order(context: CenterContext, order_id: UUID) -> None:
@@ -17,6 +23,8 @@ def cancel_order(context: CenterContext, order_id: UUID) -> None:
         return
     require_status(order, "draft", "sent")
     require_no_pending_note(context, order)
+    if order.status == "sent":
+        queue_on_order_event(context.session, order)
     order.status = "cancelled"
     mark_order_changed(context.session, order)
 
@@ -29,6 +37,7 @@ def close_order(context: CenterContext, order_id: UUID) -> None:
         return
     require_no_pending_note(context, order)
     order.closed_at = context.now
+    queue_on_order_event(context.session, order)
     mark_order_changed(context.session, order)
 
 

@@ -39,7 +39,7 @@ def load_order_document(session: Session, *, order_id: UUID, user_id: UUID) -> O
 
 def load_document_lines(session: Session, order: PurchaseOrder) -> list[DocumentLine]:
     rows = session.exec(
-        select(Product, OrderLine.quantity)
+        select(Product, col(OrderLine.quantity))
         .join(OrderLine, IS_ORDER_LINE_OF_PRODUCT)
         .where(OrderLine.center_id == order.center_id, OrderLine.order_id == order.id)
         .order_by(col(OrderLine.position))

@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, select
 
 from lotwise.core.clock import get_utc_now
 from lotwise.core.errors import ConflictError, NotFoundError
-from lotwise.models.order import OrderStatus, PurchaseOrder
+from lotwise.models.order import OrderLine, OrderStatus, PurchaseOrder
 from lotwise.notifications.events import queue_live_event
 
 
@@ -46,3 +46,9 @@ def mark_order_changed(session: Session, order: PurchaseOrder) -> None:
 
 def queue_order_event(session: Session, order: PurchaseOrder) -> None:
     queue_live_event(session, center_id=order.center_id, resource="orders", ids=[order.id])
+
+
+def queue_on_order_event(session: Session, order: PurchaseOrder) -> None:
+    """Announce that the quantity on order changed for the order's products."""
+    product_ids = session.exec(select(OrderLine.product_id).where(OrderLine.order_id == order.id))
+    queue_live_event(session, center_id=order.center_id, resource="products", ids=product_ids.all())

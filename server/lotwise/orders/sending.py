@@ -12,6 +12,7 @@ from lotwise.orders.receipts import get_outstanding_quantities
 from lotwise.orders.records import (
     lock_order,
     mark_order_changed,
+    queue_on_order_event,
     require_status,
     require_unchanged,
 )
@@ -36,13 +37,18 @@ def send_order(
     if not get_outstanding_quantities(context.session, order):
         raise InvalidInputError("order_empty", "Add a product before sending", field="lines")
 
-    order.status = "sent"
-    order.sent_at = context.now
-    order.sent_by = context.user.id
+    mark_order_sent(context, order)
     recipient = get_supplier_email(context, order)
     if body.send_email and recipient and is_email_configured(settings):
         queue_order_email(context, order, recipient)
+
+
+def mark_order_sent(context: CenterContext, order: PurchaseOrder) -> None:
+    order.status = "sent"
+    order.sent_at = context.now
+    order.sent_by = context.user.id
     mark_order_changed(context.session, order)
+    queue_on_order_event(context.session, order)
 
 
 def resend_order_email(context: CenterContext, settings: Settings, order_id: UUID) -> None:

@@ -1,9 +1,10 @@
 """Works out how much of each product to order."""
 
 from decimal import ROUND_CEILING, Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, func, select, tuple_
+from sqlalchemy import Executable, SQLColumnExpression, func, select, tuple_
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
@@ -15,12 +16,12 @@ from lotwise.models.product import Product
 from lotwise.models.stock import TOTAL_QUANTITY
 from lotwise.orders.schemas import SuggestionResponse
 
-PRODUCT_COLUMNS = (
+PRODUCT_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
     col(Product.id).label("product_id"),
     col(Product.name).label("product_name"),
     col(Product.unit),
 )
-SUPPLY_COLUMNS = (
+SUPPLY_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
     col(Product.pack_size),
     col(Product.max_level),
     col(Product.supplier_id).label("preferred_supplier_id"),

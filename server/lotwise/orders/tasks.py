@@ -52,7 +52,7 @@ def deliver_order_email(session: Session, message: OutboxMessage, *, settings: S
     document = load_order_document(session, order_id=order.id, user_id=user_id)
     email = build_order_email(document, email_from=settings.email_from, message_id=message.id)
     try:
-        send_email(email, smtp_url=settings.smtp_url)
+        send_email(email, smtp_url=settings.smtp_url.get_secret_value())
     except (SMTPException, OSError) as error:
         raise TemporaryDeliveryError(repr(error)) from error
     set_email_status(session, message, email_status="sent")

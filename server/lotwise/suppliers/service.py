@@ -10,6 +10,7 @@ from lotwise.auth.context import CenterContext
 from lotwise.core.errors import ConflictError, NotFoundError
 from lotwise.core.pagination import Page, PageRequest
 from lotwise.core.text import normalize_search_text
+from lotwise.models.organization import Center
 from lotwise.models.supplier import Supplier
 from lotwise.notifications.events import queue_live_event
 from lotwise.suppliers.schemas import SupplierCreateRequest, SupplierResponse, SupplierUpdateRequest
@@ -77,7 +78,7 @@ def load_supplier(context: CenterContext, supplier_id: UUID, *, lock: bool = Fal
 
 
 def queue_supplier_event(context: CenterContext, supplier_id: UUID) -> None:
-    for center in context.user.centers:
+    for center_id in context.session.exec(select(Center.id)).all():
         queue_live_event(
-            context.session, center_id=center.id, resource="suppliers", ids=[supplier_id]
+            context.session, center_id=center_id, resource="suppliers", ids=[supplier_id]
         )

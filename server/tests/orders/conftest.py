@@ -1,4 +1,5 @@
 import pytest
+from pydantic import SecretStr
 
 from tests.support.api import create_product
 from tests.support.orders import create_order, create_sent_order, create_supplier
@@ -27,5 +28,5 @@ def sent_order(manager, supplier, product):
 @pytest.fixture
 def email_settings(settings, monkeypatch):
     """Make the API queue emails. Only a worker connects to the SMTP server."""
-    monkeypatch.setattr(settings, "smtp_url", "smtp://127.0.0.1")
+    monkeypatch.setattr(settings, "smtp_url", SecretStr("smtp://127.0.0.1"))
     monkeypatch.setattr(settings, "email_from", "orders@lotwise.example")

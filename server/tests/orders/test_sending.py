@@ -95,3 +95,10 @@ def test_resend_needs_an_address(manager, supplier, sent_order, email_settings):
 
 def test_draft_cannot_be_resent(manager, draft, email_settings):
     assert read_error(post_order_action(manager, draft, "resend")) == (409, "order_status_conflict")
+
+
+def test_sending_announces_the_ordered_products(manager, product, draft, publisher):
+    send_order(manager, draft)
+
+    (event,) = [event for event in publisher.events if event.resource == "products"]
+    assert [str(product_id) for product_id in event.ids] == [product["id"]]
