@@ -11,6 +11,7 @@ const UPPER_LAYERS = ['screens', 'navigation', 'hooks', 'store'];
 module.exports = defineConfig([
   globalIgnores(['server', '.dev', '**/dist', '**/.expo', 'src/models/api.generated.ts']),
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
