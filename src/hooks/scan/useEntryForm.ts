@@ -1,0 +1,86 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { useUndo } from '@/hooks/movements/useUndo';
+import { translateError } from '@/locales/translateError';
+import type { Product } from '@/models/products';
+import type { EntryRequest, ScanResult } from '@/models/scan';
+import { useRecordEntryMutation } from '@/services/entities/scan';
+import { formatQuantity } from '@/utils/quantities';
+import { formatQuantityWithUnit } from '@/utils/units';
+import { expiryRule, optionalTextRule, quantityRule } from '@/utils/validation';
+
+import { useStockWrite } from './useStockWrite';
+
+const entrySchema = object({
+  quantity: quantityRule(),
+  lot: optionalTextRule(100),
+  expiry: expiryRule(),
+});
+
+export type EntryForm = ReturnType<typeof useEntryForm>;
+
+export function useEntryForm(product: Product, result: ScanResult | undefined, onSaved: () => void) {
+  const { t } = useTranslation('scan');
+  const showUndoToast = useUndo();
+  const [recordEntry] = useRecordEntryMutation();
+  const [pastExpiryEntry, setPastExpiryEntry] = useState<EntryRequest | null>(null);
+
+  const scan = result?.product.scan;
+  const scannedQuantity = result?.product.entry_quantity ?? '1';
+  const { control, formState, handleSubmit, resetField, setError } = useForm({
+    resolver: yupResolver(entrySchema),
+    defaultValues: { quantity: scannedQuantity, lot: scan?.lot ?? '', expiry: scan?.expiry_date ?? '' },
+  });
+
+  // The second barcode of a split label fills only the fields that it carries.
+  useEffect(() => {
+    if (scan?.lot) resetField('lot', { defaultValue: scan.lot });
+    if (scan?.expiry_date) resetField('expiry', { defaultValue: scan.expiry_date });
+    if (scan?.quantity) resetField('quantity', { defaultValue: scannedQuantity });
+  }, [scan, scannedQuantity, resetField]);
+
+  const write = useStockWrite({
+    send: (body: EntryRequest, idempotencyKey) => recordEntry({ body, idempotencyKey }).unwrap(),
+    onSuccess({ operation_id, total_quantity }, { quantity }) {
+      const message = t('entry.saved', {
+        quantity: formatQuantityWithUnit(String(quantity), product.unit),
+        total: formatQuantity(total_quantity),
+      });
+      showUndoToast(message, operation_id);
+      onSaved();
+    },
+    onError(error, body) {
+      if (error.code === 'past_expiry_unconfirmed') setPastExpiryEntry(body);
+      else if (error.code === 'lot_recalled') setError('lot', { message: translateError(error) });
+      else return false;
+      return true;
+    },
+  });
+
+  return {
+    control,
+    write,
+    hasTypedText: Boolean(formState.dirtyFields.lot || formState.dirtyFields.expiry),
+    submit: handleSubmit(({ quantity, lot, expiry }) =>
+      write.submit({
+        product_id: product.id,
+        quantity,
+        lot,
+        expiry_date: expiry || null,
+        scanned_code: result?.code,
+        serial_number: scan?.serial_number,
+      }),
+    ),
+    /** The past expiry date that awaits the user's confirmation. */
+    pastExpiryDate: pastExpiryEntry?.expiry_date,
+    cancelPastExpiry: () => setPastExpiryEntry(null),
+    confirmPastExpiry() {
+      if (pastExpiryEntry) write.submit({ ...pastExpiryEntry, confirm_expired: true });
+      setPastExpiryEntry(null);
+    },
+  };
+}

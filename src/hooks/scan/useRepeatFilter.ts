@@ -1,0 +1,27 @@
+import { useEffect, useRef } from 'react';
+
+/** How long a code must be out of view before it counts as another package. */
+export const REPEAT_INTERVAL_MS = 1_000;
+
+/**
+ * Returns a predicate that accepts a code once, although the camera reports it in every frame.
+ * The interval starts again after a pause, because a package is usually still in
+ * view when its form closes.
+ */
+export function useRepeatFilter(isPaused: boolean): (code: string) => boolean {
+  const lastSeenTimes = useRef(new Map<string, number>());
+
+  useEffect(() => {
+    for (const code of lastSeenTimes.current.keys()) lastSeenTimes.current.set(code, Date.now());
+  }, [isPaused]);
+
+  return function isNewCode(code) {
+    const now = Date.now();
+    for (const [seenCode, time] of lastSeenTimes.current) {
+      if (now - time >= REPEAT_INTERVAL_MS) lastSeenTimes.current.delete(seenCode);
+    }
+    const isRepeat = lastSeenTimes.current.has(code);
+    lastSeenTimes.current.set(code, now);
+    return !isRepeat;
+  };
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Stack } from '@/components/layout/Stack';
+import { AppText } from '@/components/ui/AppText';
+import { useTheme } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+import { CameraLabel, CameraTextButton } from './CameraControls';
+import { Viewfinder } from './Viewfinder';
+
+export interface AimingGuideProps {
+  /** Replaces the default instruction. Null hides it, and the search button. */
+  hint?: string | null;
+  isBusy?: boolean;
+  onSearch?: () => void;
+}
+
+/** Stays in the upper half of the camera, so that neither a sheet nor a toast covers it. */
+export function AimingGuide({ hint, isBusy, onSearch }: AimingGuideProps) {
+  const { t } = useTranslation('scan');
+  const { colors } = useTheme();
+  return (
+    <Stack fill gap="lg" align="center" style={styles.guide}>
+      <View style={styles.topSpace} />
+      <Viewfinder />
+      <Stack gap="md" align="center" style={styles.instructions}>
+        {hint !== null && (
+          <CameraLabel>
+            {isBusy && <ActivityIndicator aria-hidden size="small" color={colors.onSolid} />}
+            <AppText variant="small" color="onSolid" align="center" aria-live="polite" style={styles.hint}>
+              {isBusy ? t('camera.lookingUp') : (hint ?? t('camera.hint'))}
+            </AppText>
+          </CameraLabel>
+        )}
+        {hint !== null && onSearch && <CameraTextButton icon="search" label={t('camera.search')} onPress={onSearch} />}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: { paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  topSpace: { flex: 1 },
+  instructions: { flex: 7, pointerEvents: 'box-none' },
+  hint: { flexShrink: 1 },
+});

@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AppButtonProps } from '@/components/buttons/AppButton';
+import { BottomSheet } from '@/components/dialogs/BottomSheet';
+import { ConfirmModal } from '@/components/dialogs/ConfirmModal';
+import { UnsavedChangesModal } from '@/components/dialogs/UnsavedChangesModal';
+import { FormFooter } from '@/components/layout/FormFooter';
+import { Notice } from '@/components/ui/Notice';
+import type { StockWriteStatus } from '@/hooks/scan/useStockWrite';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import type { Product } from '@/models/products';
+import type { ScanResult } from '@/models/scan';
+import { formatExpiredNote } from '@/screens/products/productTexts';
+import { joinDetails } from '@/utils/text';
+import { formatQuantityWithUnit } from '@/utils/units';
+
+export interface ProductSheetProps {
+  product: Product;
+  /** The scan that identified `product`, if there was one. */
+  result?: ScanResult;
+  onClose: () => void;
+}
+
+interface MovementSheetProps extends Omit<ProductSheetProps, 'result'> {
+  write: StockWriteStatus;
+  action: AppButtonProps;
+  disabledReason?: string;
+  hasUnsavedText?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of an entry or an exit. An unanswered write replaces the form until it is resolved. */
+export function MovementSheet({ product, write, action, disabledReason, hasUnsavedText, onClose, children }: MovementSheetProps) {
+  const { t } = useTranslation('scan');
+  const isOnline = useIsOnline();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const { isPending, retry } = write;
+
+  const stockText = t('sheet.inStock', { quantity: formatQuantityWithUnit(product.total_quantity, product.unit) });
+  const stay = () => setIsLeaving(false);
+
+  function requestClose() {
+    if (isPending) return;
+    if (retry || hasUnsavedText) setIsLeaving(true);
+    else onClose();
+  }
+
+  return (
+    <BottomSheet
+      title={product.name}
+      subtitle={joinDetails(product.sku, `${stockText} ${formatExpiredNote(product) ?? ''}`.trim())}
+      onClose={requestClose}
+      footer={
+        retry ? (
+          <FormFooter primary={{ label: t('unanswered.retry'), icon: 'refresh', loading: isPending, onPress: retry }} />
+        ) : (
+          <FormFooter
+            primary={{ ...action, loading: isPending || action.loading }}
+            disabledReason={isOnline || isPending ? disabledReason : t('errors.offline')}
+          />
+        )
+      }
+    >
+      {retry ? <Notice tone="warning" icon="sync-problem" title={t('unanswered.title', { action: action.label })} message={t('unanswered.message')} /> : children}
+      {isLeaving && !retry && <UnsavedChangesModal onLeave={onClose} onStay={stay} />}
+      {isLeaving && retry && (
+        <ConfirmModal
+          title={t('unanswered.leaveTitle')}
+          message={t('unanswered.leaveMessage')}
+          confirmLabel={t('unsavedChanges.leave')}
+          onConfirm={onClose}
+          onCancel={stay}
+        />
+      )}
+    </BottomSheet>
+  );
+}

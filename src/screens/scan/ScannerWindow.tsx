@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppButton } from '@/components/buttons/AppButton';
+import { ToastHost } from '@/components/dialogs/toast';
+import { Stack } from '@/components/layout/Stack';
+import { AppText } from '@/components/ui/AppText';
+import { createStyles } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+import { CameraLabel } from './CameraControls';
+
+/** The full-screen window around a scanner. It is hidden while another screen has the focus. */
+export function ScannerWindow({ onClose, children }: { onClose: () => void; children: ReactNode }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const isFocused = useIsFocused();
+
+  return (
+    <Modal visible={isFocused} statusBarTranslucent navigationBarTranslucent animationType="none" onRequestClose={onClose}>
+      {children}
+      <View style={[styles.footer, { paddingBottom }]}>
+        <AppButton variant="tinted" label={t('actions.done')} onPress={onClose} />
+      </View>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+export function ScannerTitle({ title, subtitle }: { title: string; subtitle?: string }) {
+  return (
+    <CameraLabel>
+      <Stack gap="none" style={{ flexShrink: 1 }}>
+        <AppText variant="bodyStrong" color="onSolid" align="center" role="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="onSolid" align="center" aria-live="polite">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Stack>
+    </CameraLabel>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: { paddingTop: spacing.md, paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+}));
