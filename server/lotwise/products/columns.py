@@ -2,29 +2,34 @@
 
 from datetime import date
 
-from sqlalchemy import Date, Text, bindparam, cast, false, func, literal_column, select, true
+from sqlalchemy import (
+    Date,
+    Integer,
+    Text,
+    bindparam,
+    cast,
+    false,
+    func,
+    literal_column,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
-from lotwise.models.order import IS_OPEN_ORDER, OrderLine, PurchaseOrder
+from lotwise.models.order import ON_ORDER_QUANTITY
 from lotwise.models.product import Product, ProductBarcode
 from lotwise.models.stock import IS_BATCH_OF_PRODUCT, IS_IN_STOCK, Batch
 from lotwise.models.supplier import Supplier
 from lotwise.products.schemas import ProductResponse
 
-ZERO = literal_column("0")
-ONE = literal_column("1")
+ZERO = literal_column("0", Integer)
+ONE = literal_column("1", Integer)
 
 IS_ACTIVE_PRODUCT = col(Product.archived_at).is_(None)
 IS_BARCODE_OF_PRODUCT = (col(ProductBarcode.center_id) == Product.center_id) & (
     col(ProductBarcode.product_id) == Product.id
-)
-IS_ORDER_LINE_OF_PRODUCT = (col(OrderLine.center_id) == Product.center_id) & (
-    col(OrderLine.product_id) == Product.id
-)
-IS_ORDER_OF_LINE = (col(PurchaseOrder.center_id) == OrderLine.center_id) & (
-    col(PurchaseOrder.id) == OrderLine.order_id
 )
 IS_EXPIRED = col(Batch.expiry_date) < bindparam("today", type_=Date)
 
@@ -44,19 +49,6 @@ FILTER_CONDITIONS = {
     "above_max": STOCK.c.total_quantity > Product.max_level,
     "expiring": STOCK.c.next_expiry_date <= bindparam("expiry_warning_date", type_=Date),
 }
-
-ON_ORDER_QUANTITY = (
-    select(
-        func.coalesce(
-            func.sum(func.greatest(col(OrderLine.quantity) - OrderLine.received_quantity, ZERO)),
-            ZERO,
-        )
-    )
-    .join_from(OrderLine, PurchaseOrder, IS_ORDER_OF_LINE)
-    .where(IS_ORDER_LINE_OF_PRODUCT, IS_OPEN_ORDER)
-    .correlate(Product)
-    .scalar_subquery()
-)
 
 # `unit_count` is cast to text because the driver would decode a JSON number as a float.
 BARCODE_OBJECT = func.json_build_object(

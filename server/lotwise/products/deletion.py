@@ -7,6 +7,7 @@ from lotwise.core.errors import ConflictError
 from lotwise.models.product import Product
 from lotwise.products import documents
 from lotwise.products.queries import get_product
+from lotwise.products.service import evaluate_alerts, queue_product_event
 from lotwise.products.storage import delete_barcodes, lock_product
 
 # Error code, document name and subquery of each document that can still change the stock.
@@ -27,6 +28,8 @@ def archive_product(context: CenterContext, product_id: UUID) -> None:
     product.archived_at = context.now
     delete_barcodes(context.session, product_id)
     context.session.flush()
+    evaluate_alerts(context, product_id, notify=False)
+    queue_product_event(context, product_id)
 
 
 def require_zero_stock(context: CenterContext, product_id: UUID) -> None:

@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from starlette.convertors import PathConvertor, register_url_convertor
 
 from lotwise.auth.dependencies import ManagerContext, SignedInUser, StaffContext
 from lotwise.core.pagination import Page, Pagination
@@ -21,6 +22,15 @@ from lotwise.products.schemas import (
 )
 
 MAX_ID_COUNT = 100
+
+
+class ScannedTextConvertor(PathConvertor):
+    """Like `path`, and also matches the line ends that a reader appends."""
+
+    regex = "(?s:.*)"
+
+
+register_url_convertor("scanned_text", ScannedTextConvertor())
 
 router = APIRouter(tags=["products"])
 
@@ -55,7 +65,7 @@ def count_products(context: StaffContext) -> ProductCountsResponse:
     return queries.count_products(context)
 
 
-@router.get("/products/by-barcode/{code:path}")
+@router.get("/products/by-barcode/{code:scanned_text}")
 def get_scanned_product(
     context: StaffContext, code: ScannedCode, secondary_code: ScannedCode | None = None
 ) -> ScannedProductResponse:

@@ -4,10 +4,12 @@ from uuid import UUID
 
 from sqlmodel import select
 
+from lotwise.alerts.service import evaluate_below_min_alerts
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import ConflictError, InvalidInputError, NotFoundError
 from lotwise.models.product import Product
 from lotwise.models.supplier import Supplier
+from lotwise.notifications.events import queue_live_event
 from lotwise.products.barcode_lists import BarcodeList, append_barcode, apply_barcode_fields
 from lotwise.products.queries import get_product
 from lotwise.products.schemas import (
@@ -24,9 +26,20 @@ MANAGER_FIELDS = {"min_level", "max_level", "supplier_id"}
 
 
 def create_product(context: CenterContext, body: ProductCreateRequest) -> ProductResponse:
-    product = Product(center_id=context.center.id, name=body.name, sku="", unit=body.unit)
+    # `apply_changes` fills the blank columns.
+    product = Product(
+        center_id=context.center.id,
+        name=body.name,
+        unit=body.unit,
+        sku="",
+        sku_key="",
+        sort_name="",
+        search_text="",
+        created_at=context.now,
+    )
     changes = get_changes(product, body) | {"sku": body.sku}
     apply_changes(context, product, changes, apply_barcode_fields({}, body))
+    evaluate_alerts(context, product.id, notify=False)
     return get_product(context, product.id)
 
 
@@ -48,6 +61,8 @@ def update_product(
 
     barcodes = apply_barcode_fields(get_barcode_list(context.session, product_id), body)
     apply_changes(context, product, changes, barcodes)
+    if "min_level" in changes:
+        evaluate_alerts(context, product_id, notify=True)
     return get_product(context, product_id)
 
 
@@ -82,6 +97,7 @@ def apply_changes(
         changes = changes | {"sku": generate_skus(context, count=1)[0]}
 
     save_product(context.session, product, changes=changes, barcodes=barcodes)
+    queue_product_event(context, product.id)
 
 
 def validate_levels(min_level: Decimal, max_level: Decimal | None) -> None:
@@ -106,3 +122,15 @@ def require_supplier(context: CenterContext, supplier_id: UUID) -> None:
     )
     if context.session.exec(statement).first() is None:
         raise NotFoundError("supplier", supplier_id)
+
+
+def evaluate_alerts(context: CenterContext, product_id: UUID, *, notify: bool) -> None:
+    evaluate_below_min_alerts(
+        context.session, center_id=context.center.id, product_ids=[product_id], notify=notify
+    )
+
+
+def queue_product_event(context: CenterContext, product_id: UUID) -> None:
+    queue_live_event(
+        context.session, center_id=context.center.id, resource="products", ids=[product_id]
+    )

@@ -31,7 +31,7 @@ def lock_product(session: Session, product_id: UUID, *, block_references: bool =
 
 def get_barcode_list(session: Session, product_id: UUID) -> BarcodeList:
     statement = (
-        select(ProductBarcode.code, ProductBarcode.unit_count)
+        select(ProductBarcode.code, col(ProductBarcode.unit_count))
         .where(ProductBarcode.product_id == product_id)
         .order_by(col(ProductBarcode.position))
     )

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api import create_product, read_error, read_json, run_concurrently
+from tests.support.pushes import list_queued_pushes
 
 
 def test_created_product_is_returned_with_zero_stock(manager):
@@ -108,3 +109,10 @@ def test_repeated_request_creates_one_product(manager):
         read_json(manager.post("/products", {"name": "Gloves"}, headers={"Idempotency-Key": "a"}))
 
     assert len(manager.list_items("/products")) == 1
+
+
+def test_product_created_below_its_minimum_has_an_alert_and_no_push(database, manager):
+    create_product(manager, min_level=10, max_level=30)
+
+    assert len(manager.list_items("/alerts")) == 1
+    assert list_queued_pushes(database, manager.center_id) == []

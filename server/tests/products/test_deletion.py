@@ -59,3 +59,9 @@ def test_codes_of_a_deleted_product_become_free(manager):
     delete_product(manager, create_product(manager, sku="GLV", barcode="GLV-1"))
 
     assert create_product(manager, sku="GLV", barcode="GLV-1")["barcode"] == "GLV-1"
+
+
+def test_deletion_resolves_the_alert(manager):
+    delete_product(manager, create_product(manager, min_level=10, max_level=30))
+
+    assert manager.list_items("/alerts") == []

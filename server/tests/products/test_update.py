@@ -3,6 +3,7 @@ import pytest
 from lotwise.products.schemas import MAX_BARCODE_COUNT
 from tests.products.documents import insert_supplier
 from tests.support.api import create_product, read_error, read_json, record_entry
+from tests.support.pushes import list_queued_pushes
 
 TWO_BARCODES = [{"code": "UNIT", "unit_count": "1"}, {"code": "BOX", "unit_count": "10"}]
 
@@ -142,3 +143,13 @@ def test_edit_publishes_a_live_event(manager, publisher):
     read_json(patch_product(manager, product, name="Swabs"))
 
     assert [event.resource for event in publisher.events] == ["products"]
+
+
+def test_raising_the_minimum_above_stock_opens_one_alert_and_one_push(database, manager):
+    product = create_product(manager, min_level=10, max_level=30)
+    record_entry(manager, product, 12)
+
+    read_json(patch_product(manager, product, min_level=15))
+
+    assert [alert["kind"] for alert in manager.list_items("/alerts")] == ["below_min"]
+    assert len(list_queued_pushes(database, manager.center_id)) == 1

@@ -23,9 +23,13 @@ const entrySchema = object({
 
 export type EntryForm = ReturnType<typeof useEntryForm>;
 
-export function useEntryForm(product: Product, result: ScanResult | undefined, onSaved: () => void) {
+export function useEntryForm(
+  product: Product,
+  result: ScanResult | undefined,
+  onSaved: () => void,
+) {
   const { t } = useTranslation('scan');
-  const showUndoToast = useUndo();
+  const { showUndoToast } = useUndo();
   const [recordEntry] = useRecordEntryMutation();
   const [pastExpiryEntry, setPastExpiryEntry] = useState<EntryRequest | null>(null);
 
@@ -33,7 +37,11 @@ export function useEntryForm(product: Product, result: ScanResult | undefined, o
   const scannedQuantity = result?.product.entry_quantity ?? '1';
   const { control, formState, handleSubmit, resetField, setError } = useForm({
     resolver: yupResolver(entrySchema),
-    defaultValues: { quantity: scannedQuantity, lot: scan?.lot ?? '', expiry: scan?.expiry_date ?? '' },
+    defaultValues: {
+      quantity: scannedQuantity,
+      lot: scan?.lot ?? '',
+      expiry: scan?.expiry_date ?? '',
+    },
   });
 
   // The second barcode of a split label fills only the fields that it carries.

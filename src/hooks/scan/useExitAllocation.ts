@@ -21,7 +21,13 @@ function usePreview(request: ExitRequest | null) {
   const query = usePreviewExitQuery(request ?? skipToken, { refetchOnMountOrArgChange: true });
   // `data` outlives a change of `request`, which keeps the sheet's height steady while loading.
   const preview = request && !query.error ? query.data : undefined;
-  return { request, preview, error: query.error, isFetching: query.isFetching, refetch: query.refetch };
+  return {
+    request,
+    preview,
+    error: query.error,
+    isFetching: query.isFetching,
+    refetch: query.refetch,
+  };
 }
 
 /** The server's allocation for an exit, and the choices that the user must make about it. */
@@ -34,7 +40,9 @@ export function useExitAllocation({ productId, quantity, scannedLot }: ExitAlloc
   const proposed = usePreview(request);
   const proposedLot = proposed.preview?.allocation.at(0);
   const hasLotConflict =
-    scannedLot !== null && proposedLot !== undefined && proposedLot.lot.toLowerCase() !== scannedLot.toLowerCase();
+    scannedLot !== null &&
+    proposedLot !== undefined &&
+    proposedLot.lot.toLowerCase() !== scannedLot.toLowerCase();
   const scanned = usePreview(request && hasLotConflict ? { ...request, lot: scannedLot } : null);
 
   const selected = hasLotConflict && lotChoice === 'scanned' ? scanned : proposed;

@@ -13,11 +13,15 @@ import { useExitAllocation } from './useExitAllocation';
 import { useStockWrite } from './useStockWrite';
 
 /** The refusals that mean that stock changed after the preview. */
-const OUTDATED_PREVIEW_CODES = ['allocation_changed', 'expired_stock_unconfirmed', 'insufficient_stock'];
+const OUTDATED_PREVIEW_CODES = [
+  'allocation_changed',
+  'expired_stock_unconfirmed',
+  'insufficient_stock',
+];
 
 export function useExitForm(product: Product, result: ScanResult | undefined, onSaved: () => void) {
   const { t } = useTranslation('scan');
-  const showUndoToast = useUndo();
+  const { showUndoToast } = useUndo();
   const [recordExit] = useRecordExitMutation();
   const [quantityText, setQuantityText] = useState(result?.product.unit_count ?? '1');
   const [hasStockChanged, setHasStockChanged] = useState(false);
@@ -59,5 +63,14 @@ export function useExitForm(product: Product, result: ScanResult | undefined, on
     });
   }
 
-  return { quantityText, setQuantityText, quantity, quantityError, allocation, hasStockChanged, write, submit };
+  return {
+    quantityText,
+    setQuantityText,
+    quantity,
+    quantityError,
+    allocation,
+    hasStockChanged,
+    write,
+    submit,
+  };
 }

@@ -57,7 +57,8 @@ export function useProductScanner(options: ProductScannerOptions) {
     haptics.vibrate('warning');
     if (error.code === 'missing_product_code') setHeldCode(code);
     else if (typeof productCode === 'string') setUnknownCode({ code, productCode });
-    else if (error.code !== 'cancelled') showToast({ message: translateError(error, 'scan'), tone: 'error' });
+    else if (error.code !== 'cancelled')
+      showToast({ message: translateError(error, 'scan'), tone: 'error' });
   }
 
   async function findProduct(code: string) {
@@ -73,7 +74,8 @@ export function useProductScanner(options: ProductScannerOptions) {
   async function completeLastResult(secondaryCode: string) {
     if (incompleteCode === undefined || secondaryCode === incompleteCode) return;
     const { data: product } = await lookUpBarcode({ code: incompleteCode, secondaryCode });
-    if (product && latestOptions.current.isFormOpen) reportResult({ code: incompleteCode, product });
+    if (product && latestOptions.current.isFormOpen)
+      reportResult({ code: incompleteCode, product });
   }
 
   function retryUnknownCode() {

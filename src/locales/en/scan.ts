@@ -9,7 +9,8 @@ export const scan = {
     torchOn: 'Turn the torch on',
     torchOff: 'Turn the torch off',
     deniedTitle: 'Camera access is off',
-    deniedMessage: 'Lotwise needs the camera to read barcodes. Allow it in Settings, or type the code.',
+    deniedMessage:
+      'Lotwise needs the camera to read barcodes. Allow it in Settings, or type the code.',
     openSettings: 'Open Settings',
     offlineHint: 'Scanning starts again by itself when the connection is back.',
   },
@@ -86,10 +87,10 @@ export const scan = {
     message: 'It may already be saved. Trying again is safe: it will be recorded only once.',
     retry: 'Try again',
     leaveTitle: 'Leave without an answer?',
-    leaveMessage: 'It may already be saved. Check the history of this product before you record it again.',
+    leaveMessage:
+      'It may already be saved. Check the history of this product before you record it again.',
   },
   errors: {
-    insufficient_stock: 'Only {{available, quantity}} available',
     invalid_barcode: 'This code is not valid. Scan it again or check what you typed.',
     unknown_barcode: 'No product has this code',
     missing_product_code: 'This barcode holds only a lot or a date. Scan the product barcode.',

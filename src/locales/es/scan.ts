@@ -11,7 +11,8 @@ export const scan: typeof english = {
     torchOn: 'Encender la linterna',
     torchOff: 'Apagar la linterna',
     deniedTitle: 'Sin acceso a la cámara',
-    deniedMessage: 'Lotwise necesita la cámara para leer códigos. Permítela en Ajustes o escribe el código.',
+    deniedMessage:
+      'Lotwise necesita la cámara para leer códigos. Permítela en Ajustes o escribe el código.',
     openSettings: 'Abrir Ajustes',
     offlineHint: 'Podrás escanear de nuevo en cuanto vuelva la conexión.',
   },
@@ -88,10 +89,10 @@ export const scan: typeof english = {
     message: 'Puede que ya esté guardado. Reintentar es seguro: solo se registrará una vez.',
     retry: 'Volver a intentar',
     leaveTitle: '¿Salir sin respuesta?',
-    leaveMessage: 'Puede que ya esté guardado. Revisa el historial de este producto antes de registrarlo otra vez.',
+    leaveMessage:
+      'Puede que ya esté guardado. Revisa el historial de este producto antes de registrarlo otra vez.',
   },
   errors: {
-    insufficient_stock: 'Solo hay {{available, quantity}} en stock',
     invalid_barcode: 'Este código no es válido. Escanéalo de nuevo o revisa lo que has escrito.',
     unknown_barcode: 'Ningún producto tiene este código',
     missing_product_code: 'Este código solo lleva un lote o una fecha. Escanea el del producto.',

@@ -1,3 +1,5 @@
-export type ScanTabParams = { mode?: 'entry' | 'exit' } | undefined;
+import type { ScanMode } from '@/models/scan';
 
-export { View as ScanTabScreen } from 'react-native';
+export type ScanTabParams = { mode?: ScanMode } | undefined;
+
+export { ScanScreen as ScanTabScreen } from '@/screens/scan/ScanScreen';

@@ -28,12 +28,20 @@ export function AimingGuide({ hint, isBusy, onSearch }: AimingGuideProps) {
         {hint !== null && (
           <CameraLabel>
             {isBusy && <ActivityIndicator aria-hidden size="small" color={colors.onSolid} />}
-            <AppText variant="small" color="onSolid" align="center" aria-live="polite" style={styles.hint}>
+            <AppText
+              variant="small"
+              color="onSolid"
+              align="center"
+              aria-live="polite"
+              style={styles.hint}
+            >
               {isBusy ? t('camera.lookingUp') : (hint ?? t('camera.hint'))}
             </AppText>
           </CameraLabel>
         )}
-        {hint !== null && onSearch && <CameraTextButton icon="search" label={t('camera.search')} onPress={onSearch} />}
+        {hint !== null && onSearch && (
+          <CameraTextButton icon="search" label={t('camera.search')} onPress={onSearch} />
+        )}
       </Stack>
     </Stack>
   );

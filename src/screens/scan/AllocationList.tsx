@@ -15,14 +15,21 @@ import { formatLot, joinDetails } from '@/utils/text';
 function ExpiryPill({ lot }: { lot: AllocatedLot }) {
   const { t } = useTranslation('scan');
   const today = useToday();
-  if (lot.is_expired) return <StatusPill tone="danger" icon="event-busy" label={t('lots.expired')} />;
+  if (lot.is_expired)
+    return <StatusPill tone="danger" icon="event-busy" label={t('lots.expired')} />;
   if (!lot.is_expiring || !lot.expiry_date) return null;
   const count = getDaysUntil(lot.expiry_date, today);
   const label = count === 0 ? t('exit.lastDay') : t('dates.dayCount', { count });
   return <StatusPill tone="warning" icon="schedule" label={label} />;
 }
 
-export function AllocationList({ preview, isScannedLot }: { preview: ExitPreview; isScannedLot: boolean }) {
+export function AllocationList({
+  preview,
+  isScannedLot,
+}: {
+  preview: ExitPreview;
+  isScannedLot: boolean;
+}) {
   const { t } = useTranslation('scan');
   const stockChange = t('sheet.stockChange', {
     before: formatQuantity(preview.total_quantity),
@@ -56,7 +63,12 @@ export function AllocationList({ preview, isScannedLot }: { preview: ExitPreview
         </RowGroup>
       </Stack>
       {preview.is_below_min ? (
-        <SummaryStrip tone="warning" icon="warning-amber" label={stockChange} detail={t('exit.belowMinimum', { minimum: formatQuantity(preview.min_level) })} />
+        <SummaryStrip
+          tone="warning"
+          icon="warning-amber"
+          label={stockChange}
+          detail={t('exit.belowMinimum', { minimum: formatQuantity(preview.min_level) })}
+        />
       ) : (
         <SummaryStrip label={stockChange} />
       )}

@@ -17,7 +17,13 @@ export function AllocationPlaceholder({ error, onRetry }: AllocationPlaceholderP
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (!error) {
-    return <ActivityIndicator aria-label={t('lists.loading')} color={colors.accent} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        aria-label={t('lists.loading')}
+        color={colors.accent}
+        style={styles.spinner}
+      />
+    );
   }
   return (
     <Notice tone="danger" message={translateError(error, 'scan')}>

@@ -14,9 +14,18 @@ interface CameraButtonProps {
   onPress: () => void;
 }
 
-export function CameraIconButton({ isActive, ...buttonProps }: CameraButtonProps & { isActive?: boolean }) {
+export function CameraIconButton({
+  isActive,
+  ...buttonProps
+}: CameraButtonProps & { isActive?: boolean }) {
   const styles = useStyles();
-  return <IconButton color="onSolid" style={[styles.backdrop, isActive && styles.active]} {...buttonProps} />;
+  return (
+    <IconButton
+      color="onSolid"
+      style={[styles.backdrop, isActive && styles.active]}
+      {...buttonProps}
+    />
+  );
 }
 
 export function CameraTextButton({ icon, label, onPress }: CameraButtonProps) {
@@ -42,6 +51,15 @@ export function CameraLabel({ children }: { children: ReactNode }) {
 const useStyles = createStyles(({ colors, tones }) => ({
   backdrop: { backgroundColor: colors.cameraControl },
   active: { backgroundColor: tones.primary.solid },
-  textButton: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xl, borderRadius: radii.round },
-  label: { flexShrink: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radii.md },
+  textButton: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.round,
+  },
+  label: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+  },
 }));

@@ -21,7 +21,12 @@ export function CameraUnavailable({ reason, onTypeCode, onSearch }: CameraUnavai
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       {reason === 'offline' ? (
         <Card>
-          <EmptyState icon="cloud-off" tone="neutral" title={t('errors.offline')} message={t('camera.offlineHint')} />
+          <EmptyState
+            icon="cloud-off"
+            tone="neutral"
+            title={t('errors.offline')}
+            message={t('camera.offlineHint')}
+          />
         </Card>
       ) : (
         <Card gap="sm">
@@ -30,9 +35,27 @@ export function CameraUnavailable({ reason, onTypeCode, onSearch }: CameraUnavai
             title={t('camera.deniedTitle')}
             message={t('camera.deniedMessage')}
           />
-          <AppButton icon="settings" label={t('camera.openSettings')} onPress={system.openSettings} />
-          <AppButton variant="tinted" size="medium" icon="keyboard" label={t('camera.typeCode')} onPress={onTypeCode} />
-          {onSearch && <AppButton variant="tinted" size="medium" icon="search" label={t('camera.search')} onPress={onSearch} />}
+          <AppButton
+            icon="settings"
+            label={t('camera.openSettings')}
+            onPress={system.openSettings}
+          />
+          <AppButton
+            variant="tinted"
+            size="medium"
+            icon="keyboard"
+            label={t('camera.typeCode')}
+            onPress={onTypeCode}
+          />
+          {onSearch && (
+            <AppButton
+              variant="tinted"
+              size="medium"
+              icon="search"
+              label={t('camera.search')}
+              onPress={onSearch}
+            />
+          )}
         </Card>
       )}
     </ScrollView>

@@ -16,26 +16,34 @@ import { formatCalendarDate, formatExpiryDate } from '@/utils/dates';
 import { addQuantities, formatQuantity, parseQuantity } from '@/utils/quantities';
 import { formatQuantityWithUnit } from '@/utils/units';
 
-import { MovementSheet, type ProductSheetProps } from './MovementSheet';
+import { StockFormSheet, type ProductSheetProps } from './StockFormSheet';
 import { OpenDocumentNotice } from './OpenDocumentNotice';
 
 export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
   const { t } = useTranslation('scan');
   const today = useToday();
   const form = useEntryForm(product, result, onClose);
-  const { field: quantityField, fieldState: quantityState } = useController({ control: form.control, name: 'quantity' });
-  const { field: expiryField, fieldState: expiryState } = useController({ control: form.control, name: 'expiry' });
+  const { field: quantityField, fieldState: quantityState } = useController({
+    control: form.control,
+    name: 'quantity',
+  });
+  const { field: expiryField, fieldState: expiryState } = useController({
+    control: form.control,
+    name: 'expiry',
+  });
 
   const quantity = parseQuantity(quantityField.value);
   const scan = result?.product.scan;
-  const label = quantity ? t('entry.submit', { quantity: formatQuantityWithUnit(quantity, product.unit) }) : t('entry.submitEmpty');
+  const label = quantity
+    ? t('entry.submit', { quantity: formatQuantityWithUnit(quantity, product.unit) })
+    : t('entry.submitEmpty');
   const stockChange = t('sheet.stockChange', {
     before: formatQuantity(product.total_quantity),
     after: formatQuantity(addQuantities(product.total_quantity, quantity ?? '0')),
   });
 
   return (
-    <MovementSheet
+    <StockFormSheet
       product={product}
       write={form.write}
       action={{ label, tone: 'success', onPress: form.submit }}
@@ -43,7 +51,12 @@ export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
       onClose={onClose}
     >
       <OpenDocumentNotice product={product} result={result} onClose={onClose} />
-      <QuantityStepper value={quantityField.value} onChange={quantityField.onChange} unit={product.unit} error={quantityState.error?.message} />
+      <QuantityStepper
+        value={quantityField.value}
+        onChange={quantityField.onChange}
+        unit={product.unit}
+        error={quantityState.error?.message}
+      />
       {scan?.is_lot_ambiguous && <Notice tone="warning" message={t('entry.ambiguousLot')} />}
       <Row gap="md" align="flex-start">
         <ControlledInput
@@ -55,7 +68,12 @@ export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
           autoCorrect={false}
           containerStyle={styles.lot}
         />
-        <ExpiryInput value={expiryField.value} onChange={expiryField.onChange} error={expiryState.error?.message} containerStyle={styles.expiry} />
+        <ExpiryInput
+          value={expiryField.value}
+          onChange={expiryField.onChange}
+          error={expiryState.error?.message}
+          containerStyle={styles.expiry}
+        />
       </Row>
       {scan && !scan.lot && !scan.expiry_date && (
         <AppText variant="caption" color="secondary">
@@ -66,7 +84,11 @@ export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
         tone="success"
         label={stockChange}
         icon="schedule"
-        detail={product.next_expiry_date ? t('entry.nextExpiry', { date: formatCalendarDate(product.next_expiry_date) }) : undefined}
+        detail={
+          product.next_expiry_date
+            ? t('entry.nextExpiry', { date: formatCalendarDate(product.next_expiry_date) })
+            : undefined
+        }
       />
       {form.pastExpiryDate && (
         <ConfirmModal
@@ -78,7 +100,7 @@ export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
           onCancel={form.cancelPastExpiry}
         />
       )}
-    </MovementSheet>
+    </StockFormSheet>
   );
 }
 

@@ -10,7 +10,7 @@ import { AllocationList } from './AllocationList';
 import { AllocationPlaceholder } from './AllocationPlaceholder';
 import { ExpiredStockChoices } from './ExpiredStockChoices';
 import { LotChoices } from './LotChoices';
-import { MovementSheet, type ProductSheetProps } from './MovementSheet';
+import { StockFormSheet, type ProductSheetProps } from './StockFormSheet';
 
 export function ExitSheet({ product: initialProduct, result, onClose }: ProductSheetProps) {
   const { t } = useTranslation('scan');
@@ -26,23 +26,45 @@ export function ExitSheet({ product: initialProduct, result, onClose }: ProductS
         expired_quantity: subtractQuantities(preview.total_quantity, preview.in_date_quantity),
       }
     : initialProduct;
-  const label = quantity ? t('exit.submit', { quantity: formatQuantityWithUnit(quantity, product.unit) }) : t('exit.submitEmpty');
-  const missingChoice = (needsLotChoice && t('exit.chooseLot')) || (needsExpiredChoice && t('exit.chooseExpired')) || undefined;
+  const label = quantity
+    ? t('exit.submit', { quantity: formatQuantityWithUnit(quantity, product.unit) })
+    : t('exit.submitEmpty');
+  const missingChoice =
+    (needsLotChoice && t('exit.chooseLot')) ||
+    (needsExpiredChoice && t('exit.chooseExpired')) ||
+    undefined;
 
   return (
-    <MovementSheet
+    <StockFormSheet
       product={product}
       write={form.write}
-      action={{ label, tone: 'danger', disabled: !preview, loading: allocation.isFetching, onPress: form.submit }}
+      action={{
+        label,
+        tone: 'danger',
+        disabled: !preview,
+        loading: allocation.isFetching,
+        onPress: form.submit,
+      }}
       disabledReason={missingChoice}
       onClose={onClose}
     >
-      <QuantityStepper value={form.quantityText} onChange={form.setQuantityText} unit={product.unit} error={form.quantityError} />
+      <QuantityStepper
+        value={form.quantityText}
+        onChange={form.setQuantityText}
+        unit={product.unit}
+        error={form.quantityError}
+      />
       {form.hasStockChanged && <Notice tone="warning" message={t('exit.stockChanged')} />}
       <LotChoices allocation={allocation} />
-      {allocation.offersExpiredChoice && <ExpiredStockChoices product={product} allocation={allocation} />}
-      {preview && !needsLotChoice && <AllocationList preview={preview} isScannedLot={Boolean(allocation.request?.lot)} />}
-      {!preview && quantity && <AllocationPlaceholder error={allocation.error} onRetry={allocation.refetch} />}
-    </MovementSheet>
+      {allocation.offersExpiredChoice && (
+        <ExpiredStockChoices product={product} allocation={allocation} />
+      )}
+      {preview && !needsLotChoice && (
+        <AllocationList preview={preview} isScannedLot={Boolean(allocation.request?.lot)} />
+      )}
+      {!preview && quantity && (
+        <AllocationPlaceholder error={allocation.error} onRetry={allocation.refetch} />
+      )}
+    </StockFormSheet>
   );
 }

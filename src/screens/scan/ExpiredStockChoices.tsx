@@ -29,28 +29,43 @@ export function ExpiredStockChoices({ product, allocation }: ExpiredStockChoices
 
   return (
     <Stack gap="sm">
-      {allocation.needsExpiredChoice && <Notice tone="danger" icon="event-busy" message={t('expired.warning')} />}
+      {allocation.needsExpiredChoice && (
+        <Notice tone="danger" icon="event-busy" message={t('expired.warning')} />
+      )}
       <RowGroup>
         <ChoiceRow
           label={t('expired.skip')}
-          description={preview && t('expired.inDate', { quantity: formatQuantity(preview.in_date_quantity) })}
+          description={
+            preview && t('expired.inDate', { quantity: formatQuantity(preview.in_date_quantity) })
+          }
           checked={expiredChoice === 'skip'}
           disabled={preview && !isPositiveQuantity(preview.in_date_quantity)}
           onPress={() => chooseExpired('skip')}
         />
-        <ChoiceRow label={t('expired.confirm')} checked={expiredChoice === 'confirm'} onPress={() => chooseExpired('confirm')} />
+        <ChoiceRow
+          label={t('expired.confirm')}
+          checked={expiredChoice === 'confirm'}
+          onPress={() => chooseExpired('confirm')}
+        />
         {expiredLot && (
           <ListRow
             icon="delete"
             tone="danger"
             title={t('expired.discard')}
-            subtitle={joinDetails(formatLot(expiredLot.lot), formatQuantityWithUnit(getLotQuantity(expiredLot), product.unit))}
+            subtitle={joinDetails(
+              formatLot(expiredLot.lot),
+              formatQuantityWithUnit(getLotQuantity(expiredLot), product.unit),
+            )}
             onPress={() => setDiscardedLot(expiredLot)}
           />
         )}
       </RowGroup>
       {discardedLot && (
-        <DiscardSheet product={product} lot={{ ...discardedLot, quantity: getLotQuantity(discardedLot) }} onClose={() => setDiscardedLot(null)} />
+        <DiscardSheet
+          product={product}
+          lot={{ ...discardedLot, quantity: getLotQuantity(discardedLot) }}
+          onClose={() => setDiscardedLot(null)}
+        />
       )}
     </Stack>
   );

@@ -25,9 +25,19 @@ export function LinkBarcodeSheet({ product, code, onLinked, onClose }: LinkBarco
   };
 
   return (
-    <BottomSheet title={product.name} subtitle={t('link.subtitle', { code })} onClose={onClose} footer={<FormFooter primary={primary} />}>
+    <BottomSheet
+      title={product.name}
+      subtitle={t('link.subtitle', { code })}
+      onClose={onClose}
+      footer={<FormFooter primary={primary} />}
+    >
       <AppText variant="label">{t('link.question')}</AppText>
-      <QuantityStepper value={form.unitCountText} onChange={form.setUnitCountText} unit={product.unit} error={form.error} />
+      <QuantityStepper
+        value={form.unitCountText}
+        onChange={form.setUnitCountText}
+        unit={product.unit}
+        error={form.error}
+      />
     </BottomSheet>
   );
 }

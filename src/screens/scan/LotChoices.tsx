@@ -24,7 +24,9 @@ export function LotChoices({ allocation }: { allocation: ExitAllocation }) {
 
   return (
     <Stack gap="sm">
-      {allocation.needsLotChoice && <Notice tone="warning" icon="swap-horiz" message={t('lotChoice.question')} />}
+      {allocation.needsLotChoice && (
+        <Notice tone="warning" icon="swap-horiz" message={t('lotChoice.question')} />
+      )}
       <RowGroup>
         <ChoiceRow
           label={t('lotChoice.proposed', { lot: formatLot(proposedLot.lot) })}

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useOpenDocuments } from '@/hooks/scan/useOpenDocuments';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import type { ProductSheetProps } from './MovementSheet';
+import type { ProductSheetProps } from './StockFormSheet';
 
 /** Warns that a direct entry may add a delivery that a document will add again. */
 export function OpenDocumentNotice({ product, result, onClose }: ProductSheetProps) {
@@ -25,8 +25,17 @@ export function OpenDocumentNotice({ product, result, onClose }: ProductSheetPro
   }
 
   return (
-    <Notice tone="warning" title={t(`documents.${kind}.title`, { number })} message={t('documents.message')}>
-      <AppButton size="medium" tone="warning" label={t(`documents.${kind}.open`)} onPress={openDocument} />
+    <Notice
+      tone="warning"
+      title={t(`documents.${kind}.title`, { number })}
+      message={t('documents.message')}
+    >
+      <AppButton
+        size="medium"
+        tone="warning"
+        label={t(`documents.${kind}.open`)}
+        onPress={openDocument}
+      />
     </Notice>
   );
 }

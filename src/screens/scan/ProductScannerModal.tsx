@@ -19,11 +19,24 @@ interface ProductScannerModalProps extends Omit<ScannerModalProps, 'onScan'> {
   children?: ReactNode;
 }
 
-function OpenProductScanner({ title, subtitle, isPaused = false, onProduct, onClose, children }: ProductScannerModalProps) {
-  const scanner = useProductScanner({ isFormOpen: isPaused, onResult: ({ product }) => onProduct(product) });
+function OpenProductScanner({
+  title,
+  subtitle,
+  isPaused = false,
+  onProduct,
+  onClose,
+  children,
+}: ProductScannerModalProps) {
+  const scanner = useProductScanner({
+    isFormOpen: isPaused,
+    onResult: ({ product }) => onProduct(product),
+  });
   return (
     <ScannerWindow onClose={onClose}>
-      <ProductScannerView scanner={scanner} header={<ScannerTitle title={title} subtitle={subtitle} />} />
+      <ProductScannerView
+        scanner={scanner}
+        header={<ScannerTitle title={title} subtitle={subtitle} />}
+      />
       {children}
     </ScannerWindow>
   );

@@ -6,7 +6,10 @@ import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { ScannerView, type ScannerViewProps } from './ScannerView';
 import { UnknownCodeSheet } from './UnknownCodeSheet';
 
-interface ProductScannerViewProps extends Pick<ScannerViewProps, 'header' | 'subheader' | 'onSearch'> {
+interface ProductScannerViewProps extends Pick<
+  ScannerViewProps,
+  'header' | 'subheader' | 'onSearch'
+> {
   scanner: ProductScanner;
 }
 

@@ -40,7 +40,14 @@ export function RecalledLotSheet({ product, recallId, onClose }: RecalledLotShee
         />
       }
     >
-      <Stack accessible role="alert" aria-live="assertive" gap="sm" align="center" style={styles.warning}>
+      <Stack
+        accessible
+        role="alert"
+        aria-live="assertive"
+        gap="sm"
+        align="center"
+        style={styles.warning}
+      >
         <AppIcon name="dangerous" size={64} color="onSolid" />
         <AppText variant="headline" color="onSolid" align="center">
           {t('recalled.title')}

@@ -72,7 +72,11 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
         }}
       />
       {scannedProduct?.recall_id ? (
-        <RecalledLotSheet product={scannedProduct} recallId={scannedProduct.recall_id} onClose={closeSheet} />
+        <RecalledLotSheet
+          product={scannedProduct}
+          recallId={scannedProduct.recall_id}
+          onClose={closeSheet}
+        />
       ) : (
         selection && <ModeSheet {...selection} onClose={closeSheet} />
       )}

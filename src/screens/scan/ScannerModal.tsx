@@ -12,7 +12,13 @@ export interface ScannerModalProps {
   onClose: () => void;
 }
 
-export function ScannerModal({ visible = true, title, subtitle, onScan, onClose }: ScannerModalProps) {
+export function ScannerModal({
+  visible = true,
+  title,
+  subtitle,
+  onScan,
+  onClose,
+}: ScannerModalProps) {
   const { haptics } = useDevice();
   if (!visible) return null;
   return (

@@ -28,7 +28,14 @@ export interface ScannerViewProps extends AimingGuideProps {
 }
 
 /** The camera with its controls. Mount it only while its screen has the focus. */
-export function ScannerView({ onScan, header, subheader, isPaused = false, isOffline, ...guideProps }: ScannerViewProps) {
+export function ScannerView({
+  onScan,
+  header,
+  subheader,
+  isPaused = false,
+  isOffline,
+  ...guideProps
+}: ScannerViewProps) {
   const { t } = useTranslation('scan');
   const styles = useStyles();
   const { BarcodeCamera } = useDevice().camera;
@@ -53,7 +60,9 @@ export function ScannerView({ onScan, header, subheader, isPaused = false, isOff
         />
       )}
       <Row justify={hasCamera ? 'space-between' : 'center'} style={styles.header}>
-        {hasCamera && <CameraIconButton icon="keyboard" label={t('camera.typeCode')} onPress={startTyping} />}
+        {hasCamera && (
+          <CameraIconButton icon="keyboard" label={t('camera.typeCode')} onPress={startTyping} />
+        )}
         {header}
         {hasCamera && (
           <CameraIconButton
@@ -69,7 +78,11 @@ export function ScannerView({ onScan, header, subheader, isPaused = false, isOff
       </Row>
       {hasCamera && <AimingGuide {...guideProps} />}
       {!hasCamera && permission !== null && (
-        <CameraUnavailable reason={isOffline ? 'offline' : 'denied'} onTypeCode={startTyping} onSearch={guideProps.onSearch} />
+        <CameraUnavailable
+          reason={isOffline ? 'offline' : 'denied'}
+          onTypeCode={startTyping}
+          onSearch={guideProps.onSearch}
+        />
       )}
       {isTyping && (
         <CodeEntrySheet

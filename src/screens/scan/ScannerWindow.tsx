@@ -21,7 +21,13 @@ export function ScannerWindow({ onClose, children }: { onClose: () => void; chil
   const isFocused = useIsFocused();
 
   return (
-    <Modal visible={isFocused} statusBarTranslucent navigationBarTranslucent animationType="none" onRequestClose={onClose}>
+    <Modal
+      visible={isFocused}
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={onClose}
+    >
       {children}
       <View style={[styles.footer, { paddingBottom }]}>
         <AppButton variant="tinted" label={t('actions.done')} onPress={onClose} />
@@ -35,7 +41,13 @@ export function ScannerTitle({ title, subtitle }: { title: string; subtitle?: st
   return (
     <CameraLabel>
       <Stack gap="none" style={{ flexShrink: 1 }}>
-        <AppText variant="bodyStrong" color="onSolid" align="center" role="heading" numberOfLines={2}>
+        <AppText
+          variant="bodyStrong"
+          color="onSolid"
+          align="center"
+          role="heading"
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -49,5 +61,9 @@ export function ScannerTitle({ title, subtitle }: { title: string; subtitle?: st
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  footer: { paddingTop: spacing.md, paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -25,10 +25,23 @@ export function UnknownCodeSheet({ productCode, onLinked, onClose }: UnknownCode
   const [product, setProduct] = useState<Product | null>(null);
 
   if (product) {
-    return <LinkBarcodeSheet product={product} code={productCode} onLinked={onLinked} onClose={() => setProduct(null)} />;
+    return (
+      <LinkBarcodeSheet
+        product={product}
+        code={productCode}
+        onLinked={onLinked}
+        onClose={() => setProduct(null)}
+      />
+    );
   }
   if (isLinking) {
-    return <ProductSearchSheet title={t('unknown.link')} onSelect={setProduct} onClose={() => setIsLinking(false)} />;
+    return (
+      <ProductSearchSheet
+        title={t('unknown.link')}
+        onSelect={setProduct}
+        onClose={() => setIsLinking(false)}
+      />
+    );
   }
   return (
     <BottomSheet
@@ -37,8 +50,17 @@ export function UnknownCodeSheet({ productCode, onLinked, onClose }: UnknownCode
       onClose={onClose}
       footer={
         <>
-          <AppButton variant="tinted" icon="link" label={t('unknown.link')} onPress={() => setIsLinking(true)} />
-          <AppButton icon="add" label={t('unknown.create')} onPress={() => navigation.navigate('ProductEditor', { barcode: productCode })} />
+          <AppButton
+            variant="tinted"
+            icon="link"
+            label={t('unknown.link')}
+            onPress={() => setIsLinking(true)}
+          />
+          <AppButton
+            icon="add"
+            label={t('unknown.create')}
+            onPress={() => navigation.navigate('ProductEditor', { barcode: productCode })}
+          />
         </>
       }
     >

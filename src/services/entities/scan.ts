@@ -1,4 +1,3 @@
-import type { Schemas } from '@/models/api';
 import type { Product } from '@/models/products';
 import type {
   BarcodeRequest,
@@ -9,18 +8,14 @@ import type {
   Scan,
   ScannedProduct,
 } from '@/models/scan';
+import type { Operation } from '@/models/stock';
 
 import { api } from '../core/api';
 import type { IdempotentRequest } from '../core/baseQuery';
 import { refreshProductsOnSuccess } from './products';
-
-type Operation = Schemas['OperationResponse'];
+import { refreshOperationProducts } from './stock';
 
 const EXIT_PREVIEW_TAG = { type: 'Batch', id: 'EXIT_PREVIEW' } as const;
-
-const refreshMovedProducts = refreshProductsOnSuccess(({ movements }: Operation) =>
-  movements.map((movement) => movement.product_id),
-);
 
 const scanApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -43,17 +38,23 @@ const scanApi = api.injectEndpoints({
       providesTags: [EXIT_PREVIEW_TAG],
       keepUnusedDataFor: 0,
     }),
-    linkBarcode: build.mutation<Product, IdempotentRequest<BarcodeRequest> & { productId: string }>({
-      query: ({ productId, ...request }) => ({ url: `/products/${productId}/barcodes`, method: 'POST', ...request }),
-      onQueryStarted: refreshProductsOnSuccess((product: Product) => [product.id]),
-    }),
+    linkBarcode: build.mutation<Product, IdempotentRequest<BarcodeRequest> & { productId: string }>(
+      {
+        query: ({ productId, ...request }) => ({
+          url: `/products/${productId}/barcodes`,
+          method: 'POST',
+          ...request,
+        }),
+        onQueryStarted: refreshProductsOnSuccess((product: Product) => [product.id]),
+      },
+    ),
     recordEntry: build.mutation<Operation, IdempotentRequest<EntryRequest>>({
       query: (request) => ({ url: '/movements/entry', method: 'POST', ...request }),
-      onQueryStarted: refreshMovedProducts,
+      onQueryStarted: refreshOperationProducts,
     }),
     recordExit: build.mutation<Operation, IdempotentRequest<ExitRequest>>({
       query: (request) => ({ url: '/movements/exit', method: 'POST', ...request }),
-      onQueryStarted: refreshMovedProducts,
+      onQueryStarted: refreshOperationProducts,
       // A refusal means that the preview was outdated.
       invalidatesTags: (_operation, error) => (error?.status ? [EXIT_PREVIEW_TAG] : []),
     }),

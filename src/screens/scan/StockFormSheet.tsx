@@ -22,7 +22,7 @@ export interface ProductSheetProps {
   onClose: () => void;
 }
 
-interface MovementSheetProps extends Omit<ProductSheetProps, 'result'> {
+interface StockFormSheetProps extends Omit<ProductSheetProps, 'result'> {
   write: StockWriteStatus;
   action: AppButtonProps;
   disabledReason?: string;
@@ -31,13 +31,23 @@ interface MovementSheetProps extends Omit<ProductSheetProps, 'result'> {
 }
 
 /** The frame of an entry or an exit. An unanswered write replaces the form until it is resolved. */
-export function MovementSheet({ product, write, action, disabledReason, hasUnsavedText, onClose, children }: MovementSheetProps) {
+export function StockFormSheet({
+  product,
+  write,
+  action,
+  disabledReason,
+  hasUnsavedText,
+  onClose,
+  children,
+}: StockFormSheetProps) {
   const { t } = useTranslation('scan');
   const isOnline = useIsOnline();
   const [isLeaving, setIsLeaving] = useState(false);
   const { isPending, retry } = write;
 
-  const stockText = t('sheet.inStock', { quantity: formatQuantityWithUnit(product.total_quantity, product.unit) });
+  const stockText = t('sheet.inStock', {
+    quantity: formatQuantityWithUnit(product.total_quantity, product.unit),
+  });
   const stay = () => setIsLeaving(false);
 
   function requestClose() {
@@ -53,7 +63,14 @@ export function MovementSheet({ product, write, action, disabledReason, hasUnsav
       onClose={requestClose}
       footer={
         retry ? (
-          <FormFooter primary={{ label: t('unanswered.retry'), icon: 'refresh', loading: isPending, onPress: retry }} />
+          <FormFooter
+            primary={{
+              label: t('unanswered.retry'),
+              icon: 'refresh',
+              loading: isPending,
+              onPress: retry,
+            }}
+          />
         ) : (
           <FormFooter
             primary={{ ...action, loading: isPending || action.loading }}
@@ -62,7 +79,16 @@ export function MovementSheet({ product, write, action, disabledReason, hasUnsav
         )
       }
     >
-      {retry ? <Notice tone="warning" icon="sync-problem" title={t('unanswered.title', { action: action.label })} message={t('unanswered.message')} /> : children}
+      {retry ? (
+        <Notice
+          tone="warning"
+          icon="sync-problem"
+          title={t('unanswered.title', { action: action.label })}
+          message={t('unanswered.message')}
+        />
+      ) : (
+        children
+      )}
       {isLeaving && !retry && <UnsavedChangesModal onLeave={onClose} onStay={stay} />}
       {isLeaving && retry && (
         <ConfirmModal
