@@ -4,6 +4,7 @@ import { alertRoutes } from './alerts';
 import { deliveryNoteRoutes } from './deliveryNotes';
 import { orderRoutes } from './orders';
 import { productRoutes } from './products';
+import { scanRoutes } from './scan';
 import { stockRoutes } from './stock';
 import { supplierRoutes } from './suppliers';
 
@@ -13,6 +14,7 @@ export const ROUTES: FakeRoute[] = [
   ...deliveryNoteRoutes,
   ...orderRoutes,
   ...productRoutes,
+  ...scanRoutes,
   ...stockRoutes,
   ...supplierRoutes,
 ];
