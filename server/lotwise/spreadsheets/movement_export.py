@@ -11,10 +11,10 @@ from lotwise.auth.context import CenterContext
 from lotwise.core.clock import get_start_of_day
 from lotwise.core.errors import InvalidInputError
 from lotwise.core.xlsx import write_workbook
+from lotwise.models.export_texts import build_columns, get_label
 from lotwise.models.product import Product
 from lotwise.models.stock import IS_BATCH_OF_MOVEMENT, IS_BATCH_OF_PRODUCT, Batch, Movement
 from lotwise.models.user import Language, User
-from lotwise.spreadsheets.export_texts import build_columns, get_label
 
 MAX_MOVEMENT_COUNT = 100_000
 

@@ -8,10 +8,10 @@ from uuid import UUID
 from sqlmodel import Session, col, select
 
 from lotwise.core.xlsx import XlsxValue, write_workbook
+from lotwise.models.export_texts import build_columns, get_label
 from lotwise.models.stock import IS_IN_STOCK, Batch
 from lotwise.models.user import Language
 from lotwise.spreadsheets.catalog import load_product_values
-from lotwise.spreadsheets.export_texts import build_columns, get_label
 from lotwise.spreadsheets.parsing.headings import UNIT_COUNT_FIELDS
 from lotwise.spreadsheets.planning import PRODUCT_FIELDS, ProductValues
 

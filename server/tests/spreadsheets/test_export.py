@@ -2,9 +2,9 @@ from typing import get_args
 
 import pytest
 
+from lotwise.models.export_texts import LABELS
 from lotwise.models.stock import AdjustmentReason, MovementType
 from lotwise.spreadsheets import movement_export
-from lotwise.spreadsheets.export_texts import LABELS
 from tests.spreadsheets.api import download_rows, import_file, list_product_values
 from tests.spreadsheets.files import load_first_sheet, save_workbook
 from tests.support.api import create_product, read_error, read_json, record_entry, record_exit

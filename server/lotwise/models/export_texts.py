@@ -29,11 +29,15 @@ COLUMNS: dict[str, tuple[ColumnType, int, tuple[str, str]]] = {
     "serial_number": ("text", 18, ("Serial number", "Número de serie")),
     "scanned_code": ("text", 40, ("Scanned code", "Código escaneado")),
     "user": ("text", 22, ("User", "Usuario")),
+    "center": ("text", 24, ("Center", "Centro")),
+    "document": ("text", 16, ("Document", "Documento")),
+    "remaining_quantity": ("number", 10, ("Remaining", "Restante")),
 }
 
 LABELS: dict[str, tuple[str, str]] = {
-    "stock": ("Stock", "Existencias"),
+    "stock": ("Stock", "Stock"),
     "movements": ("Movements", "Movimientos"),
+    "lot_trace": ("Lot trace", "Trazabilidad"),
     "entry": ("Entry", "Entrada"),
     "exit": ("Exit", "Salida"),
     "adjustment": ("Adjustment", "Ajuste"),
@@ -44,10 +48,10 @@ LABELS: dict[str, tuple[str, str]] = {
     "reversal": ("Undone", "Anulación"),
     "lot_correction": ("Lot correction", "Corrección de lote"),
     "stock_count": ("Stock count", "Recuento"),
-    "opening_stock": ("Opening stock", "Existencias iniciales"),
-    "transfer_sent": ("Transfer sent", "Traslado enviado"),
-    "transfer_received": ("Transfer received", "Traslado recibido"),
-    "transfer_cancelled": ("Transfer cancelled", "Traslado cancelado"),
+    "opening_stock": ("Opening stock", "Stock inicial"),
+    "transfer_sent": ("Transfer sent", "Traspaso enviado"),
+    "transfer_received": ("Transfer received", "Traspaso recibido"),
+    "transfer_cancelled": ("Transfer cancelled", "Traspaso cancelado"),
     "recall": ("Recall", "Retirada"),
     "recall_lifted": ("Recall lifted", "Retirada anulada"),
 }
