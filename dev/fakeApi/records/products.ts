@@ -8,10 +8,12 @@ import { FakeApiError } from '../errors';
 import type { FakeState } from '../state';
 import { listLots, sumQuantities, type CenterContext } from './batches';
 import { createBatch, postOperation } from './movements';
+import { isOpenOrder, listOrders, sumOutstandingQuantities } from './orders';
 
 type ComputedField =
   | 'barcode'
   | 'total_quantity'
+  | 'on_order_quantity'
   | 'expired_quantity'
   | 'next_expiry_date'
   | 'is_below_min'
@@ -35,7 +37,6 @@ export function buildProduct(state: FakeState, fields: Partial<FakeProduct>): Fa
     supplier_id: null,
     supplier_name: null,
     supplier_sku: '',
-    on_order_quantity: '0',
     updated_at: new Date().toISOString(),
     ...fields,
   };
@@ -77,6 +78,10 @@ export function describeProduct(context: CenterContext, product: FakeProduct): P
     ...product,
     barcode: product.barcodes[0]?.code ?? null,
     total_quantity: totalQuantity,
+    on_order_quantity: sumOutstandingQuantities(
+      listOrders(context).filter(isOpenOrder),
+      product.id,
+    ),
     expired_quantity: sumQuantities(lots.filter((lot) => lot.is_expired)),
     next_expiry_date: lots[0]?.expiry_date ?? null,
     is_below_min: compareQuantities(totalQuantity, product.min_level) < 0,

@@ -2,6 +2,7 @@ import type { ProductFilter } from '@/models/products';
 import { filterProducts, searchProducts, sortProducts } from '@/utils/productSearch';
 
 import { FakeApiError } from '../errors';
+import { isOpenOrder, listOrders } from '../records/orders';
 import {
   buildProduct,
   describeProduct,
@@ -102,6 +103,13 @@ export const productRoutes = [
     (context) => {
       const product = describeProduct(context, requireProduct(context, context.params.product_id));
       if (product.total_quantity !== '0') throw new FakeApiError(409, 'product_has_stock');
+      const order = listOrders(context).find(
+        (candidate) =>
+          (candidate.status === 'draft' || isOpenOrder(candidate)) &&
+          candidate.lines.some((line) => line.product_id === product.id),
+      );
+      if (order)
+        throw new FakeApiError(409, 'product_on_order', 'On order', { number: order.number });
       context.state.archivedProductIds.add(product.id);
     },
     { access: 'manager' },
