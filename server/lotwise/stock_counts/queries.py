@@ -99,7 +99,7 @@ def list_count_products(
 def select_count_products(
     count_id: UUID, search: str, product_filter: CountProductFilter | None
 ) -> Select[*tuple[Any, ...]]:
-    statement = (
+    statement: Select[*tuple[Any, ...]] = (
         select(
             col(Product.id).label("product_id"),
             col(Product.name),

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
+import { RecordList } from '@/components/data/RecordList';
+import { ActionMenu } from '@/components/dialogs/ActionMenu';
+import { PageLayout } from '@/components/layout/PageLayout';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { useActiveCenter } from '@/hooks/session/useActiveCenter';
+import { useProfile } from '@/hooks/session/useProfile';
+import { useRole } from '@/hooks/session/useRole';
+import { useCountClosing } from '@/hooks/stockCounts/useCountClosing';
+import { useCountProducts } from '@/hooks/stockCounts/useCountProducts';
+import type { StockCount } from '@/models/stockCounts';
+import type { ScreenProps } from '@/navigation/types';
+import { ProductScannerModal } from '@/screens/scan/ProductScannerModal';
+import { useGetStockCountQuery } from '@/services/entities/stockCounts';
+
+import { CountClosingModal } from './CountClosingModal';
+import { CountFooter } from './CountFooter';
+import { STATUS_STYLES } from './countPresentation';
+import { CountProductCard } from './CountProductCard';
+import { CountSheet, type CountTarget } from './CountSheet';
+import { CountToolbar } from './CountToolbar';
+
+export function StockCountScreen(props: ScreenProps<'StockCount'>) {
+  const { t } = useTranslation('stockCounts');
+  const query = useGetStockCountQuery(props.route.params.countId);
+  if (query.data) return <LoadedCount {...props} count={query.data} />;
+  return (
+    <PageLayout title={t('form.title')} scrollable>
+      <QueryPlaceholder query={query} />
+    </PageLayout>
+  );
+}
+
+function LoadedCount({
+  count,
+  route,
+  navigation,
+}: ScreenProps<'StockCount'> & { count: StockCount }) {
+  const { t } = useTranslation('stockCounts');
+  const center = useActiveCenter();
+  const profile = useProfile();
+  const { canManage } = useRole();
+  const list = useCountProducts(count);
+  const closing = useCountClosing(count.id, navigation.goBack);
+  const { productId } = route.params;
+  const [target, setTarget] = useState<CountTarget | null>(productId ? { productId } : null);
+  const [isScanning, setIsScanning] = useState(false);
+  const isOpen = count.status === 'open';
+
+  const cancelAction = {
+    label: t('cancel.action'),
+    icon: 'block',
+    tone: 'danger',
+    disabledReason:
+      canManage || count.created_by === profile.user_id ? undefined : t('cancel.notAllowed'),
+    onPress: () => closing.setRequestedAction('cancel'),
+  } as const;
+
+  return (
+    <PageLayout
+      title={t('title', { number: count.number })}
+      subtitle={center.name}
+      actions={
+        <>
+          <StatusPill label={t(`statuses.${count.status}`)} {...STATUS_STYLES[count.status]} />
+          <ActionMenu actions={[isOpen && cancelAction]} />
+        </>
+      }
+      toolbar={<CountToolbar count={count} list={list} />}
+      footer={
+        isOpen && (
+          <CountFooter
+            count={count}
+            isReviewing={list.isReviewing}
+            onScan={() => setIsScanning(true)}
+            onReview={() => list.setFilter('differences')}
+            onPost={() => closing.setRequestedAction('post')}
+          />
+        )
+      }
+    >
+      <RecordList
+        items={list.products}
+        query={list.query}
+        keyExtractor={(product) => product.product_id}
+        renderItem={({ item }) => (
+          <CountProductCard
+            product={item}
+            onPress={isOpen ? () => setTarget({ productId: item.product_id }) : undefined}
+          />
+        )}
+        empty={{ icon: 'fact-check', title: t(`empty.${list.filter}`) }}
+        isFiltered={list.isSearching}
+        onClearFilters={() => list.setSearch('')}
+      />
+      <ProductScannerModal
+        visible={isScanning && !target}
+        title={t('scanPackage')}
+        onProduct={({ id, scan: { lot, expiry_date } }) =>
+          setTarget({ productId: id, scannedLot: lot ? { lot, expiry_date } : undefined })
+        }
+        onClose={() => setIsScanning(false)}
+      />
+      {target && <CountSheet countId={count.id} {...target} onClose={() => setTarget(null)} />}
+      <CountClosingModal count={count} closing={closing} />
+    </PageLayout>
+  );
+}
