@@ -10,6 +10,7 @@ from tests.support.api import (
     record_exit,
     run_concurrently,
 )
+from tests.support.pushes import create_product_near_minimum, list_queued_pushes
 
 
 @pytest.fixture
@@ -172,3 +173,15 @@ def test_closed_count_accepts_no_line(staff, product, count_path):
     staff.post(f"{count_path}/cancel")
 
     assert read_error(post_line(staff, count_path, product, 9)) == (409, "stock_count_closed")
+
+
+def test_count_that_lowers_several_products_sends_one_push(database, manager):
+    products = [create_product_near_minimum(manager, name=name) for name in ("Gauze", "Gloves")]
+    path = start_count(manager)
+    for product in products:
+        post_line(manager, path, product, 9, lot="")
+
+    manager.post(f"{path}/post")
+
+    assert len(manager.list_items("/alerts")) == 2
+    assert len(list_queued_pushes(database, manager.center_id)) == 1
