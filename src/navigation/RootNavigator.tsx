@@ -9,6 +9,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectActiveCenter, selectCacheScope } from '@/store/sessionSlice';
 
 import { navigationRef } from './navigationRef';
+import { PushTapHandler } from './PushTapHandler';
 import { featureScreens } from './routes';
 import { SessionEffects } from './SessionEffects';
 import { TabNavigator } from './TabNavigator';
@@ -45,6 +46,7 @@ export function RootNavigator() {
         )}
       </Stack.Navigator>
       {isSignedIn && <SessionEffects key={scope} />}
+      {isSignedIn && <PushTapHandler />}
     </NavigationContainer>
   );
 }

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 
 import { hideToast } from '@/components/dialogs/toast';
+import { useLiveUpdates } from '@/hooks/live/useLiveUpdates';
+import { usePushRegistration } from '@/hooks/push/usePushRegistration';
 import { useGetCentersQuery } from '@/services/entities/centers';
 import { useGetProductsQuery } from '@/services/entities/products';
 import { useGetProfileQuery } from '@/services/entities/profile';
@@ -12,6 +14,9 @@ export function SessionEffects() {
   // The session slice copies both results, so roles and settings follow the server.
   useGetCentersQuery();
   useGetProfileQuery();
+
+  useLiveUpdates();
+  usePushRegistration();
 
   // Keeps the whole product list cached, so that it is searchable offline.
   const hasCenter = useAppSelector((state) => selectActiveCenter(state) !== undefined);

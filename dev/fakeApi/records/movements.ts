@@ -12,6 +12,7 @@ import {
   type CenterContext,
   type FakeBatch,
 } from './batches';
+import { watchMinimums } from './pushes';
 
 export type FakeMovement = Omit<Movement, 'product_name' | 'unit' | 'is_reversed' | 'can_undo'>;
 
@@ -91,6 +92,10 @@ export function postOperation(context: CenterContext, changes: StockChange[]): O
   ) {
     throw new FakeApiError(409, 'negative_stock');
   }
+  const recordBelowMinPush = watchMinimums(
+    state,
+    changes.map(({ batch }) => batch.product_id),
+  );
   const operationId = randomUUID();
   const movements = changes.map(({ batch, ...fields }): FakeMovement => {
     if (!state.batches.includes(batch)) state.batches.push(batch);
@@ -119,6 +124,7 @@ export function postOperation(context: CenterContext, changes: StockChange[]): O
     };
   });
   state.movements.push(...movements);
+  recordBelowMinPush();
   return {
     operation_id: operationId,
     movements: movements.map((movement) => describeMovement(context, movement)),

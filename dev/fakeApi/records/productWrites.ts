@@ -5,6 +5,7 @@ import { requireRole } from '../authorization';
 import { FakeApiError } from '../errors';
 import type { CenterContext } from './batches';
 import { listProducts, type FakeProduct } from './products';
+import { watchMinimums } from './pushes';
 
 const MANAGER_FIELDS = ['min_level', 'max_level', 'supplier_id'] as const;
 
@@ -80,5 +81,7 @@ export function applyProductFields(
   if (!hasValidLevels)
     throw new FakeApiError(422, 'invalid_levels', 'Invalid levels', { field: 'max_level' });
   requireUnusedCodes(context, changed);
+  const recordBelowMinPush = watchMinimums(context.state, [product.id]);
   Object.assign(product, changed);
+  recordBelowMinPush();
 }

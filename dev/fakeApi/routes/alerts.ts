@@ -1,7 +1,53 @@
-import type { FakeRoute } from '../route';
+import { isPositiveQuantity } from '@/utils/quantities';
+
+import { listAlerts, pickUrgentAlerts } from '../records/alerts';
+import { listProducts } from '../records/products';
+import type { FakePush } from '../records/pushes';
+import { defineRoute, paginate } from '../route';
+
+const URGENT_ALERT_COUNT = 4;
 
 export function createAlertState() {
-  return {};
+  return {
+    /** The session token that registered each push token last. */
+    devices: new Map<string, string>(),
+    /** The pushes that the server would have sent. */
+    pushes: [] as FakePush[],
+  };
 }
 
-export const alertRoutes: FakeRoute[] = [];
+export const alertRoutes = [
+  defineRoute(
+    'post',
+    '/devices',
+    ({ state, body, token }) => {
+      state.devices.set(body.token, token);
+    },
+    { access: 'user' },
+  ),
+
+  defineRoute('get', '/alerts', (context) => {
+    const kind = context.query.get('kind');
+    const alerts = listAlerts(context).filter((alert) => kind === null || alert.kind === kind);
+    return paginate(alerts, context.query);
+  }),
+
+  defineRoute('get', '/dashboard', (context) => {
+    const alerts = listAlerts(context);
+    const belowMinAlerts = alerts.filter(({ kind }) => kind === 'below_min');
+    return {
+      below_min_count: belowMinAlerts.length,
+      below_min_on_order_count: belowMinAlerts.filter((alert) =>
+        isPositiveQuantity(alert.on_order_quantity),
+      ).length,
+      expiring_batch_count: alerts.length - belowMinAlerts.length,
+      expired_batch_count: alerts.filter(({ urgency }) => urgency === 'expired').length,
+      expiry_warning_days: context.user.profile.expiry_warning_days,
+      open_order_count: 0,
+      oldest_open_order_sent_at: null,
+      pending_note_count: 0,
+      has_products: listProducts(context).length > 0,
+      urgent_alerts: pickUrgentAlerts(alerts, URGENT_ALERT_COUNT),
+    };
+  }),
+];

@@ -1,3 +1,36 @@
 export const home = {
+  dateFormat: 'dddd D MMMM',
+  tiles: {
+    belowMin: 'Below minimum',
+    nothingLow: 'Nothing to reorder',
+    noneOnOrder: 'None on order yet',
+    onOrder_one: '{{count}} already on order',
+    onOrder_other: '{{count}} already on order',
+    expiring: 'Batches expiring',
+    window_one: 'Within {{count}} day',
+    window_other: 'Within {{count}} days',
+    openOrders: 'Open orders',
+    noOpenOrders: 'Nothing on its way',
+    oldestSent_one: 'Sent {{relativeDate}}',
+    oldestSent_other: 'Oldest sent {{relativeDate}}',
+    pendingNotes: 'Delivery notes',
+    toVerify: 'Waiting to be verified',
+    noNotes: 'Nothing to verify',
+  },
+  attention: {
+    title: 'Needs attention',
+    allAlerts: 'All alerts',
+  },
+  firstSteps: {
+    title: 'Get started',
+    import: 'Import your spreadsheet',
+    importHint: 'Products, levels and stock, from Excel or CSV',
+    add: 'Add a product',
+    addHint: 'Type its name or scan its package',
+  },
+  shortcuts: {
+    entry: 'Record entry',
+    exit: 'Record exit',
+  },
   errors: {},
 };

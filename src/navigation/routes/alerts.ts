@@ -1,3 +1,6 @@
+import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
+import { ExpiringBatchesScreen } from '@/screens/alerts/ExpiringBatchesScreen';
+
 import type { ScreenMap } from '../types';
 
 export type AlertRoutes = {
@@ -5,8 +8,11 @@ export type AlertRoutes = {
   ExpiringBatches: undefined;
 };
 
-export const alertScreens: ScreenMap<AlertRoutes> = {};
+export const alertScreens: ScreenMap<AlertRoutes> = {
+  Alerts: AlertsScreen,
+  ExpiringBatches: ExpiringBatchesScreen,
+};
 
 export type HomeTabParams = undefined;
 
-export { View as HomeTabScreen } from 'react-native';
+export { HomeScreen as HomeTabScreen } from '@/screens/home/HomeScreen';

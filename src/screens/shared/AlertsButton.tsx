@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/ui/AppText';
+import { useAlertCount } from '@/hooks/alerts/useAlertCount';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { type ContentColor, createStyles } from '@/styles/theme';
 import { radii, spacing } from '@/styles/tokens';
@@ -13,7 +14,7 @@ export function AlertsButton({ color }: { color?: ContentColor }) {
   const { t } = useTranslation('session');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const alertCount: number = 0;
+  const alertCount = useAlertCount();
 
   return (
     <View>

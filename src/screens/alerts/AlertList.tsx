@@ -1,0 +1,72 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordList } from '@/components/data/RecordList';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { Stack } from '@/components/layout/Stack';
+import { useProfile } from '@/hooks/session/useProfile';
+import type { Alert, AlertKind } from '@/models/alerts';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { DiscardSheet } from '@/screens/movements/DiscardSheet';
+import { flattenPages } from '@/services/core/pagination';
+import { useGetAlertsInfiniteQuery } from '@/services/entities/alerts';
+
+import { AlertCard } from './AlertCard';
+
+interface AlertListProps {
+  kind?: AlertKind;
+  header?: ReactElement;
+  /** Shown after the last page. */
+  footer?: ReactElement;
+}
+
+/** The open alerts, with a heading above the first one of each urgency. */
+export function AlertList({ kind, header, footer }: AlertListProps) {
+  const { t } = useTranslation('alerts');
+  const navigation = useAppNavigation();
+  const dayCount = useProfile().expiry_warning_days;
+  const query = useGetAlertsInfiniteQuery({ kind });
+  const alerts = query.currentData && flattenPages(query.currentData);
+  const [discardedAlert, setDiscardedAlert] = useState<Alert | null>(null);
+
+  return (
+    <>
+      <RecordList
+        items={alerts}
+        query={query}
+        header={header}
+        {...(alerts && !query.hasNextPage && { ListFooterComponent: footer })}
+        renderItem={({ item: alert, index }) => (
+          <Stack gap="xs">
+            {alert.urgency !== alerts?.[index - 1]?.urgency && (
+              <SectionHeading title={t(`urgencies.${alert.urgency}`, { count: dayCount })} />
+            )}
+            <AlertCard alert={alert} onDiscard={setDiscardedAlert} />
+          </Stack>
+        )}
+        empty={{
+          icon: 'task-alt',
+          tone: 'success',
+          title: t('empty.title'),
+          message: t(`empty.${kind ?? 'all'}`, { count: dayCount }),
+          action: {
+            label: t('empty.viewStock'),
+            variant: 'tinted',
+            onPress: () => navigation.popTo('Tabs', { screen: 'StockTab' }),
+          },
+        }}
+      />
+      {discardedAlert && (
+        <DiscardSheet
+          product={{
+            id: discardedAlert.product_id,
+            name: discardedAlert.product_name,
+            unit: discardedAlert.unit,
+          }}
+          lot={{ ...discardedAlert, lot: discardedAlert.lot ?? '' }}
+          onClose={() => setDiscardedAlert(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { ScrollView, View } from 'react-native';
+
+import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
+import { usePullToRefresh } from '@/components/data/usePullToRefresh';
+import { OfflineBanner } from '@/components/layout/OfflineBanner';
+import { PushPrompt } from '@/screens/alerts/PushPrompt';
+import { useGetDashboardQuery } from '@/services/entities/alerts';
+import { createStyles } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+import { CountTiles } from './CountTiles';
+import { FirstSteps } from './FirstSteps';
+import { HomeHeader } from './HomeHeader';
+import { ScanShortcuts } from './ScanShortcuts';
+import { UrgentAlerts } from './UrgentAlerts';
+
+export function HomeScreen() {
+  const styles = useStyles();
+  const query = useGetDashboardQuery();
+  const dashboard = query.data;
+  const refreshControl = usePullToRefresh(query.refetch);
+
+  return (
+    <View style={styles.page}>
+      <HomeHeader />
+      <OfflineBanner />
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <View style={styles.headerExtension} />
+        <CountTiles dashboard={dashboard} />
+        {!dashboard && <QueryPlaceholder query={query} rowCount={2} />}
+        {dashboard && !dashboard.has_products && <FirstSteps />}
+        {dashboard?.has_products && (
+          <>
+            <UrgentAlerts dashboard={dashboard} />
+            <PushPrompt />
+          </>
+        )}
+      </ScrollView>
+      <ScanShortcuts />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  // Continues the header's color behind the first row of tiles.
+  headerExtension: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 52,
+    backgroundColor: colors.gradientEnd,
+  },
+}));
