@@ -1,0 +1,79 @@
+import { test } from './fixtures';
+
+test('sign-in, refused and unreachable', async ({ app, capture, context, t }) => {
+  await app.open();
+  await app.getField(t('session:signIn.email')).fill('name@clinic.example');
+  await app.getField(t('session:signIn.password')).fill('wrong-password');
+  await app.tap(t('session:signIn.submit'));
+  await app.getText(t('session:errors.incorrect_credentials')).waitFor();
+  await capture('sign-in-refused');
+
+  await context.setOffline(true);
+  await app.tap(t('session:signIn.submit'));
+  await capture('sign-in-offline');
+});
+
+test('center picker', async ({ app, signInToDemo, capture, page, t }) => {
+  await signInToDemo('manager');
+  await app.openTab(t('session:tabs.MoreTab'));
+  await app.tap(t('session:centers.change', { name: 'Riverside Dental' }));
+  await capture('center-picker');
+
+  await page.route('**/centers?*', async (route) => {
+    await route.fulfill({ response: await route.fetch(), json: { items: [], next_cursor: null } });
+  });
+  await page.reload();
+  await app.getText(t('session:centers.noneTitle')).waitFor();
+  await capture('center-picker-empty');
+});
+
+test('more and centers, as admin', async ({ app, signInToDemo, capture, context, t }) => {
+  await signInToDemo('admin');
+  await app.openTab(t('session:tabs.MoreTab'));
+  await capture('more-admin');
+
+  await app.tap(t('session:menu.Centers.title'));
+  await capture('centers');
+  await app.tap(app.getText('Riverside Dental'));
+  await capture('center-editor');
+  await app.tap(t('settings:centers.timeZone'));
+  await app.getField(t('settings:centers.searchTimeZones')).fill('europe');
+  await capture('center-editor-time-zone');
+
+  await app.tap(t('common:actions.close'));
+  await context.setOffline(true);
+  await capture('center-editor-offline');
+});
+
+test('settings', async ({ app, signInToDemo, capture, t }) => {
+  await signInToDemo('manager');
+  await app.openTab(t('session:tabs.MoreTab'));
+  await app.tap(t('session:menu.Settings.title'));
+  await capture('settings');
+
+  for (const name of ['expiryWarning', 'language'] as const) {
+    await app.tap(app.getText(t(`settings:${name}.title`)));
+    await capture(`settings-${name}`);
+    await app.tap(t('common:actions.close'));
+  }
+  await app.tap(t('settings:name.edit'));
+  await capture('settings-name');
+  await app.tap(t('common:actions.close'));
+
+  await app.tap(t('session:signOut.action'));
+  await capture('settings-sign-out');
+  await app.tap(t('common:actions.cancel'));
+
+  await app.tap(app.getText(t('settings:password.title')));
+  await app.tap(t('common:actions.save'));
+  await capture('settings-password');
+});
+
+test('tab bar, offline', async ({ app, signInToDemo, capture, context, t }) => {
+  await signInToDemo('staff');
+  await app.openTab(t('session:tabs.StockTab'));
+  await capture('tabs-staff');
+
+  await context.setOffline(true);
+  await capture('tabs-offline');
+});
