@@ -10,6 +10,7 @@ from dev.recording_publisher import RecordingPublisher
 from lotwise.core.clock import get_request_time
 from lotwise.core.settings import Settings
 from lotwise.main import create_app
+from tests.support.deployment import Deployment
 from tests.support.tenant import Tenant
 
 
