@@ -18,6 +18,8 @@ export interface ListRowProps {
   pills?: ReactNode;
   /** Bold text at the trailing edge, such as a quantity. */
   value?: string;
+  /** Shown under `value`, such as its unit. */
+  valueCaption?: string;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -32,6 +34,7 @@ export function ListRow({
   tone,
   pills,
   value,
+  valueCaption,
   trailing,
   onPress,
   accessibilityLabel,
@@ -52,7 +55,16 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {value ? <AppText variant="heading">{value}</AppText> : null}
+      {value ? (
+        <View style={styles.value}>
+          <AppText variant="heading">{value}</AppText>
+          {valueCaption ? (
+            <AppText variant="caption" color="secondary">
+              {valueCaption}
+            </AppText>
+          ) : null}
+        </View>
+      ) : null}
       {trailing ?? (onPress && !value && <AppIcon name="chevron-right" color="secondary" />)}
     </>
   );
@@ -76,4 +88,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   titleLine: { rowGap: 2 },
   title: { flexShrink: 1 },
+  value: { alignItems: 'flex-end' },
 });

@@ -11,8 +11,10 @@ export interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', align, justify, fill, style, ...viewProps }: StackProps) {
+  const gapSize = gap === 'none' ? 0 : spacing[gap];
   const layout = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    rowGap: gapSize,
+    columnGap: gapSize,
     alignItems: align,
     justifyContent: justify,
   };

@@ -2,11 +2,16 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, type FieldPath } from 'react-hook-form';
 
+import { showToast } from '@/components/dialogs/toast';
 import { useWrite } from '@/hooks/core/useWrite';
 import { translateError } from '@/locales/translateError';
 import type { Product } from '@/models/products';
 import type { ApiError } from '@/services/core/apiError';
-import { useCreateProductMutation, useUpdateProductMutation } from '@/services/entities/products';
+import {
+  useCreateProductMutation,
+  useLazyGetProductQuery,
+  useUpdateProductMutation,
+} from '@/services/entities/products';
 
 import {
   createBarcodeRow,
@@ -45,6 +50,7 @@ function getErrorField(
 export function useProductForm({ product, barcode, onSaved }: ProductFormOptions) {
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
+  const [fetchProduct] = useLazyGetProductQuery();
   // The version that the form started from; `product` follows other users' edits.
   const [baseProduct, setBaseProduct] = useState(product);
   // The `updated_at` of the other user's edit, once a save has met it.
@@ -81,7 +87,13 @@ export function useProductForm({ product, barcode, onSaved }: ProductFormOptions
     },
   });
 
-  function resetForm(latestProduct: Product) {
+  async function loadLatestVersion() {
+    if (!baseProduct) return;
+    const { data: latestProduct, error } = await fetchProduct(baseProduct.id);
+    if (error || !latestProduct) {
+      showToast({ message: translateError(error), tone: 'error' });
+      return;
+    }
     setBaseProduct(latestProduct);
     setConflictTimestamp(null);
     form.reset(toFormValues(latestProduct));
@@ -93,6 +105,6 @@ export function useProductForm({ product, barcode, onSaved }: ProductFormOptions
     isSaving: write.isPending,
     /** While true, saving again applies this form's changes over the other user's version. */
     hasConflict: conflictTimestamp !== null,
-    resetForm,
+    loadLatestVersion,
   };
 }

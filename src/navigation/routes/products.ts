@@ -1,5 +1,6 @@
 import type { ProductFilter } from '@/models/products';
 import { ProductDetailScreen } from '@/screens/products/ProductDetailScreen';
+import { ProductEditorScreen } from '@/screens/products/ProductEditorScreen';
 
 import type { ScreenMap } from '../types';
 
@@ -11,6 +12,7 @@ export type ProductRoutes = {
 
 export const productScreens: ScreenMap<ProductRoutes> = {
   ProductDetail: ProductDetailScreen,
+  ProductEditor: ProductEditorScreen,
 };
 
 export type StockTabParams = { filter?: ProductFilter } | undefined;

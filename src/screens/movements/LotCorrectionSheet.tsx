@@ -10,7 +10,7 @@ import { ExpiryInput } from '@/components/form/ExpiryInput';
 import { QuantityStepper } from '@/components/form/QuantityStepper';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { Row } from '@/components/layout/Row';
-import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { useLotCorrectionForm } from '@/hooks/movements/useLotCorrectionForm';
 import type { Lot } from '@/models/stock';
 import { formatLot, joinDetails } from '@/utils/text';
@@ -69,9 +69,7 @@ export function LotCorrectionSheet({ lot, onClose }: { lot: Lot; onClose: () => 
           />
         )}
       />
-      <AppText variant="caption" color="secondary" align="center">
-        {t('correction.hint')}
-      </AppText>
+      <Notice message={t('correction.hint')} />
       {isLeaving && <UnsavedChangesModal onLeave={onClose} onStay={() => setIsLeaving(false)} />}
     </BottomSheet>
   );

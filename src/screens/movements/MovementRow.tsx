@@ -8,6 +8,7 @@ import type { Movement } from '@/models/stock';
 import { formatTimestamp } from '@/utils/dates';
 import { formatSignedQuantity } from '@/utils/quantities';
 import { joinDetails } from '@/utils/text';
+import { formatUnit } from '@/utils/units';
 
 import { describeMovement, formatMovementSource } from './movementPresentation';
 
@@ -40,6 +41,7 @@ export const MovementRow = memo(function MovementRow({
         movement.is_reversed && <StatusPill tone="neutral" icon="undo" label={t('undo.undone')} />
       }
       value={formatSignedQuantity(movement.quantity)}
+      valueCaption={showsProduct ? formatUnit(movement.unit, movement.quantity) : undefined}
       onPress={() => onPress(movement)}
     />
   );

@@ -40,7 +40,7 @@ export function MovementsScreen({ navigation, route }: ScreenProps<'Movements'>)
           icon="ios-share"
           color="primary"
           label={t('list.export')}
-          onPress={() => navigation.navigate('ExportRecords')}
+          onPress={() => navigation.navigate('ExportRecords', { kind: 'movements' })}
         />
       }
       toolbar={<MovementFilterBar filter={filter} onChange={setFilter} />}

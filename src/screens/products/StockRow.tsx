@@ -20,7 +20,7 @@ export const StockRow = memo(function StockRow({ product, onPress }: StockRowPro
   return (
     <Card gap="xs" style={styles.card} onPress={() => onPress(product.id)}>
       <Row gap="md" align="baseline">
-        <AppText variant="bodyStrong" fill numberOfLines={2}>
+        <AppText variant="bodyStrong" fill numberOfLines={3}>
           {product.name}
         </AppText>
         <QuantityText
@@ -51,6 +51,6 @@ export const StockRow = memo(function StockRow({ product, onPress }: StockRowPro
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 10 },
-  quantity: { maxWidth: '55%' },
-  levels: { maxWidth: '50%' },
+  quantity: { maxWidth: '45%' },
+  levels: { flexShrink: 0, maxWidth: '50%' },
 });

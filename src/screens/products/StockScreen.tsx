@@ -10,8 +10,9 @@ import { PageLayout } from '@/components/layout/PageLayout';
 import { useProductSearch } from '@/hooks/products/useProductSearch';
 import { useRole } from '@/hooks/session/useRole';
 import type { Product, ProductFilter } from '@/models/products';
-import { TabHeader } from '@/screens/shared/TabHeader';
 import type { TabScreenProps } from '@/navigation/types';
+import { DraftOrdersButton } from '@/screens/orders/DraftOrdersButton';
+import { TabHeader } from '@/screens/shared/TabHeader';
 import { filterProducts } from '@/utils/productSearch';
 
 import { StockRow } from './StockRow';
@@ -56,6 +57,9 @@ export function StockScreen({ navigation, route }: TabScreenProps<'StockTab'>) {
         items={items}
         query={query}
         renderItem={renderRow}
+        header={
+          filter === 'below_min' && items?.length ? <DraftOrdersButton size="medium" /> : null
+        }
         isFiltered={hasProducts}
         onClearFilters={() => {
           setSearch('');

@@ -57,5 +57,5 @@ export function StockStatusPills({ product, showsExpiry = true }: StockStatusPil
 }
 
 const styles = StyleSheet.create({
-  pills: { flex: 1, marginLeft: spacing.xs },
+  pills: { flexGrow: 1, flexShrink: 1, marginLeft: spacing.xs },
 });

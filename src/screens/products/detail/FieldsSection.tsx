@@ -18,6 +18,7 @@ export function FieldsSection({ product }: { product: Product }) {
     <>
       <SectionHeading title={t('detail.details')} />
       <RowGroup>
+        <ValueRow label={t('fields.name')} value={product.name} />
         <ValueRow label={t('fields.sku')} value={product.sku} />
         <ValueRow
           label={t('fields.barcode')}

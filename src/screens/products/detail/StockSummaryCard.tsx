@@ -11,14 +11,13 @@ import { StockStatusPills } from '../StockStatusPills';
 export function StockSummaryCard({ product }: { product: Product }) {
   return (
     <Card>
-      <Row>
+      <Row wrap>
         <QuantityText
           variant="display"
           quantity={product.total_quantity}
           unit={product.unit}
           note={formatExpiredNote(product)}
           color={product.is_below_min ? 'danger' : 'text'}
-          style={{ maxWidth: '58%' }}
         />
         <StockStatusPills product={product} showsExpiry={false} />
       </Row>

@@ -1,0 +1,23 @@
+import { useProduct } from '@/hooks/products/useProduct';
+import type { ScreenProps } from '@/navigation/types';
+
+import { ProductForm } from './editor/ProductForm';
+import { ProductPlaceholder } from './ProductPlaceholder';
+
+function ExistingProductEditor({ productId }: { productId: string }) {
+  const { product, isDeleted, query } = useProduct(productId);
+  return product ? (
+    <ProductForm product={product} />
+  ) : (
+    <ProductPlaceholder query={query} isDeleted={isDeleted} />
+  );
+}
+
+export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>) {
+  const { productId, barcode } = route.params ?? {};
+  return productId ? (
+    <ExistingProductEditor productId={productId} />
+  ) : (
+    <ProductForm barcode={barcode} />
+  );
+}

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AppButtonProps } from '@/components/buttons/AppButton';
+import { IconButton } from '@/components/buttons/IconButton';
+import { ActionMenu } from '@/components/dialogs/ActionMenu';
+import { FormFooter } from '@/components/layout/FormFooter';
+import { PageLayout } from '@/components/layout/PageLayout';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useRole } from '@/hooks/session/useRole';
+import { useCountProductAction } from '@/hooks/stockCounts/useCountProductAction';
+import type { Product } from '@/models/products';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { AddToOrderSheet } from '@/screens/orders/AddToOrderSheet';
+import { EntrySheet } from '@/screens/scan/EntrySheet';
+import { ExitSheet } from '@/screens/scan/ExitSheet';
+import { isPositiveQuantity } from '@/utils/quantities';
+import { joinDetails } from '@/utils/text';
+
+import { FieldsSection } from './FieldsSection';
+import { HistorySection } from './HistorySection';
+import { LotsSection } from './LotsSection';
+import { StockSummaryCard } from './StockSummaryCard';
+
+interface ProductPageProps {
+  product: Product;
+  onRefresh: () => unknown;
+}
+
+export function ProductPage({ product, onRefresh }: ProductPageProps) {
+  const { t } = useTranslation(['products', 'orders', 'stockCounts']);
+  const navigation = useAppNavigation();
+  const { canManage } = useRole();
+  const countProduct = useCountProductAction(product.id);
+  const disabledReason = useIsOnline() ? null : t('errors.offline');
+  const [openSheet, setOpenSheet] = useState<'entry' | 'exit' | 'order' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const entry = {
+    label: t('detail.recordEntry'),
+    icon: 'south-west',
+    onPress: () => setOpenSheet('entry'),
+  } as const;
+  const exit = {
+    label: t('detail.recordExit'),
+    icon: 'north-east',
+    onPress: () => setOpenSheet('exit'),
+  } as const;
+  const order = {
+    label: t('orders:addToOrder.title'),
+    icon: 'add-shopping-cart',
+    onPress: () => setOpenSheet('order'),
+  } as const;
+  const hasStock = isPositiveQuantity(product.total_quantity);
+  const staffSecondary = hasStock ? entry : undefined;
+  const secondary: AppButtonProps | undefined = canManage ? order : staffSecondary;
+
+  const actions = (
+    <>
+      <IconButton
+        icon="edit"
+        color="primary"
+        label={t('actions.edit')}
+        onPress={() => navigation.navigate('ProductEditor', { productId: product.id })}
+      />
+      <ActionMenu
+        title={product.name}
+        actions={[
+          { ...entry, disabledReason },
+          {
+            label: t('stockCounts:countProduct'),
+            icon: 'fact-check',
+            disabledReason,
+            onPress: countProduct,
+          },
+        ]}
+      />
+    </>
+  );
+  const footer = (
+    <FormFooter
+      primary={hasStock ? exit : entry}
+      secondary={secondary && { ...secondary, disabled: disabledReason !== null }}
+      disabledReason={disabledReason}
+    />
+  );
+
+  return (
+    <PageLayout
+      scrollable
+      title={product.name}
+      subtitle={joinDetails(product.sku, product.supplier_name)}
+      actions={actions}
+      footer={footer}
+      onRefresh={onRefresh}
+    >
+      <StockSummaryCard product={product} />
+      <LotsSection product={product} />
+      <HistorySection productId={product.id} />
+      <FieldsSection product={product} />
+      {openSheet === 'entry' && <EntrySheet product={product} onClose={closeSheet} />}
+      {openSheet === 'exit' && <ExitSheet product={product} onClose={closeSheet} />}
+      {openSheet === 'order' && <AddToOrderSheet product={product} onClose={closeSheet} />}
+    </PageLayout>
+  );
+}

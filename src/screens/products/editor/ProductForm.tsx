@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/dialogs/toast';
+import { FormFooter } from '@/components/layout/FormFooter';
+import { PageLayout } from '@/components/layout/PageLayout';
+import { Notice } from '@/components/ui/Notice';
+import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
+import { useProductForm } from '@/hooks/products/useProductForm';
+import { useActiveCenter } from '@/hooks/session/useActiveCenter';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useRole } from '@/hooks/session/useRole';
+import type { Product } from '@/models/products';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { BarcodeFields } from './BarcodeFields';
+import { DeleteProductButton } from './DeleteProductButton';
+import { IdentityFields } from './IdentityFields';
+import { LevelFields } from './LevelFields';
+import { OrderingFields } from './OrderingFields';
+
+interface ProductFormProps {
+  product?: Product;
+  barcode?: string;
+}
+
+export function ProductForm({ product, barcode }: ProductFormProps) {
+  const { t } = useTranslation('products');
+  const navigation = useAppNavigation();
+  const center = useActiveCenter();
+  const { canManage } = useRole();
+  const isOnline = useIsOnline();
+  const { form, save, isSaving, hasConflict, loadLatestVersion } = useProductForm({
+    product,
+    barcode,
+    onSaved: closeAfterSave,
+  });
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+
+  function closeAfterSave({ name }: Product) {
+    showToast({ message: t('editor.saved', { name }) });
+    guard.allowLeaving();
+    navigation.goBack();
+  }
+
+  function closeAfterDelete() {
+    guard.allowLeaving();
+    navigation.popToTop();
+  }
+
+  const footer = (
+    <FormFooter
+      disabledReason={isOnline ? null : t('errors.offline')}
+      secondary={
+        hasConflict
+          ? { label: t('editor.loadLatest'), onPress: loadLatestVersion }
+          : { label: t('actions.cancel'), onPress: navigation.goBack }
+      }
+      primary={{
+        label: t(hasConflict ? 'editor.saveAnyway' : 'actions.save'),
+        loading: isSaving,
+        onPress: save,
+      }}
+    />
+  );
+  const conflictNotice = hasConflict && (
+    <Notice
+      tone="warning"
+      title={t('errors.edit_conflict')}
+      message={t('editor.conflictMessage')}
+    />
+  );
+
+  return (
+    <PageLayout
+      scrollable
+      title={t(product ? 'editor.editTitle' : 'editor.newTitle')}
+      subtitle={center.name}
+      toolbar={conflictNotice}
+      footer={footer}
+    >
+      <IdentityFields control={form.control} product={product} />
+      <LevelFields form={form} />
+      <BarcodeFields form={form} />
+      <OrderingFields control={form.control} />
+      {product && canManage && (
+        <DeleteProductButton product={product} onDeleted={closeAfterDelete} />
+      )}
+      {guard.modal}
+    </PageLayout>
+  );
+}
