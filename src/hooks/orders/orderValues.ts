@@ -11,7 +11,7 @@ export const orderSchema = object({
   // The saved version that the form started from; both are "" until the first save.
   orderId: string().defined(),
   updatedAt: string().defined(),
-  supplierId: string().required(() => t('suppliers:select.placeholder')),
+  supplierId: string().required(() => t('suppliers:select.required')),
   lines: array(
     object({ product: mixed<ProductSupply>().defined(), quantity: quantityRule() }),
   ).defined(),

@@ -12,7 +12,7 @@ import { quantityRule } from '@/utils/validation';
 
 const additionSchema = object({
   quantity: quantityRule(),
-  supplier_id: string().required(() => t('suppliers:select.placeholder')),
+  supplier_id: string().required(() => t('suppliers:select.required')),
 });
 
 export function useAddToOrderForm(

@@ -29,6 +29,7 @@ export const suppliers = {
     label: 'Supplier',
     placeholder: 'Choose a supplier',
     none: 'No supplier',
+    required: 'Choose a supplier first',
     loadFailed: 'Suppliers could not be loaded',
   },
   delete: {

@@ -32,6 +32,7 @@ export const suppliers: typeof english = {
     label: 'Proveedor',
     placeholder: 'Elige un proveedor',
     none: 'Sin proveedor',
+    required: 'Elige antes un proveedor',
     loadFailed: 'No se han podido cargar los proveedores',
   },
   delete: {
