@@ -61,7 +61,7 @@ SELECT_SUMMARIES = (
     .outerjoin(User, col(User.id) == DeliveryNote.verified_by)
     .join(LINE_COUNTS, true())
 )
-SELECT_LINES: Select[Any] = (
+SELECT_LINES: Select[DeliveryNoteLine, str, str] = (
     select(DeliveryNoteLine, col(Product.name).label("product_name"), col(Product.unit))
     .join(Product)
     .order_by(col(DeliveryNoteLine.position), col(DeliveryNoteLine.id))

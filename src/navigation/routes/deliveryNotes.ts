@@ -1,13 +1,21 @@
+import { DeliveryNoteListScreen } from '@/screens/deliveryNotes/DeliveryNoteListScreen';
+import { NewNoteScreen } from '@/screens/deliveryNotes/NewNoteScreen';
+import { NoteVerificationScreen } from '@/screens/deliveryNotes/NoteVerificationScreen';
+
 import type { ScreenMap } from '../types';
 
+export type DeliveryNotesTabParams = { status?: 'pending' } | undefined;
+
 export type DeliveryNoteRoutes = {
-  DeliveryNotes: { status?: 'pending' } | undefined;
+  DeliveryNotes: DeliveryNotesTabParams;
   NewDeliveryNote: { orderId?: string } | undefined;
-  NoteVerification: { noteId: string };
+  NoteVerification: { noteId: string; startScanning?: boolean };
 };
 
-export const deliveryNoteScreens: ScreenMap<DeliveryNoteRoutes> = {};
+export const deliveryNoteScreens: ScreenMap<DeliveryNoteRoutes> = {
+  DeliveryNotes: DeliveryNoteListScreen,
+  NewDeliveryNote: NewNoteScreen,
+  NoteVerification: NoteVerificationScreen,
+};
 
-export type DeliveryNotesTabParams = undefined;
-
-export { View as DeliveryNotesTabScreen } from 'react-native';
+export { DeliveryNoteListScreen as DeliveryNotesTabScreen };

@@ -1,0 +1,25 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+
+import { useWrite } from '@/hooks/core/useWrite';
+import type { DeliveryNote } from '@/models/deliveryNotes';
+import { useUpdateDeliveryNoteMutation } from '@/services/entities/deliveryNotes';
+
+import { noteHeaderSchema, type NoteHeaderValues } from './schemas';
+
+/** Corrects the number and date of a pending note. */
+export function useNoteHeaderForm(
+  { id, note_number, note_date }: DeliveryNote,
+  onSaved: () => void,
+) {
+  const form = useForm({
+    resolver: yupResolver(noteHeaderSchema),
+    defaultValues: { note_number, note_date },
+  });
+  const [updateNote] = useUpdateDeliveryNoteMutation();
+  const update = useWrite({
+    send: (body: NoteHeaderValues) => updateNote({ noteId: id, body }).unwrap(),
+    onSuccess: onSaved,
+  });
+  return { form, save: form.handleSubmit(update.submit), isSaving: update.isPending };
+}

@@ -1,0 +1,38 @@
+import { Controller, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ControlledInput } from '@/components/form/ControlledInput';
+import { ExpiryInput } from '@/components/form/ExpiryInput';
+import type { NoteHeaderValues } from '@/hooks/deliveryNotes/schemas';
+
+/** The number and date fields of the enclosing `FormProvider`. */
+export function NoteHeaderFields({ autoFocus }: { autoFocus?: boolean }) {
+  const { t } = useTranslation('deliveryNotes');
+  const { control } = useFormContext<NoteHeaderValues>();
+  return (
+    <>
+      <ControlledInput
+        control={control}
+        name="note_number"
+        label={t('form.number')}
+        placeholder={t('form.numberPlaceholder')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+      />
+      <Controller
+        control={control}
+        name="note_date"
+        render={({ field, fieldState }) => (
+          <ExpiryInput
+            label={t('form.date')}
+            placeholder={t('form.datePlaceholder')}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </>
+  );
+}

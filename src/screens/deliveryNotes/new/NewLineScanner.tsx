@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { NewNoteLines } from '@/hooks/deliveryNotes/useNewNoteLines';
+import type { ScannedProduct } from '@/models/scan';
+import { ProductScannerModal } from '@/screens/scan/ProductScannerModal';
+
+import { ScannedQuantitySheet } from './ScannedQuantitySheet';
+
+interface NewLineScannerProps {
+  noteLines: NewNoteLines;
+  onClose: () => void;
+}
+
+export function NewLineScanner({ noteLines, onClose }: NewLineScannerProps) {
+  const { t } = useTranslation('deliveryNotes');
+  const [product, setProduct] = useState<ScannedProduct | null>(null);
+  return (
+    <ProductScannerModal
+      title={t('form.scanTitle')}
+      subtitle={t('lineCount', { count: noteLines.lines.length })}
+      isPaused={product !== null}
+      onProduct={(scanned) => setProduct(noteLines.acceptScan(scanned) ? scanned : null)}
+      onClose={onClose}
+    >
+      {product && (
+        <ScannedQuantitySheet
+          product={product}
+          onAdd={(quantity) => {
+            noteLines.addScannedProduct(product, quantity);
+            setProduct(null);
+          }}
+          onClose={() => setProduct(null)}
+        />
+      )}
+    </ProductScannerModal>
+  );
+}

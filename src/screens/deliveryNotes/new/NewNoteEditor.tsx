@@ -1,0 +1,81 @@
+import { Controller, FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SelectInput } from '@/components/form/SelectInput';
+import { FormFooter } from '@/components/layout/FormFooter';
+import { PageLayout } from '@/components/layout/PageLayout';
+import { useNewNoteForm } from '@/hooks/deliveryNotes/useNewNoteForm';
+import { useNewNoteLines } from '@/hooks/deliveryNotes/useNewNoteLines';
+import { useActiveCenter } from '@/hooks/session/useActiveCenter';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import type { Order } from '@/models/orders';
+import { SupplierSelect } from '@/screens/suppliers/SupplierSelect';
+import { joinDetails } from '@/utils/text';
+
+import { NoteHeaderFields } from '../NoteHeaderFields';
+import { NewLineList } from './NewLineList';
+
+interface NewNoteEditorProps {
+  openOrders: Order[];
+  initialOrder: Order | undefined;
+}
+
+export function NewNoteEditor({ openOrders, initialOrder }: NewNoteEditorProps) {
+  const { t } = useTranslation('deliveryNotes');
+  const center = useActiveCenter();
+  const isOnline = useIsOnline();
+  const { form, guard, save, isSaving } = useNewNoteForm(initialOrder);
+  const noteLines = useNewNoteLines(form, openOrders);
+  const orderOptions = openOrders.map((order) => ({
+    value: order.id,
+    label: joinDetails(order.number, order.supplier_name),
+  }));
+
+  const footer = (
+    <FormFooter
+      secondary={{
+        label: t('actions.save'),
+        disabled: !isOnline || isSaving,
+        onPress: () => save({ startScanning: false }),
+      }}
+      primary={{
+        label: t('form.saveAndScan'),
+        icon: 'qr-code-scanner',
+        loading: isSaving,
+        onPress: () => save({ startScanning: true }),
+      }}
+      disabledReason={isOnline ? null : t('errors.offline')}
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <PageLayout title={t('newNote')} subtitle={center.name} footer={footer} scrollable>
+        {openOrders.length > 0 && (
+          <SelectInput
+            label={t('form.order')}
+            value={noteLines.orderId}
+            options={[{ value: '', label: t('form.noOrder') }, ...orderOptions]}
+            onChange={noteLines.selectOrder}
+          />
+        )}
+        {noteLines.orderId === '' && (
+          <Controller
+            control={form.control}
+            name="supplier_id"
+            render={({ field, fieldState }) => (
+              <SupplierSelect
+                value={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        )}
+        <NoteHeaderFields autoFocus={initialOrder !== undefined} />
+        <NewLineList noteLines={noteLines} />
+        {guard.modal}
+      </PageLayout>
+    </FormProvider>
+  );
+}

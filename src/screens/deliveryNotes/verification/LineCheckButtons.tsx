@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppButton } from '@/components/buttons/AppButton';
+import { Row } from '@/components/layout/Row';
+import type { LineForm } from '@/hooks/deliveryNotes/useLineForm';
+import type { DeliveryNote } from '@/models/deliveryNotes';
+
+interface LineCheckButtonsProps {
+  lineForm: LineForm;
+  onChecked?: (note: DeliveryNote) => void;
+}
+
+/** While a discrepancy's comment is being written, the main button saves that discrepancy. */
+export function LineCheckButtons({ lineForm, onChecked }: LineCheckButtonsProps) {
+  const { t } = useTranslation('deliveryNotes');
+  const { isReportingDiscrepancy, setIsReportingDiscrepancy, checkLine, isSaving } = lineForm;
+
+  if (isReportingDiscrepancy) {
+    return (
+      <Row gap="md" align="stretch">
+        <AppButton
+          variant="tinted"
+          label={t('actions.cancel')}
+          style={styles.button}
+          onPress={() => setIsReportingDiscrepancy(false)}
+        />
+        <AppButton
+          label={t('line.saveDiscrepancy')}
+          loading={isSaving}
+          style={styles.wideButton}
+          onPress={() => checkLine('discrepancy', onChecked)}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Row gap="md" align="stretch">
+      <AppButton
+        variant="tinted"
+        tone="warning"
+        icon="warning-amber"
+        label={t('check.discrepancy')}
+        style={styles.button}
+        onPress={() => setIsReportingDiscrepancy(true)}
+      />
+      <AppButton
+        tone="success"
+        icon="check"
+        label={t('check.ok')}
+        loading={isSaving}
+        style={styles.button}
+        onPress={() => checkLine('ok', onChecked)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+  wideButton: { flex: 2 },
+});

@@ -1,0 +1,88 @@
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/buttons/IconButton';
+import { ControlledInput } from '@/components/form/ControlledInput';
+import { ExpiryInput } from '@/components/form/ExpiryInput';
+import { QuantityStepper } from '@/components/form/QuantityStepper';
+import { Row } from '@/components/layout/Row';
+import type { LineForm } from '@/hooks/deliveryNotes/useLineForm';
+import { formatUnit } from '@/utils/units';
+
+interface LineFieldsProps {
+  lineForm: LineForm;
+  unit: string;
+  onScan: () => void;
+}
+
+export function LineFields({
+  lineForm: { form, values, hasCommentField },
+  unit,
+  onScan,
+}: LineFieldsProps) {
+  const { t } = useTranslation('deliveryNotes');
+  const { control } = form;
+  return (
+    <>
+      <Controller
+        control={control}
+        name="received_quantity"
+        render={({ field, fieldState }) => (
+          <QuantityStepper
+            label={t('line.receivedQuantity')}
+            caption={t('line.receivedCaption', { unit: formatUnit(unit, field.value) })}
+            min="0"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Row gap="md" align="flex-start" wrap>
+        <ControlledInput
+          control={control}
+          name="lot"
+          label={t('inputs.lot')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          containerStyle={styles.lot}
+          trailing={
+            <IconButton
+              icon="qr-code-scanner"
+              color="primary"
+              label={t('line.scanLot')}
+              onPress={onScan}
+            />
+          }
+        />
+        <Controller
+          control={control}
+          name="expiry_date"
+          render={({ field, fieldState }) => (
+            <ExpiryInput
+              value={field.value}
+              error={fieldState.error?.message}
+              containerStyle={styles.expiry}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Row>
+      {hasCommentField && (
+        <ControlledInput
+          control={control}
+          name="comment"
+          label={t('line.comment')}
+          placeholder={t('line.commentPlaceholder')}
+          autoFocus={values.comment === ''}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lot: { flexGrow: 1, flexBasis: 120 },
+  expiry: { flexGrow: 1, flexBasis: 160 },
+});

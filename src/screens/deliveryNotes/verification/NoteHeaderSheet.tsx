@@ -1,0 +1,33 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/dialogs/BottomSheet';
+import { FormFooter } from '@/components/layout/FormFooter';
+import { useNoteHeaderForm } from '@/hooks/deliveryNotes/useNoteHeaderForm';
+import type { DeliveryNote } from '@/models/deliveryNotes';
+
+import { NoteHeaderFields } from '../NoteHeaderFields';
+
+interface NoteHeaderSheetProps {
+  note: DeliveryNote;
+  onClose: () => void;
+}
+
+export function NoteHeaderSheet({ note, onClose }: NoteHeaderSheetProps) {
+  const { t } = useTranslation('deliveryNotes');
+  const { form, save, isSaving } = useNoteHeaderForm(note, onClose);
+  return (
+    <BottomSheet
+      title={t('details.edit')}
+      subtitle={note.supplier_name}
+      footer={
+        <FormFooter primary={{ label: t('actions.save'), loading: isSaving, onPress: save }} />
+      }
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <NoteHeaderFields />
+      </FormProvider>
+    </BottomSheet>
+  );
+}
