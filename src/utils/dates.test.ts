@@ -18,9 +18,12 @@ describe('parseTypedDate', () => {
     expect(parseTypedDate(text)).toBe(expected);
   });
 
-  it.each(['', '13/29', '31/04/2029', '04/', '04/202', '2029', 'soon'])('rejects %j', (text) => {
-    expect(parseTypedDate(text)).toBeNull();
-  });
+  it.each(['', '13/29', '31/04/2029', '04/', '04/202', '2029', '04/2929', 'soon'])(
+    'rejects %j',
+    (text) => {
+      expect(parseTypedDate(text)).toBeNull();
+    },
+  );
 });
 
 it.each([

@@ -14,6 +14,8 @@ dayjs.extend(timezone);
 export type CalendarDate = string;
 
 const ISO_FORMAT = 'YYYY-MM-DD';
+const MIN_DATE = '1990-01-01';
+const MAX_DATE = '2199-12-31';
 const MAX_RELATIVE_DAY_COUNT = 90;
 
 /** Returns the day on which `timestamp` falls in `timeZone`. */
@@ -34,8 +36,9 @@ export function getDaysUntil(date: CalendarDate, today: CalendarDate): number {
   return dayjs.utc(date).diff(dayjs.utc(today), 'day');
 }
 
+/** True for an existing day in the range that the API accepts. */
 export function isCalendarDate(text: string): boolean {
-  return dayjs.utc(text, ISO_FORMAT, true).isValid();
+  return text >= MIN_DATE && text <= MAX_DATE && dayjs.utc(text, ISO_FORMAT, true).isValid();
 }
 
 /** "29 Jan 2027", or the given dayjs `format`. */
