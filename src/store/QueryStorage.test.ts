@@ -59,6 +59,17 @@ it('evicts the oldest result to stay under the 6 MB that Android allows', async 
   expect(await readAfterRestart('third')).toHaveLength(text.length);
 });
 
+it('keeps the pinned result however many newer ones follow', async () => {
+  const storage = await store({ products: ['Nitrile gloves'] });
+  storage.pin('products');
+
+  jest.advanceTimersByTime(1);
+  for (let index = 0; index < 400; index += 1) storage.set(`detail-${index}`, {});
+  await storage.flush();
+
+  expect(await readAfterRestart('products')).toEqual(['Nitrile gloves']);
+});
+
 it('removes the surplus values of a result that shrank', async () => {
   await store({ products: 'x'.repeat(MEGABYTE) });
 

@@ -44,6 +44,7 @@ export class QueryStorage {
   private unsavedResults = new Map<string, StoredResult>();
   /** The values that AsyncStorage holds, by storage key. */
   private writtenValues = new Map<string, string | null>();
+  private pinnedKey?: string;
   private writeTimer?: ReturnType<typeof setTimeout>;
   private lastWrite = Promise.resolve();
 
@@ -77,6 +78,11 @@ export class QueryStorage {
     this.writeTimer ??= setTimeout(() => this.flush(), WRITE_DELAY_MS);
   }
 
+  /** Gives `key` the first claim on the available space, in place of the key pinned before. */
+  pin(key: string): void {
+    this.pinnedKey = key;
+  }
+
   clear(): Promise<void> {
     this.entries.clear();
     this.unsavedResults.clear();
@@ -100,9 +106,11 @@ export class QueryStorage {
   }
 
   private evictOldestEntries(): void {
-    const newestFirst = [...this.entries].sort(([, a], [, b]) => b.timestamp - a.timestamp);
+    const getPriority = ([key, { timestamp }]: [string, StoredEntry]) =>
+      key === this.pinnedKey ? Infinity : timestamp;
+    const rankedEntries = [...this.entries].sort((a, b) => getPriority(b) - getPriority(a));
     let remainingLength = MAX_TOTAL_LENGTH;
-    newestFirst.forEach(([key, { chunks }], entryIndex) => {
+    rankedEntries.forEach(([key, { chunks }], entryIndex) => {
       const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
       if (entryIndex < MAX_ENTRY_COUNT && length <= remainingLength) remainingLength -= length;
       else this.entries.delete(key);

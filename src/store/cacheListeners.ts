@@ -2,6 +2,7 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { api } from '@/services/core/api';
 import { isConnectionError, toApiError } from '@/services/core/apiError';
+import { productsApi } from '@/services/entities/products';
 
 import { selectIsOnline, storedDataShown } from './connectionSlice';
 import { selectCacheScope } from './sessionSlice';
@@ -45,16 +46,19 @@ export function startCacheListeners(startListening: StartListening) {
       if (scope === null) return;
       const previousQueries = getOriginalState().api.queries;
       for (const [cacheKey, query] of Object.entries(getState().api.queries)) {
-        if (query?.status === QueryStatus.fulfilled && query !== previousQueries[cacheKey]) {
-          queryStorage.set(`${scope}/${cacheKey}`, query.data);
-        }
+        if (query?.status !== QueryStatus.fulfilled || query === previousQueries[cacheKey])
+          continue;
+        const key = `${scope}/${cacheKey}`;
+        queryStorage.set(key, query.data);
+        if (query.endpointName === productsApi.endpoints.getProducts.name) queryStorage.pin(key);
       }
     },
   });
 
   startListening({
     predicate: (_action, state, previousState) =>
-      !selectIsOnline(state) && (selectIsOnline(previousState) || state.api.queries !== previousState.api.queries),
+      !selectIsOnline(state) &&
+      (selectIsOnline(previousState) || state.api.queries !== previousState.api.queries),
     effect(_action, { dispatch, getState }) {
       Object.keys(getState().api.queries).forEach((cacheKey) => dispatch(restoreQuery(cacheKey)));
     },

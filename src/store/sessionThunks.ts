@@ -1,4 +1,5 @@
 import type { Credentials } from '@/models/session';
+import { api } from '@/services/core/api';
 import { authApi } from '@/services/entities/auth';
 
 import { loadAccount } from './accountStorage';
@@ -43,5 +44,13 @@ export function signOut(): AppThunk<Promise<void>> {
         .catch((error: unknown) => console.warn('Could not clear the push token', error));
     await dispatch(authApi.endpoints.logout.initiate(undefined, { track: false }));
     dispatch(signedOut());
+  };
+}
+
+/** Discards every query result, in memory and in storage. */
+export function clearQueryCache(): AppThunk {
+  return (dispatch, _getState, { queryStorage }) => {
+    void queryStorage.clear();
+    dispatch(api.util.resetApiState());
   };
 }

@@ -39,6 +39,7 @@ export function TimeZoneSheet({ value, onSelect, onClose }: TimeZoneSheetProps) 
       <FlatList
         data={searchTimeZones(search)}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
         renderItem={({ item: { id, description } }) => (
           <ChoiceRow
             label={formatTimeZone(id)}
@@ -60,5 +61,6 @@ export function TimeZoneSheet({ value, onSelect, onClose }: TimeZoneSheetProps) 
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { SectionHeading } from '@/components/layout/SectionHeading';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useProfile } from '@/hooks/session/useProfile';
 import type { ScreenProps } from '@/navigation/types';
+import { NotificationStatusRow } from '@/screens/alerts/NotificationStatusRow';
 import { joinDetails } from '@/utils/text';
 
 import { DisplayNameSheet } from './DisplayNameSheet';
@@ -57,6 +58,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           subtitle={t('language.ownName')}
           onPress={() => setDialog('language')}
         />
+        <NotificationStatusRow />
       </RowGroup>
 
       <SectionHeading title={t('sections.security')} />

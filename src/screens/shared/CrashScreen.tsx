@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/data/EmptyState';
-import { api } from '@/services/core/api';
 import { useAppDispatch } from '@/store/hooks';
+import { clearQueryCache } from '@/store/sessionThunks';
 import { createStyles } from '@/styles/theme';
 
 /** Replaces the navigator after a rendering error. */
@@ -15,7 +15,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 
   function restart() {
     // A cached response may be what caused the error.
-    dispatch(api.util.resetApiState());
+    dispatch(clearQueryCache());
     resetErrorBoundary();
   }
 
