@@ -41,7 +41,6 @@ export const alertRoutes = [
         isPositiveQuantity(alert.on_order_quantity),
       ).length,
       expiring_batch_count: alerts.length - belowMinAlerts.length,
-      expired_batch_count: alerts.filter(({ urgency }) => urgency === 'expired').length,
       expiry_warning_days: context.user.profile.expiry_warning_days,
       open_order_count: 0,
       oldest_open_order_sent_at: null,

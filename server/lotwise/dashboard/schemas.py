@@ -10,7 +10,6 @@ class DashboardResponse(ResponseModel):
     below_min_on_order_count: int
     # One per product, lot and expiry; the expired ones are included.
     expiring_batch_count: int
-    expired_batch_count: int
     expiry_warning_days: int
     open_order_count: int
     oldest_open_order_sent_at: datetime | None

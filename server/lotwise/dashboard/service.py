@@ -7,7 +7,6 @@ from lotwise.alerts.queries import (
     IS_EXPIRING_BATCH,
     OPEN_ALERTS,
     SORT_COLUMNS,
-    TODAY,
     build_alert,
     build_date_parameters,
     select_with_products,
@@ -44,10 +43,7 @@ BELOW_MIN_COUNTS = (
     .where(IS_OPEN_BELOW_MIN_ALERT)
     .subquery()
 )
-EXPIRY_COUNTS = select(
-    func.count().label("expiring_batch_count"),
-    func.count().filter(EXPIRING_LOTS.c.expiry_date < TODAY).label("expired_batch_count"),
-).subquery()
+EXPIRING_BATCH_COUNT = select(func.count()).select_from(EXPIRING_LOTS)
 ORDER_COUNTS = (
     select(
         func.count().label("open_order_count"),
@@ -61,11 +57,11 @@ HAS_PRODUCTS = select(col(Product.id)).where(col(Product.archived_at).is_(None))
 
 SELECT_COUNTS = select(
     BELOW_MIN_COUNTS,
-    EXPIRY_COUNTS,
+    EXPIRING_BATCH_COUNT.label("expiring_batch_count"),
     ORDER_COUNTS,
     PENDING_NOTE_COUNT.label("pending_note_count"),
     HAS_PRODUCTS.label("has_products"),
-).select_from(BELOW_MIN_COUNTS.join(EXPIRY_COUNTS, true()).join(ORDER_COUNTS, true()))
+).select_from(BELOW_MIN_COUNTS.join(ORDER_COUNTS, true()))
 
 # The first alert of every urgency comes before the second of any, so none hides the others.
 POSITION_IN_URGENCY = func.row_number().over(

@@ -28,7 +28,8 @@ async def subscribe_to_events(
             ):
                 await pubsub.subscribe(LIVE_EVENT_CHANNEL)
                 await read_messages(pubsub, on_subscribe=on_subscribe, on_event=on_event)
-        except RedisError as error:
+        except Exception as error:
+            # An unreadable event is also handled as a gap: the next subscription causes a refetch.
             logger.warning("The subscription to live events failed: %r", error)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 

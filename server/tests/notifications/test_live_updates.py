@@ -6,9 +6,11 @@ import sys
 from contextlib import ExitStack
 
 import pytest
+from redis import Redis
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
+from lotwise.notifications.publisher import LIVE_EVENT_CHANNEL
 from tests.support.api import create_product, read_error, record_entry, record_exit
 from tests.support.deployment import Deployment
 from tests.support.processes import wait_until
@@ -170,6 +172,13 @@ def test_events_resume_when_redis_is_back(deployment, manager, staff_socket):
     product = create_product(manager)
 
     assert receive_change(staff_socket, "products")["ids"] == [product["id"]]
+
+
+def test_unreadable_event_causes_a_refetch(deployment, staff_socket):
+    with Redis.from_url(deployment.redis.url) as redis:
+        redis.publish(LIVE_EVENT_CHANNEL, '{"resource": "of_a_newer_version"}')
+
+    assert receive_message(staff_socket) == {"type": "ready"}
 
 
 def test_plain_request_is_told_to_upgrade(http_client):

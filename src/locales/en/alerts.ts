@@ -23,6 +23,8 @@ export const alerts = {
     expiring: 'Expires {{relativeDate}}',
   },
   onOrder: '{{quantity}} on order',
+  notOnOrder: 'Not on order',
+  orderProduct: 'Add to order: {{name}}',
   discard: 'Discard',
   discardProduct: 'Discard {{name}}',
   empty: {

@@ -17,14 +17,16 @@ export const alerts: typeof english = {
   noneLeft: 'Sin stock',
   minimum: 'mínimo {{quantity}}',
   lot: {
-    expired: 'El lote {{lot}} caducó {{relativeDate}}',
-    expiring: 'El lote {{lot}} caduca {{relativeDate}}',
+    expired: 'Lote {{lot}}: caducó {{relativeDate}}',
+    expiring: 'Lote {{lot}}: caduca {{relativeDate}}',
   },
   noLot: {
     expired: 'Caducó {{relativeDate}}',
     expiring: 'Caduca {{relativeDate}}',
   },
   onOrder: '{{quantity}} en camino',
+  notOnOrder: 'Sin pedir',
+  orderProduct: 'Añadir a pedido: {{name}}',
   discard: 'Desechar',
   discardProduct: 'Desechar {{name}}',
   empty: {

@@ -37,7 +37,7 @@ export function AlertsScreen() {
           ]}
         />
       }
-      footer={canDraftOrders && <DraftOrdersButton />}
+      footer={canDraftOrders && <DraftOrdersButton variant="solid" />}
     >
       <AlertList
         key={filter}

@@ -1,10 +1,11 @@
 import { t } from 'i18next';
 
 import type { IconName } from '@/components/ui/AppIcon';
+import type { StatusPillProps } from '@/components/ui/StatusPill';
 import type { Alert, Urgency } from '@/models/alerts';
 import type { Tone } from '@/styles/theme';
-import { type CalendarDate, formatRelativeDate } from '@/utils/dates';
-import { formatQuantity } from '@/utils/quantities';
+import { type CalendarDate, formatCalendarDate, formatRelativeDate } from '@/utils/dates';
+import { formatQuantity, isPositiveQuantity } from '@/utils/quantities';
 import { joinDetails } from '@/utils/text';
 import { formatQuantityWithUnit } from '@/utils/units';
 
@@ -30,4 +31,17 @@ export function describeAlert(alert: Alert, today: CalendarDate): string {
     ? t(`alerts:lot.${state}`, { lot: alert.lot, relativeDate })
     : t(`alerts:noLot.${state}`, { relativeDate });
   return joinDetails(expiry, quantity);
+}
+
+/** The expiry date of a lot, or what is on order of a product below its minimum. */
+export function getAlertPill(alert: Alert): StatusPillProps {
+  if (alert.expiry_date) {
+    const { tone } = URGENCY_STYLES[alert.urgency];
+    return { label: formatCalendarDate(alert.expiry_date), icon: 'event', tone };
+  }
+  if (isPositiveQuantity(alert.on_order_quantity)) {
+    const quantity = formatQuantityWithUnit(alert.on_order_quantity, alert.unit);
+    return { label: t('alerts:onOrder', { quantity }), icon: 'local-shipping', tone: 'info' };
+  }
+  return { label: t('alerts:notOnOrder'), icon: 'remove-shopping-cart', tone: 'neutral' };
 }

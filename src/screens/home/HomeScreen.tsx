@@ -18,6 +18,7 @@ export function HomeScreen() {
   const styles = useStyles();
   const query = useGetDashboardQuery();
   const dashboard = query.data;
+  const hasFailed = query.isError && !dashboard;
   const refreshControl = usePullToRefresh(query.refetch);
 
   return (
@@ -25,8 +26,12 @@ export function HomeScreen() {
       <HomeHeader />
       <OfflineBanner />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        <View style={styles.headerExtension} />
-        <CountTiles dashboard={dashboard} />
+        {!hasFailed && (
+          <>
+            <View style={styles.headerExtension} />
+            <CountTiles dashboard={dashboard} />
+          </>
+        )}
         {!dashboard && <QueryPlaceholder query={query} rowCount={2} />}
         {dashboard && !dashboard.has_products && <FirstSteps />}
         {dashboard?.has_products && (
@@ -43,7 +48,7 @@ export function HomeScreen() {
 
 const useStyles = createStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   // Continues the header's color behind the first row of tiles.
   headerExtension: {
     position: 'absolute',

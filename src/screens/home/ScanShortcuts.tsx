@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
 import { Row } from '@/components/layout/Row';
@@ -7,6 +6,7 @@ import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 const SHORTCUTS = [
@@ -16,6 +16,7 @@ const SHORTCUTS = [
 
 export function ScanShortcuts() {
   const { t } = useTranslation('home');
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
 
@@ -44,8 +45,12 @@ export function ScanShortcuts() {
   );
 }
 
-const styles = StyleSheet.create({
-  // The bottom padding clears the Scan button, which rises above the tab bar.
-  container: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
+const useStyles = createStyles(({ colors }) => ({
+  container: {
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   button: { flex: 1 },
-});
+}));
