@@ -9,29 +9,36 @@ import { BottomSheet } from '@/components/dialogs/BottomSheet';
 
 import type { DatePickerProps } from '../types';
 
-/** A dialog on Android, and wheels in a sheet on iOS. Dates stay in local time, never UTC. */
-export function DatePicker({ value, onSelect, onDismiss }: DatePickerProps) {
+/** Converts in local time: through UTC, a date could move by a day. */
+function formatLocalDate(date: Date): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+function DatePickerDialog({ value, onSelect, onDismiss }: DatePickerProps) {
+  // A change of any prop would reset the open dialog to its initial date.
+  const [dialog] = useState(() => (
+    <DateTimePicker
+      value={dayjs(value).toDate()}
+      onValueChange={(_event, date) => onSelect(formatLocalDate(date))}
+      onDismiss={onDismiss}
+    />
+  ));
+  return dialog;
+}
+
+/** iOS reports every turn of a wheel, so the date is selected by a button. */
+function DatePickerSheet({ value, onSelect, onDismiss }: DatePickerProps) {
   const { t, i18n } = useTranslation();
   const [date, setDate] = useState(() => dayjs(value).toDate());
-  const selectDate = (selectedDate: Date) => onSelect(dayjs(selectedDate).format('YYYY-MM-DD'));
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        value={date}
-        onValueChange={(_event, selectedDate) => selectDate(selectedDate)}
-        onDismiss={onDismiss}
-      />
-    );
-  }
-
-  // iOS reports every turn of a wheel, so the date is selected by the button.
   return (
     <BottomSheet
       title={t('inputs.pickDate')}
       scrollable={false}
       onClose={onDismiss}
-      footer={<AppButton label={t('actions.done')} onPress={() => selectDate(date)} />}
+      footer={
+        <AppButton label={t('actions.done')} onPress={() => onSelect(formatLocalDate(date))} />
+      }
     >
       <DateTimePicker
         display="spinner"
@@ -43,6 +50,8 @@ export function DatePicker({ value, onSelect, onDismiss }: DatePickerProps) {
     </BottomSheet>
   );
 }
+
+export const DatePicker = Platform.OS === 'android' ? DatePickerDialog : DatePickerSheet;
 
 const styles = StyleSheet.create({
   wheels: { alignSelf: 'center' },
