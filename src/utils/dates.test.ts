@@ -14,6 +14,8 @@ describe('parseTypedDate', () => {
     ['3.4.29', '2029-04-03'],
     ['30/04/2029', '2029-04-30'],
     ['2029-04-30', '2029-04-30'],
+    ['30 Apr 2029', '2029-04-30'],
+    ['APR 29', '2029-04-30'],
   ])('reads %s as %s', (text, expected) => {
     expect(parseTypedDate(text)).toBe(expected);
   });

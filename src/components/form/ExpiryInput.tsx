@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { IconButton } from '@/components/buttons/IconButton';
 import { ComponentContext, useToday } from '@/components/ComponentContext';
 import { formatCalendarDate, isCalendarDate } from '@/utils/dates';
-import { formatTypedDate, parseTypedDate } from '@/utils/typedDates';
+import { parseTypedDate } from '@/utils/typedDates';
 
 import type { FieldProps } from './FieldFrame';
 import { LabeledInput } from './LabeledInput';
@@ -50,7 +50,7 @@ export function ExpiryInput({
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad'}
         autoCorrect={false}
         selectTextOnFocus
-        onFocus={() => setTypedText(isDate ? formatTypedDate(value) : value)}
+
         onBlur={() => setTypedText(null)}
         onChangeText={(text) => {
           setTypedText(text);
