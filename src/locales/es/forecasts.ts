@@ -1,5 +1,34 @@
-import type { forecasts as english } from '../en/forecasts';
-
-export const forecasts: typeof english = {
+export const forecasts = {
+  chart: {
+    title: 'Existencias, últimos 90 días',
+    used: 'Consumo: {{used, quantity}}',
+    minLegend: '- - - Mín. {{level, quantity}}',
+    today: 'Hoy',
+    empty: 'Todavía no hay historial.',
+    summary: 'Existencias de los últimos 90 días, de {{first}} a {{last}}. Consumo: {{used, quantity}}.',
+  },
+  duration: {
+    days_one: 'Alcanza para {{count}} día',
+    days_other: 'Alcanza para unos {{count}} días',
+    weeks: 'Alcanza para unas {{count}} semanas',
+    months: 'Alcanza para unos {{count}} meses',
+    overYear: 'Alcanza para más de un año',
+  },
+  levels: {
+    title: 'Sugerencia: mín. {{min, quantity}}, máx. {{max, quantity}}',
+    explanation: 'Cubren {{minDays}} y {{maxDays}} días, a {{used}} en {{usageDays}} días.',
+    apply: 'Usar estos niveles',
+  },
+  atRisk: {
+    title: 'Puede caducar sin usarse',
+    seeAll: 'Ver todo',
+    quantity: '{{atRisk, quantity}} de {{total}} en riesgo',
+    suggestion: '{{center}} usaría {{quantity}} a tiempo',
+    transfer: 'Trasladar',
+    transferProduct: 'Trasladar {{name}}',
+    emptyTitle: 'Nada en riesgo',
+    emptyMessage: 'Con el consumo actual, no sobrará nada de los lotes que caducan en los próximos seis meses.',
+    backToAlerts: 'Volver a las alertas',
+  },
   errors: {},
 };

@@ -1,0 +1,5 @@
+import type { Schemas } from './api';
+
+export type ProductForecast = Schemas['ProductForecastResponse'];
+export type SuggestedLevels = Schemas['SuggestedLevelsResponse'];
+export type AtRiskLot = Schemas['AtRiskLotResponse'];

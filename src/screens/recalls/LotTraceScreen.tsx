@@ -1,0 +1,66 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchField } from '@/components/form/SearchField';
+import { FormFooter } from '@/components/layout/FormFooter';
+import { PageLayout } from '@/components/layout/PageLayout';
+import { useLotSearch } from '@/hooks/recalls/useLotSearch';
+import { useCenters } from '@/hooks/session/useCenters';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import type { ScreenProps } from '@/navigation/types';
+import { ScannerModal } from '@/screens/scan/ScannerModal';
+import { useGetLotTraceQuery } from '@/services/entities/recalls';
+
+import { RecallList } from './RecallList';
+import { TraceFooter } from './TraceFooter';
+import { TraceResults } from './TraceResults';
+
+const MAX_LOT_LENGTH = 100;
+
+export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
+  const { t } = useTranslation('recalls');
+  const centers = useCenters();
+  const isOnline = useIsOnline();
+  const { lot, text, setText, readScannedLot } = useLotSearch(route.params?.lot);
+  const traceQuery = useGetLotTraceQuery(lot || skipToken, { refetchOnMountOrArgChange: true });
+  const [isScanning, setIsScanning] = useState(false);
+  const products = traceQuery.currentData?.products;
+
+  const footer = products?.length ? (
+    <TraceFooter lot={lot} products={products} preferredProductId={route.params?.productId} />
+  ) : (
+    <FormFooter
+      primary={{ label: t('trace.scan'), icon: 'qr-code-scanner', onPress: () => setIsScanning(true) }}
+      disabledReason={isOnline ? null : t('offline')}
+    />
+  );
+
+  return (
+    <PageLayout
+      title={t('trace.title')}
+      subtitle={centers.length === 1 ? centers[0]?.name : t('trace.allCenters', { count: centers.length })}
+      toolbar={
+        <SearchField
+          placeholder={t('trace.placeholder')}
+          autoCapitalize="characters"
+          maxLength={MAX_LOT_LENGTH}
+          value={text}
+          onChangeText={setText}
+        />
+      }
+      footer={footer}
+    >
+      {lot ? <TraceResults lot={lot} products={products} traceQuery={traceQuery} /> : <RecallList />}
+      <ScannerModal
+        visible={isScanning}
+        title={t('trace.scan')}
+        onClose={() => setIsScanning(false)}
+        onScan={(code) => {
+          setIsScanning(false);
+          void readScannedLot(code);
+        }}
+      />
+    </PageLayout>
+  );
+}

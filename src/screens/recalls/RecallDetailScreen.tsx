@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
+import { PageLayout } from '@/components/layout/PageLayout';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { Notice } from '@/components/ui/Notice';
+import { useActiveCenter } from '@/hooks/session/useActiveCenter';
+import { useCenters } from '@/hooks/session/useCenters';
+import type { ScreenProps } from '@/navigation/types';
+import { useGetRecallQuery } from '@/services/entities/recalls';
+import { formatLot } from '@/utils/text';
+
+import { RecallFooter } from './RecallFooter';
+import { RecallHistory } from './RecallHistory';
+import { RecallStatusPill } from './RecallStatusPill';
+import { TargetRows } from './TargetRows';
+import { UncoveredSection } from './UncoveredSection';
+
+export function RecallDetailScreen({ route }: ScreenProps<'RecallDetail'>) {
+  const { t } = useTranslation('recalls');
+  const activeCenter = useActiveCenter();
+  const { recallId, centerId = activeCenter.id } = route.params;
+  const canManage = useCenters().some(({ id, role }) => id === centerId && role !== 'staff');
+  const query = useGetRecallQuery({ recallId, centerId }, { refetchOnMountOrArgChange: true });
+  const recall = query.currentData;
+
+  if (!recall) {
+    return (
+      <PageLayout scrollable title={t('detail.title')}>
+        <QueryPlaceholder query={query} rowCount={3} />
+      </PageLayout>
+    );
+  }
+
+  const isLifted = recall.lifted_at !== null;
+  return (
+    <PageLayout
+      scrollable
+      title={formatLot(recall.lot)}
+      subtitle={recall.product_name}
+      actions={<RecallStatusPill isLifted={isLifted} />}
+      footer={canManage && !isLifted && <RecallFooter recall={recall} centerId={centerId} />}
+      onRefresh={query.refetch}
+    >
+      {isLifted ? (
+        <Notice tone="success" message={t('detail.liftedMessage')} />
+      ) : (
+        <Notice tone="danger" icon="block" title={t('detail.warning')} message={t('detail.instruction')} />
+      )}
+      <RecallHistory recall={recall} />
+      {recall.covered.length > 0 && (
+        <>
+          <SectionHeading title={t(isLifted ? 'detail.stillRecalled' : 'detail.withdrawn')} />
+          <TargetRows targets={recall.covered} />
+        </>
+      )}
+      {!isLifted && <UncoveredSection entries={recall.uncovered} />}
+    </PageLayout>
+  );
+}

@@ -1,0 +1,79 @@
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/dialogs/toast';
+import { SelectInput } from '@/components/form/SelectInput';
+import { FormFooter } from '@/components/layout/FormFooter';
+import { PageLayout } from '@/components/layout/PageLayout';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
+import { useActiveCenter } from '@/hooks/session/useActiveCenter';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
+import type { TransferValues } from '@/hooks/transfers/transferValues';
+import { useTransferForm } from '@/hooks/transfers/useTransferForm';
+import type { Transfer, TransferDestination } from '@/models/transfers';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { AddLineButtons } from './AddLineButtons';
+import { TransferLineEditor } from './TransferLineEditor';
+
+interface TransferFormProps {
+  destinations: TransferDestination[];
+  defaultValues: TransferValues;
+}
+
+export function TransferForm({ destinations, defaultValues }: TransferFormProps) {
+  const { t } = useTranslation('transfers');
+  const navigation = useAppNavigation();
+  const center = useActiveCenter();
+  const isOnline = useIsOnline();
+  const form = useTransferForm(defaultValues, openTransfer);
+  const guard = useUnsavedChangesGuard(form.isDirty);
+
+  function openTransfer(transfer: Transfer) {
+    showToast({ message: t('form.sent', { center: transfer.destination_center_name }) });
+    guard.allowLeaving();
+    navigation.replace('TransferDetail', { transferId: transfer.id });
+  }
+
+  const emptyReason = form.lines.length === 0 ? t('form.noLines') : null;
+  return (
+    <PageLayout
+      scrollable
+      title={t('new')}
+      subtitle={t('from', { center: center.name })}
+      footer={
+        <FormFooter
+          primary={{ label: t('form.send'), icon: 'send', loading: form.isSending, onPress: form.send }}
+          disabledReason={isOnline ? emptyReason : t('errors.offline')}
+        />
+      }
+    >
+      <Controller
+        control={form.control}
+        name="destinationCenterId"
+        render={({ field, fieldState }) => (
+          <SelectInput
+            label={t('form.destination')}
+            options={destinations.map(({ id, name }) => ({ value: id, label: name }))}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <SectionHeading title={t('products')} />
+      {form.lines.map((line, index) => (
+        <TransferLineEditor
+          key={line.id}
+          control={form.control}
+          index={index}
+          product={line.product}
+          onRemove={() => form.removeLine(index)}
+        />
+      ))}
+      <AddLineButtons onAdd={form.addLine} />
+      {guard.modal}
+    </PageLayout>
+  );
+}

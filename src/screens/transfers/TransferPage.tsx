@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { PageLayout } from '@/components/layout/PageLayout';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { Notice } from '@/components/ui/Notice';
+import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
+import { useActiveCenter } from '@/hooks/session/useActiveCenter';
+import { useRole } from '@/hooks/session/useRole';
+import { useTransferReceipt } from '@/hooks/transfers/useTransferReceipt';
+import type { Transfer } from '@/models/transfers';
+
+import { CancelTransferFooter } from './CancelTransferFooter';
+import { ConfirmArrivalFooter } from './ConfirmArrivalFooter';
+import { SentProductCard } from './SentProductCard';
+import { TransferProgress } from './TransferProgress';
+import { TransferStatusPill } from './TransferStatusPill';
+
+interface TransferPageProps {
+  transfer: Transfer;
+  onRefresh: () => unknown;
+}
+
+export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
+  const { t } = useTranslation('transfers');
+  const center = useActiveCenter();
+  const { canManage } = useRole();
+  const receipt = useTransferReceipt(transfer);
+
+  const isInTransit = transfer.status === 'in_transit';
+  const isIncoming = transfer.direction === 'incoming';
+  const isReceiving = canManage && isInTransit && isIncoming;
+  const guard = useUnsavedChangesGuard(isReceiving && receipt.hasChoices);
+  const productIds = [...new Set(transfer.lines.map((line) => line.product_id))];
+  const footer = isIncoming ? (
+    <ConfirmArrivalFooter transfer={transfer} receipt={receipt} />
+  ) : (
+    <CancelTransferFooter transfer={transfer} />
+  );
+
+  return (
+    <PageLayout
+      scrollable
+      title={transfer.number}
+      subtitle={center.name}
+      actions={<TransferStatusPill transfer={transfer} />}
+      footer={canManage && isInTransit && footer}
+      onRefresh={onRefresh}
+    >
+      {isInTransit && transfer.lines.some((line) => line.is_recalled) && (
+        <Notice tone="danger" icon="block" message={t('detail.recalledWarning')} />
+      )}
+      {isInTransit && isIncoming && !canManage && <Notice message={t('detail.managerConfirms')} />}
+      <TransferProgress transfer={transfer} />
+      <SectionHeading title={t('products')} detail={t('productCount', { count: productIds.length })} />
+      {productIds.map((productId) => (
+        <SentProductCard
+          key={productId}
+          lines={transfer.lines.filter((line) => line.product_id === productId)}
+          receipt={isReceiving ? receipt : null}
+        />
+      ))}
+      {guard.modal}
+    </PageLayout>
+  );
+}
