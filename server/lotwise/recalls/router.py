@@ -5,8 +5,10 @@ from fastapi import APIRouter, Query
 
 from lotwise.auth.dependencies import ManagerContext, StaffContext
 from lotwise.core.pagination import Page, Pagination
+from lotwise.core.xlsx import XlsxResponse
 from lotwise.idempotency.dependencies import Idempotency
-from lotwise.recalls import lifting, opening, queries, trace
+from lotwise.models.user import Language
+from lotwise.recalls import lifting, opening, queries, trace, trace_export
 from lotwise.recalls.schemas import (
     LotTraceResponse,
     RecallCoverageResponse,
@@ -32,6 +34,14 @@ def list_traced_movements(
     lot: LotQuery, context: StaffContext, page: Pagination
 ) -> Page[TracedMovementResponse]:
     return trace.list_traced_movements(context, lot, page)
+
+
+@router.get("/lot-trace/export", response_class=XlsxResponse)
+def export_lot_trace(
+    lot: LotQuery, context: StaffContext, language: Language | None = None
+) -> XlsxResponse:
+    content = trace_export.export_trace(context, lot, language or context.user.language)
+    return XlsxResponse(content, file_name="lot-trace.xlsx")
 
 
 @router.get("/recalls")

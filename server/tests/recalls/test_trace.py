@@ -1,5 +1,7 @@
+from io import BytesIO
 
 import pytest
+from openpyxl import load_workbook
 
 from tests.support.api import read_json, record_entry, record_exit
 from tests.support.centers import post_confirmation, recall_lot, send_to_northgate
@@ -22,6 +24,12 @@ def get_traced_products(client, lot="L1"):
 
 def get_quantities(product):
     return [product[f"{name}_quantity"] for name in QUANTITY_NAMES]
+
+
+def read_export(client, *column_names):
+    workbook = load_workbook(BytesIO(client.get("/lot-trace/export", lot="L1").content))
+    headings, *rows = workbook.active.values
+    return [tuple(row[headings.index(name)] for name in column_names) for row in rows]
 
 
 def test_trace_adds_up_the_lot_in_each_center(pair):
@@ -73,6 +81,15 @@ def test_unknown_lot_has_an_empty_trace(pair):
     assert get_traced_products(pair.riverside, "L%") == {}
 
 
+def test_export_lists_the_movements_with_the_remainder(pair):
+    assert read_export(pair.riverside, "Center", "Quantity", "Remaining", "Document") == [
+        ("Riverside Dental", 10, 10, None),
+        ("Riverside Dental", -2, 8, None),
+        ("Riverside Dental", -3, 5, "TR-0001"),
+        ("Northgate Medical", 3, 3, "TR-0001"),
+    ]
+
+
 def test_trace_omits_a_center_of_which_the_user_is_no_member(staff):
     assert list(get_traced_products(staff)) == ["Riverside Dental"]
 
@@ -81,6 +98,10 @@ def test_movements_omit_a_center_of_which_the_user_is_no_member(staff):
     movements = staff.list_items("/lot-trace/movements", lot="L1")
 
     assert {movement["center_name"] for movement in movements} == {"Riverside Dental"}
+
+
+def test_export_omits_a_center_of_which_the_user_is_no_member(staff):
+    assert set(read_export(staff, "Center")) == {("Riverside Dental",)}
 
 
 def test_other_organization_finds_nothing(other_organization_admin):

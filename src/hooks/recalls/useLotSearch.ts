@@ -1,23 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/dialogs/toast';
+import { useDebouncedValue } from '@/hooks/core/useDebouncedValue';
 import { translateError } from '@/locales/translateError';
 import { useParseBarcodeMutation } from '@/services/entities/scan';
 
-const DEBOUNCE_MS = 400;
-
-/** The lot to trace, which follows the typed text after a pause, or a scanned package at once. */
+/** The lot to trace, typed or read from a scanned package. */
 export function useLotSearch(initialLot = '') {
   const { t } = useTranslation('recalls');
   const [parseBarcode] = useParseBarcodeMutation();
   const [text, setText] = useState(initialLot);
-  const [lot, setLot] = useState(initialLot);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setLot(text.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const lot = useDebouncedValue(text.trim());
 
   async function readScannedLot(code: string) {
     const { data: scan, error } = await parseBarcode(code);
@@ -26,7 +20,6 @@ export function useLotSearch(initialLot = '') {
       return;
     }
     setText(scan.lot);
-    setLot(scan.lot);
   }
 
   return { lot, text, setText, readScannedLot };

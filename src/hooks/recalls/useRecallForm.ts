@@ -26,7 +26,9 @@ export function useRecallForm(
   });
 
   function toggleProduct(id: string) {
-    setAdditionalIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+    setAdditionalIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
   }
 
   const hasNewTarget = preview.data?.covered.some((target) => !target.is_recalled);

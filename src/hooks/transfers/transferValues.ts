@@ -45,7 +45,11 @@ export function toSuggestedValues(
   return {
     destinationCenterId: suggestion.destination_center_id,
     lines: [
-      { product: { id, name, unit }, lotChoice: { lot, expiry_date }, quantity: suggestion.quantity },
+      {
+        product: { id, name, unit },
+        lotChoice: { lot, expiry_date },
+        quantity: suggestion.quantity,
+      },
     ],
   };
 }

@@ -27,7 +27,8 @@ export function useTransferForm(
   const { fields: lines, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
 
   const write = useWrite({
-    send: (body: TransferRequest, idempotencyKey) => sendTransfer({ body, idempotencyKey }).unwrap(),
+    send: (body: TransferRequest, idempotencyKey) =>
+      sendTransfer({ body, idempotencyKey }).unwrap(),
     onSuccess: onSent,
     onError: markShortLine,
   });

@@ -16,7 +16,9 @@ export type ReceivingProduct = Pick<Product, 'id' | 'name' | 'sku' | 'unit'>;
 export type ProductChoice = ReceivingProduct | 'create';
 
 export function getMatchedProduct({ match }: TransferLine): ReceivingProduct | null {
-  return match && { id: match.product_id, name: match.product_name, sku: match.sku, unit: match.unit };
+  return (
+    match && { id: match.product_id, name: match.product_name, sku: match.sku, unit: match.unit }
+  );
 }
 
 /** Collects the receiver's choices, and confirms the transfer with them. */

@@ -27,7 +27,8 @@ export const forecasts = {
     transfer: 'Transfer',
     transferProduct: 'Transfer {{name}}',
     emptyTitle: 'Nothing at risk',
-    emptyMessage: 'At your current usage, no lot will be left over when it expires in the next six months.',
+    emptyMessage:
+      'At your current usage, no lot will be left over when it expires in the next six months.',
     backToAlerts: 'Back to alerts',
   },
   errors: {},

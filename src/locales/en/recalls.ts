@@ -27,7 +27,8 @@ export const recalls = {
   },
   form: {
     title: 'Recall lot {{lot}}',
-    consequence: 'The lot leaves stock and is refused in scans, deliveries and transfers. Managers are notified.',
+    consequence:
+      'The lot leaves stock and is refused in scans, deliveries and transfers. Managers are notified.',
     covered: 'Will be withdrawn',
     proposed: 'Same product? Tick to include',
     comment: 'Reason',
@@ -59,7 +60,8 @@ export const recalls = {
   lifting: {
     action: 'Lift recall',
     question: 'Lift the recall of lot {{lot}}?',
-    consequence: 'What was withdrawn goes back into stock in the centers that you manage, and the lot can be used again.',
+    consequence:
+      'What was withdrawn goes back into stock in the centers that you manage, and the lot can be used again.',
     confirm: 'Restore stock',
     done: 'Lot {{lot}} is back in stock',
   },

@@ -40,7 +40,8 @@ export const transfers = {
   detail: {
     title: 'Transfer',
     recalled: 'Recalled',
-    recalledWarning: 'A lot in this transfer was recalled. Set it aside: it will not go into stock.',
+    recalledWarning:
+      'A lot in this transfer was recalled. Set it aside: it will not go into stock.',
     managerConfirms: 'A manager confirms this transfer when it arrives.',
   },
   progress: {

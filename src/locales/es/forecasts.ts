@@ -1,11 +1,14 @@
-export const forecasts = {
+import type { forecasts as english } from '../en/forecasts';
+
+export const forecasts: typeof english = {
   chart: {
-    title: 'Existencias, últimos 90 días',
+    title: 'Stock, últimos 90 días',
     used: 'Consumo: {{used, quantity}}',
     minLegend: '- - - Mín. {{level, quantity}}',
     today: 'Hoy',
     empty: 'Todavía no hay historial.',
-    summary: 'Existencias de los últimos 90 días, de {{first}} a {{last}}. Consumo: {{used, quantity}}.',
+    summary:
+      'Stock de los últimos 90 días, de {{first}} a {{last}}. Consumo: {{used, quantity}}.',
   },
   duration: {
     days_one: 'Alcanza para {{count}} día',
@@ -27,7 +30,8 @@ export const forecasts = {
     transfer: 'Trasladar',
     transferProduct: 'Trasladar {{name}}',
     emptyTitle: 'Nada en riesgo',
-    emptyMessage: 'Con el consumo actual, no sobrará nada de los lotes que caducan en los próximos seis meses.',
+    emptyMessage:
+      'Con el consumo actual, no sobrará nada de los lotes que caducan en los próximos seis meses.',
     backToAlerts: 'Volver a las alertas',
   },
   errors: {},

@@ -1,4 +1,6 @@
-export const recalls = {
+import type { recalls as english } from '../en/recalls';
+
+export const recalls: typeof english = {
   offline: 'Se necesita conexión',
   statuses: {
     recalled: 'Retirado',
@@ -27,7 +29,8 @@ export const recalls = {
   },
   form: {
     title: 'Retirar el lote {{lot}}',
-    consequence: 'El lote sale de las existencias y se rechaza en escaneos, entregas y traslados. Se avisa a los responsables.',
+    consequence:
+      'El lote sale del stock y se rechaza en escaneos, entregas y traslados. Se avisa a los responsables.',
     covered: 'Se retirará',
     proposed: '¿Es el mismo producto? Márcalo',
     comment: 'Motivo',
@@ -47,7 +50,7 @@ export const recalls = {
     title: 'Retirada',
     warning: 'No uses este lote',
     instruction: 'Quita sus envases de la estantería y apártalos.',
-    liftedMessage: 'Esta retirada se anuló y sus existencias se han repuesto.',
+    liftedMessage: 'Esta retirada se anuló y su stock se ha repuesto.',
     recalledBy: 'Retirado por {{name}}',
     liftedBy: 'Anulada por {{name}}',
     trace: 'Seguir este lote',
@@ -59,13 +62,14 @@ export const recalls = {
   lifting: {
     action: 'Anular retirada',
     question: '¿Anular la retirada del lote {{lot}}?',
-    consequence: 'Lo retirado vuelve a las existencias de los centros que gestionas, y el lote se puede usar de nuevo.',
-    confirm: 'Reponer existencias',
+    consequence:
+      'Lo retirado vuelve al stock de los centros que gestionas, y el lote se puede usar de nuevo.',
+    confirm: 'Reponer stock',
     done: 'El lote {{lot}} vuelve a estar disponible',
   },
   errors: {
     lot_already_recalled: 'El lote {{lot}} ya está retirado.',
     recall_already_lifted: 'Esta retirada ya se anuló.',
-    recall_product_deleted: 'El producto se eliminó, así que no se pueden reponer sus existencias.',
+    recall_product_deleted: 'El producto se eliminó, así que no se puede reponer su stock.',
   },
 };

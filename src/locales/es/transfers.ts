@@ -1,4 +1,6 @@
-export const transfers = {
+import type { transfers as english } from '../en/transfers';
+
+export const transfers: typeof english = {
   title: 'Traslados',
   new: 'Nuevo traslado',
   backToList: 'Volver a los traslados',
@@ -15,14 +17,15 @@ export const transfers = {
   },
   empty: {
     title: 'Todavía no hay traslados',
-    message: 'Envía existencias a otro centro de tu organización, con su lote y caducidad.',
+    message: 'Envía stock a otro centro de tu organización, con su lote y caducidad.',
     staffMessage: 'Aquí aparece lo que un responsable envía entre centros.',
   },
   form: {
     destination: 'Enviar a',
     chooseDestination: 'Elige un centro',
     noDestinations: 'No hay otro centro',
-    noDestinationsHint: 'Un traslado necesita un segundo centro. Pide a tu organización que lo añada.',
+    noDestinationsHint:
+      'Un traslado necesita un segundo centro. Pide a tu organización que lo añada.',
     addProduct: 'Añadir producto',
     scan: 'Escanear',
     scanTitle: 'Escanea un envase para enviarlo',
@@ -40,7 +43,8 @@ export const transfers = {
   detail: {
     title: 'Traslado',
     recalled: 'Retirado',
-    recalledWarning: 'Se ha retirado un lote de este traslado. Apártalo: no entrará en existencias.',
+    recalledWarning:
+      'Se ha retirado un lote de este traslado. Apártalo: no entrará en stock.',
     managerConfirms: 'Un responsable confirma este traslado cuando llega.',
   },
   progress: {
@@ -61,15 +65,15 @@ export const transfers = {
     missingQuantity: 'Introduce la cantidad de {{name}}',
     confirm: 'Confirmar llegada',
     question: '¿Ha llegado {{number}}?',
-    consequence: 'Sus productos entran en las existencias de {{center}}. No se puede deshacer.',
-    addToStock: 'Añadir a existencias',
+    consequence: 'Sus productos entran en el stock de {{center}}. No se puede deshacer.',
+    addToStock: 'Añadir al stock',
     done: '{{number}} recibido',
   },
   cancellation: {
     action: 'Cancelar traslado',
     question: '¿Cancelar {{number}}?',
-    consequence: 'Sus productos vuelven a las existencias de {{center}}.',
-    confirm: 'Devolver a existencias',
+    consequence: 'Sus productos vuelven al stock de {{center}}.',
+    confirm: 'Devolver al stock',
     keep: 'Mantener traslado',
     done: '{{number}} cancelado',
   },

@@ -7,6 +7,7 @@ import { useAlertCount } from '@/hooks/alerts/useAlertCount';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useRole } from '@/hooks/session/useRole';
 import type { AlertKind } from '@/models/alerts';
+import { AtRiskSection } from '@/screens/forecasts/AtRiskSection';
 import { DraftOrdersButton } from '@/screens/orders/DraftOrdersButton';
 import { useGetDashboardQuery } from '@/services/entities/alerts';
 
@@ -43,6 +44,7 @@ export function AlertsScreen() {
         key={filter}
         kind={filter === 'all' ? undefined : filter}
         header={<PushPrompt />}
+        footer={filter === 'below_min' ? undefined : <AtRiskSection />}
       />
     </PageLayout>
   );

@@ -26,7 +26,11 @@ export function AtRiskScreen({ navigation }: ScreenProps<'AtRisk'>) {
           tone: 'success',
           title: t('atRisk.emptyTitle'),
           message: t('atRisk.emptyMessage'),
-          action: { label: t('atRisk.backToAlerts'), variant: 'tinted', onPress: navigation.goBack },
+          action: {
+            label: t('atRisk.backToAlerts'),
+            variant: 'tinted',
+            onPress: navigation.goBack,
+          },
         }}
       />
     </PageLayout>

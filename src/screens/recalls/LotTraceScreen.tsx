@@ -31,7 +31,11 @@ export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
     <TraceFooter lot={lot} products={products} preferredProductId={route.params?.productId} />
   ) : (
     <FormFooter
-      primary={{ label: t('trace.scan'), icon: 'qr-code-scanner', onPress: () => setIsScanning(true) }}
+      primary={{
+        label: t('trace.scan'),
+        icon: 'qr-code-scanner',
+        onPress: () => setIsScanning(true),
+      }}
       disabledReason={isOnline ? null : t('offline')}
     />
   );
@@ -39,7 +43,9 @@ export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
   return (
     <PageLayout
       title={t('trace.title')}
-      subtitle={centers.length === 1 ? centers[0]?.name : t('trace.allCenters', { count: centers.length })}
+      subtitle={
+        centers.length === 1 ? centers[0]?.name : t('trace.allCenters', { count: centers.length })
+      }
       toolbar={
         <SearchField
           placeholder={t('trace.placeholder')}
@@ -51,7 +57,11 @@ export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
       }
       footer={footer}
     >
-      {lot ? <TraceResults lot={lot} products={products} traceQuery={traceQuery} /> : <RecallList />}
+      {lot ? (
+        <TraceResults lot={lot} products={products} traceQuery={traceQuery} />
+      ) : (
+        <RecallList />
+      )}
       <ScannerModal
         visible={isScanning}
         title={t('trace.scan')}

@@ -36,13 +36,24 @@ export function NewRecallScreen({ navigation, route }: ScreenProps<'NewRecall'>)
   const emptyReason = form.hasTargets ? null : t('form.nothingNew');
   const footer = (
     <FormFooter
-      primary={{ label: t('form.submit'), icon: 'block', tone: 'danger', loading: form.isPending, onPress: form.submit }}
+      primary={{
+        label: t('form.submit'),
+        icon: 'block',
+        tone: 'danger',
+        loading: form.isPending,
+        onPress: form.submit,
+      }}
       disabledReason={isOnline ? emptyReason : t('errors.offline')}
     />
   );
 
   return (
-    <PageLayout scrollable title={t('form.title', { lot })} subtitle={productName} footer={coverage && footer}>
+    <PageLayout
+      scrollable
+      title={t('form.title', { lot })}
+      subtitle={productName}
+      footer={coverage && footer}
+    >
       {coverage ? (
         <>
           <Notice tone="warning" message={t('form.consequence')} />
@@ -55,7 +66,9 @@ export function NewRecallScreen({ navigation, route }: ScreenProps<'NewRecall'>)
             checkedProductIds={form.additionalIds}
             onToggle={form.toggleProduct}
           />
-          <UncoveredSection entries={coverage.uncovered.filter(({ reason }) => reason !== 'proposed_match')} />
+          <UncoveredSection
+            entries={coverage.uncovered.filter(({ reason }) => reason !== 'proposed_match')}
+          />
           <LabeledInput
             label={t('form.comment')}
             placeholder={t('inputs.optional')}

@@ -45,7 +45,12 @@ export function RecallDetailScreen({ route }: ScreenProps<'RecallDetail'>) {
       {isLifted ? (
         <Notice tone="success" message={t('detail.liftedMessage')} />
       ) : (
-        <Notice tone="danger" icon="block" title={t('detail.warning')} message={t('detail.instruction')} />
+        <Notice
+          tone="danger"
+          icon="block"
+          title={t('detail.warning')}
+          message={t('detail.instruction')}
+        />
       )}
       <RecallHistory recall={recall} />
       {recall.covered.length > 0 && (

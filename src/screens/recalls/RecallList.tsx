@@ -40,7 +40,10 @@ export function RecallList() {
         <RowGroup>
           <ListRow
             title={recall.product_name}
-            subtitle={joinDetails(formatLot(recall.lot), formatTimestamp(recall.created_at, timeZone))}
+            subtitle={joinDetails(
+              formatLot(recall.lot),
+              formatTimestamp(recall.created_at, timeZone),
+            )}
             pills={<RecallStatusPill isLifted={recall.lifted_at !== null} />}
             onPress={() => navigation.navigate('RecallDetail', { recallId: recall.id })}
           />

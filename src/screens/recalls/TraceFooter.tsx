@@ -33,7 +33,8 @@ export function TraceFooter({ lot, products, preferredProductId }: TraceFooterPr
 
   /** Unrelated products can share a lot number, and then the user names the one to recall. */
   function startRecall() {
-    const hasOneName = new Set(recallableProducts.map((product) => product.product_name)).size === 1;
+    const hasOneName =
+      new Set(recallableProducts.map((product) => product.product_name)).size === 1;
     const localProduct = recallableProducts.find((product) => product.center_id === center.id);
     const product =
       recallableProducts.find(({ product_id }) => product_id === preferredProductId) ??
@@ -42,10 +43,20 @@ export function TraceFooter({ lot, products, preferredProductId }: TraceFooterPr
     else setIsChoosing(true);
   }
 
-  const exportAction = { label: t('trace.export'), loading: isExporting, disabled: !isOnline, onPress: exportTrace };
+  const exportAction = {
+    label: t('trace.export'),
+    loading: isExporting,
+    disabled: !isOnline,
+    onPress: exportTrace,
+  };
   const disabledReason = isOnline ? null : t('offline');
   if (recallableProducts.length === 0) {
-    return <FormFooter primary={{ ...exportAction, icon: 'ios-share' }} disabledReason={disabledReason} />;
+    return (
+      <FormFooter
+        primary={{ ...exportAction, icon: 'ios-share' }}
+        disabledReason={disabledReason}
+      />
+    );
   }
   return (
     <>

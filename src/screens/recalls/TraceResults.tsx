@@ -20,7 +20,9 @@ interface TraceResultsProps {
 
 export function TraceResults({ lot, products, traceQuery }: TraceResultsProps) {
   const { t } = useTranslation('recalls');
-  const movementsQuery = useGetTracedMovementsInfiniteQuery(lot, { refetchOnMountOrArgChange: true });
+  const movementsQuery = useGetTracedMovementsInfiniteQuery(lot, {
+    refetchOnMountOrArgChange: true,
+  });
   const movements = movementsQuery.currentData && flattenPages(movementsQuery.currentData);
   const hasSeveralNames = new Set(products?.map((product) => product.product_name)).size > 1;
 
@@ -32,7 +34,9 @@ export function TraceResults({ lot, products, traceQuery }: TraceResultsProps) {
   const header = (
     <Stack gap="sm">
       <SectionHeading title={t('trace.whereItIs')} />
-      {products?.map((product) => <TracedProductCard key={product.product_id} product={product} />)}
+      {products?.map((product) => (
+        <TracedProductCard key={product.product_id} product={product} />
+      ))}
       <SectionHeading title={t('trace.history')} />
     </Stack>
   );
@@ -42,8 +46,14 @@ export function TraceResults({ lot, products, traceQuery }: TraceResultsProps) {
       items={products && movements}
       query={query}
       header={products?.length ? header : null}
-      renderItem={({ item }) => <TracedMovementCard movement={item} showsProduct={hasSeveralNames} />}
-      empty={{ icon: 'search-off', title: t('trace.notFound', { lot }), message: t('trace.notFoundHint') }}
+      renderItem={({ item }) => (
+        <TracedMovementCard movement={item} showsProduct={hasSeveralNames} />
+      )}
+      empty={{
+        icon: 'search-off',
+        title: t('trace.notFound', { lot }),
+        message: t('trace.notFoundHint'),
+      }}
     />
   );
 }

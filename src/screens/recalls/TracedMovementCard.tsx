@@ -35,7 +35,9 @@ export function TracedMovementCard({ movement, showsProduct }: TracedMovementCar
         tone={isReversed ? 'neutral' : tone}
         title={joinDetails(label, movement.document_number)}
         subtitle={details.join('\n')}
-        pills={isReversed && <StatusPill tone="neutral" icon="undo" label={t('movements:undo.undone')} />}
+        pills={
+          isReversed && <StatusPill tone="neutral" icon="undo" label={t('movements:undo.undone')} />
+        }
         value={formatSignedQuantity(movement.quantity)}
       />
     </RowGroup>

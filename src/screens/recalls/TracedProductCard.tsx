@@ -23,7 +23,11 @@ export function TracedProductCard({ product }: { product: TracedProduct }) {
   const { recall_id: recallId, center_id: centerId, in_transit_quantity: inTransit } = product;
 
   return (
-    <Card onPress={recallId ? () => navigation.navigate('RecallDetail', { recallId, centerId }) : undefined}>
+    <Card
+      onPress={
+        recallId ? () => navigation.navigate('RecallDetail', { recallId, centerId }) : undefined
+      }
+    >
       <Row align="flex-start">
         <Stack gap="none" fill>
           <AppText variant="bodyStrong">{product.center_name}</AppText>
@@ -39,7 +43,11 @@ export function TracedProductCard({ product }: { product: TracedProduct }) {
           {t('trace.totals', { received: product.received_quantity, used: product.used_quantity })}
         </AppText>
         {isPositiveQuantity(inTransit) && (
-          <StatusPill icon="local-shipping" tone="info" label={t('trace.inTransit', { inTransit })} />
+          <StatusPill
+            icon="local-shipping"
+            tone="info"
+            label={t('trace.inTransit', { inTransit })}
+          />
         )}
         {recallId && <RecallStatusPill />}
         {recallId && <AppIcon name="chevron-right" color="secondary" />}

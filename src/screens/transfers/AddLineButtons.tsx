@@ -17,7 +17,11 @@ export function AddLineButtons({ onAdd }: { onAdd: (line: TransferLineValues) =>
   const [openPicker, setOpenPicker] = useState<'search' | 'scanner' | null>(null);
   const closePicker = () => setOpenPicker(null);
 
-  function addProduct({ id, name, unit }: Product, quantity: Quantity, lotChoice: LotChoice | null) {
+  function addProduct(
+    { id, name, unit }: Product,
+    quantity: Quantity,
+    lotChoice: LotChoice | null,
+  ) {
     closePicker();
     onAdd({ product: { id, name, unit }, lotChoice, quantity });
   }

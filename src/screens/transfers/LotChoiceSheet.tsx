@@ -11,7 +11,8 @@ import { formatLot, joinDetails } from '@/utils/text';
 import { formatQuantityWithUnit } from '@/utils/units';
 
 function isChosenLot(lot: Lot, choice: LotChoice): boolean {
-  const hasChosenExpiry = choice.expiry_date === undefined || choice.expiry_date === lot.expiry_date;
+  const hasChosenExpiry =
+    choice.expiry_date === undefined || choice.expiry_date === lot.expiry_date;
   return hasChosenExpiry && lot.lot.toLowerCase() === choice.lot.toLowerCase();
 }
 

@@ -37,7 +37,14 @@ export function ProductChoices({ line, receipt }: ProductChoicesProps) {
 
   if (line.match?.kind === 'exact' && chosenProduct) {
     const title = t('receipt.goesInto', { name: chosenProduct.name });
-    return <ListRow icon="check" tone="success" title={title} subtitle={describeProduct(chosenProduct)} />;
+    return (
+      <ListRow
+        icon="check"
+        tone="success"
+        title={title}
+        subtitle={describeProduct(chosenProduct)}
+      />
+    );
   }
   return (
     <Stack gap="none" role="radiogroup" style={styles.choices}>

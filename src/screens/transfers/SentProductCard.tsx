@@ -43,7 +43,11 @@ export function SentProductCard({ lines, receipt }: SentProductCardProps) {
           key={line.id}
           title={formatLot(line.lot)}
           subtitle={formatExpiryDate(line.expiry_date, today)}
-          pills={line.is_recalled && <StatusPill icon="block" tone="danger" label={t('detail.recalled')} />}
+          pills={
+            line.is_recalled && (
+              <StatusPill icon="block" tone="danger" label={t('detail.recalled')} />
+            )
+          }
           trailing={<QuantityText quantity={line.quantity} unit={line.unit} />}
         />
       ))}

@@ -13,7 +13,8 @@ export function TransferDetailScreen({ route }: ScreenProps<'TransferDetail'>) {
   const query = useGetTransferQuery(route.params.transferId, { refetchOnMountOrArgChange: true });
   const transfer = query.currentData;
 
-  if (transfer) return <TransferPage key={transfer.id} transfer={transfer} onRefresh={query.refetch} />;
+  if (transfer)
+    return <TransferPage key={transfer.id} transfer={transfer} onRefresh={query.refetch} />;
   return (
     <PageLayout scrollable title={t('detail.title')}>
       <QueryPlaceholder query={query} rowCount={3} />

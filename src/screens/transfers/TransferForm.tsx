@@ -44,7 +44,12 @@ export function TransferForm({ destinations, defaultValues }: TransferFormProps)
       subtitle={t('from', { center: center.name })}
       footer={
         <FormFooter
-          primary={{ label: t('form.send'), icon: 'send', loading: form.isSending, onPress: form.send }}
+          primary={{
+            label: t('form.send'),
+            icon: 'send',
+            loading: form.isSending,
+            onPress: form.send,
+          }}
           disabledReason={isOnline ? emptyReason : t('errors.offline')}
         />
       }

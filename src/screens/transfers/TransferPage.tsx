@@ -51,7 +51,10 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
       )}
       {isInTransit && isIncoming && !canManage && <Notice message={t('detail.managerConfirms')} />}
       <TransferProgress transfer={transfer} />
-      <SectionHeading title={t('products')} detail={t('productCount', { count: productIds.length })} />
+      <SectionHeading
+        title={t('products')}
+        detail={t('productCount', { count: productIds.length })}
+      />
       {productIds.map((productId) => (
         <SentProductCard
           key={productId}

@@ -25,7 +25,10 @@ export function TransferProgress({ transfer }: { transfer: Transfer }) {
         icon="north-east"
         tone="primary"
         title={t('progress.sent', { center: transfer.source_center_name })}
-        subtitle={joinDetails(formatTimestamp(transfer.created_at, timeZone), transfer.created_by_name)}
+        subtitle={joinDetails(
+          formatTimestamp(transfer.created_at, timeZone),
+          transfer.created_by_name,
+        )}
       />
       <ListRow
         {...ARRIVAL_APPEARANCES[status]}
