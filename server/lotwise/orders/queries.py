@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, exists, select, tuple_
+from sqlalchemy import ColumnElement, Executable, Select, exists, select, tuple_
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
@@ -29,7 +29,7 @@ from lotwise.orders.schemas import OrderDetailResponse, OrderFilters, OrderRespo
 from lotwise.orders.sending import is_email_configured
 from lotwise.orders.suggestions import PRODUCT_COLUMNS, SUPPLY_COLUMNS
 
-SELECT_ORDERS = select(
+SELECT_ORDERS: Select[*tuple[Any, ...]] = select(
     PurchaseOrder,
     IS_OPEN_ORDER.label("is_open"),
     col(Supplier.name).label("supplier_name"),

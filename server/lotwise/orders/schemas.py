@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
@@ -84,7 +85,7 @@ class OrderResponse(ResponseModel):
     updated_at: datetime
     sent_at: datetime | None
     closed_at: datetime | None
-    lines: list[OrderLineResponse]
+    lines: Sequence[OrderLineResponse]
 
 
 class ProductSupplyResponse(ResponseModel):
@@ -121,7 +122,7 @@ class OrderDetailResponse(OrderResponse):
     supplier_phone: str
     email_recipient: str | None
     is_email_configured: bool
-    lines: list[OrderDetailLineResponse]  # type: ignore[assignment]
+    lines: Sequence[OrderDetailLineResponse]
     delivery_notes: list[OrderNoteResponse]
 
 

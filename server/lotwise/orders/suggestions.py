@@ -11,6 +11,7 @@ from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
 from lotwise.core.text import normalize_search_text
+from lotwise.models.alert import IS_OPEN_BELOW_MIN_ALERT, Alert
 from lotwise.models.order import DRAFT_QUANTITY, ON_ORDER_QUANTITY
 from lotwise.models.product import Product
 from lotwise.models.stock import TOTAL_QUANTITY
@@ -37,8 +38,15 @@ SELECT_SUGGESTIONS = select(
     func.coalesce(col(Product.max_level) - TOTAL_QUANTITY, 0).label("quantity"),
 ).where(col(Product.archived_at).is_(None))
 
-SELECT_LOW_STOCK = SELECT_SUGGESTIONS.where(col(Product.min_level) > TOTAL_QUANTITY).order_by(
-    *SORT_KEY
+# Every stock write keeps the alerts current, and reading them saves summing every product's stock.
+SELECT_LOW_STOCK = (
+    SELECT_SUGGESTIONS.join_from(
+        Product,
+        Alert,
+        (col(Alert.center_id) == Product.center_id) & (col(Alert.product_id) == Product.id),
+    )
+    .where(IS_OPEN_BELOW_MIN_ALERT)
+    .order_by(*SORT_KEY)
 )
 
 

@@ -59,7 +59,7 @@ export const orders = {
   supply: {
     stock: 'In stock {{quantity}}',
     max: 'max\u00a0{{quantity}}',
-    pack: 'packs\u00a0of\u00a0{{quantity}}',
+    pack: 'Pack size {{quantity}}',
     onOrder: '{{quantity}} on order',
     inDraft: '{{quantity}} already in a draft',
     otherSupplier: 'Other supplier',

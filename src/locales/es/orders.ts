@@ -62,7 +62,7 @@ export const orders: typeof english = {
   supply: {
     stock: 'En stock {{quantity}}',
     max: 'máx.\u00a0{{quantity}}',
-    pack: 'envases\u00a0de\u00a0{{quantity}}',
+    pack: 'Envases de {{quantity}}',
     onOrder: '{{quantity}} en camino',
     inDraft: '{{quantity}} ya en un borrador',
     otherSupplier: 'Otro proveedor',

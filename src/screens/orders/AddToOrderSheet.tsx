@@ -10,8 +10,9 @@ import { useAddToOrderForm } from '@/hooks/orders/useAddToOrderForm';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { SupplierSelect } from '@/screens/suppliers/SupplierSelect';
 import { useGetProductSuggestionQuery } from '@/services/entities/orders';
+import { joinDetails } from '@/utils/text';
 
-import { formatOrderedQuantities, formatSupply } from './orderTexts';
+import { formatOrderedQuantities, formatPackSize, formatSupply } from './orderTexts';
 
 interface AddToOrderSheetProps {
   product: { id: string; name: string };
@@ -29,7 +30,7 @@ export function AddToOrderSheet({ product, onClose }: AddToOrderSheetProps) {
   return (
     <BottomSheet
       title={product.name}
-      subtitle={suggestion && formatSupply(suggestion)}
+      subtitle={suggestion && joinDetails(formatSupply(suggestion), formatPackSize(suggestion))}
       onClose={onClose}
       footer={
         <FormFooter

@@ -8,6 +8,7 @@ import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Notice } from '@/components/ui/Notice';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SupplierCard } from '@/screens/suppliers/SupplierCard';
+import { toApiError } from '@/services/core/apiError';
 import { useGetOrderQuery } from '@/services/entities/orders';
 
 import { OrderDetailFooter } from './OrderDetailFooter';
@@ -25,7 +26,7 @@ export function OrderDetailPage({ orderId }: { orderId: string }) {
   const query = useGetOrderQuery(orderId);
   const order = query.currentData;
 
-  if (!order) {
+  if (!order || toApiError(query.error).status === 404) {
     return (
       <PageLayout title={t('unnamed')} scrollable>
         <QueryPlaceholder query={query} />

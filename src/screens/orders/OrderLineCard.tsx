@@ -15,7 +15,7 @@ import type { ProductSupply } from '@/models/orders';
 import { spacing } from '@/styles/tokens';
 import { formatQuantity, isPositiveQuantity } from '@/utils/quantities';
 
-import { formatSupply } from './orderTexts';
+import { formatPackSize, formatSupply } from './orderTexts';
 
 interface OrderLineCardProps {
   control: Control<OrderValues>;
@@ -54,6 +54,11 @@ export const OrderLineCard = memo(function OrderLineCard({
           <AppText variant="caption" color="secondary">
             {formatSupply(product)}
           </AppText>
+          {product.pack_size ? (
+            <AppText variant="caption" color="secondary">
+              {formatPackSize(product)}
+            </AppText>
+          ) : null}
           {isPositiveQuantity(onOrderQuantity) && (
             <StatusPill
               icon="local-shipping"
@@ -85,5 +90,5 @@ export const OrderLineCard = memo(function OrderLineCard({
 
 const styles = StyleSheet.create({
   // The touch target extends over the card's padding, and stops short of the stepper.
-  remove: { marginTop: -spacing.lg, marginBottom: -spacing.xs, marginRight: -spacing.sm },
+  remove: { marginTop: -spacing.md, marginBottom: -spacing.xs, marginRight: -spacing.md },
 });

@@ -24,12 +24,11 @@ export function formatLineCount({ status, lines }: Order): string {
   return t('orders:receivedLineCount', { count, receivedCount });
 }
 
-/** "In stock 38 · max 200 · packs of 50". */
-export function formatSupply({ total_quantity, max_level, pack_size }: ProductSupply): string {
+/** "In stock 38 · max 200". */
+export function formatSupply({ total_quantity, max_level }: ProductSupply): string {
   return joinDetails(
     t('orders:supply.stock', { quantity: formatQuantity(total_quantity) }),
     max_level && t('orders:supply.max', { quantity: formatQuantity(max_level) }),
-    pack_size && t('orders:supply.pack', { quantity: formatQuantity(pack_size) }),
   );
 }
 
@@ -50,4 +49,9 @@ export function formatOrderedQuantities({
     isPositiveQuantity(draft_quantity) &&
       t('orders:supply.inDraft', { quantity: formatQuantity(draft_quantity) }),
   );
+}
+
+/** "Pack size 50", or null for a product that is not sold in packs. */
+export function formatPackSize({ pack_size }: ProductSupply): string | null {
+  return pack_size && t('orders:supply.pack', { quantity: formatQuantity(pack_size) });
 }

@@ -46,7 +46,8 @@ export const {
     }),
     getOrder: build.query<OrderDetail, string>({
       query: (orderId) => `/orders/${orderId}`,
-      providesTags: ['Order', 'DeliveryNote', 'Supplier'],
+      // The response includes the supplier, the notes and each product's stock.
+      providesTags: ['Order', 'Supplier', 'DeliveryNote', 'Batch'],
     }),
     getOrderSuggestions: build.query<OrderSuggestion[], void>({
       queryFn: (_argument, _queryApi, _options, sendRequest) =>
