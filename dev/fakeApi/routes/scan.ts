@@ -31,7 +31,7 @@ function allocateExit<Source extends { lot: string; expiry_date: string | null; 
       (source) => !request.skip_expired || !getExpiryFlags(context, source.expiry_date).is_expired,
     )
     .filter((source) => source.lot.toLowerCase() === (request.lot ?? source.lot).toLowerCase());
-  return allocateQuantity(eligibleSources, readQuantity(request.quantity, 'quantity'));
+  return allocateQuantity(eligibleSources, readQuantity(request.quantity));
 }
 
 function previewExit(context: CenterContext, request: ExitRequest): ExitPreview {
@@ -95,7 +95,7 @@ export const scanRoutes = [
     '/movements/entry',
     (context) => {
       const { product_id, lot, expiry_date = null, confirm_expired } = context.body;
-      const quantity = readQuantity(context.body.quantity, 'quantity');
+      const quantity = readQuantity(context.body.quantity);
       const batch = createBatch(requireProduct(context, product_id).id, lot, expiry_date);
       if (getExpiryFlags(context, expiry_date).is_expired && !confirm_expired) {
         throw new FakeApiError(422, 'past_expiry_unconfirmed', 'The expiry date is in the past', {
