@@ -36,6 +36,10 @@ async function createProduct(
   return product;
 }
 
+test.beforeEach(async ({ createApiClient, locale }) => {
+  await (await createApiClient('staff')).patch('/profile', { language: locale });
+});
+
 test.describe('with the camera', () => {
   test.beforeEach(async ({ app, page, signInAs }) => {
     await signInAs('staff');

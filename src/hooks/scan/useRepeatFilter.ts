@@ -5,15 +5,14 @@ export const REPEAT_INTERVAL_MS = 1_000;
 
 /**
  * Returns a predicate that accepts a code once, although the camera reports it in every frame.
- * The interval starts again after a pause, because a package is usually still in
- * view when its form closes.
+ * The interval starts again when a form closes, because its package is usually still in view.
  */
-export function useRepeatFilter(isPaused: boolean): (code: string) => boolean {
+export function useRepeatFilter(isFormOpen: boolean): (code: string) => boolean {
   const lastSeenTimes = useRef(new Map<string, number>());
 
   useEffect(() => {
     for (const code of lastSeenTimes.current.keys()) lastSeenTimes.current.set(code, Date.now());
-  }, [isPaused]);
+  }, [isFormOpen]);
 
   return function isNewCode(code) {
     const now = Date.now();

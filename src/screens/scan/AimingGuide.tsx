@@ -10,14 +10,15 @@ import { CameraLabel, CameraTextButton } from './CameraControls';
 import { Viewfinder } from './Viewfinder';
 
 export interface AimingGuideProps {
-  /** Replaces the default instruction. Null hides it, and the search button. */
-  hint?: string | null;
+  showsInstructions: boolean;
+  /** Replaces the default instruction. */
+  hint?: string;
   isBusy?: boolean;
   onSearch?: () => void;
 }
 
 /** Stays in the upper half of the camera, so that neither a sheet nor a toast covers it. */
-export function AimingGuide({ hint, isBusy, onSearch }: AimingGuideProps) {
+export function AimingGuide({ showsInstructions, hint, isBusy, onSearch }: AimingGuideProps) {
   const { t } = useTranslation('scan');
   const { colors } = useTheme();
   return (
@@ -25,7 +26,7 @@ export function AimingGuide({ hint, isBusy, onSearch }: AimingGuideProps) {
       <View style={styles.topSpace} />
       <Viewfinder />
       <Stack gap="md" align="center" style={styles.instructions}>
-        {hint !== null && (
+        {showsInstructions && (
           <CameraLabel>
             {isBusy && <ActivityIndicator aria-hidden size="small" color={colors.onSolid} />}
             <AppText
@@ -39,7 +40,7 @@ export function AimingGuide({ hint, isBusy, onSearch }: AimingGuideProps) {
             </AppText>
           </CameraLabel>
         )}
-        {hint !== null && onSearch && (
+        {showsInstructions && onSearch && (
           <CameraTextButton icon="search" label={t('camera.search')} onPress={onSearch} />
         )}
       </Stack>

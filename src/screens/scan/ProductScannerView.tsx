@@ -23,7 +23,8 @@ export function ProductScannerView({ scanner, ...viewProps }: ProductScannerView
     <>
       <ScannerView
         {...viewProps}
-        hint={isFormOpen || unknownCode ? null : hint}
+        hint={hint}
+        isCovered={isFormOpen || unknownCode !== null}
         isBusy={scanner.isLookingUp}
         isPaused={!scanner.acceptsCodes}
         isOffline={!isOnline}

@@ -16,13 +16,15 @@ import { CameraIconButton } from './CameraControls';
 import { CameraUnavailable } from './CameraUnavailable';
 import { CodeEntrySheet } from './CodeEntrySheet';
 
-export interface ScannerViewProps extends AimingGuideProps {
+export interface ScannerViewProps extends Omit<AimingGuideProps, 'showsInstructions'> {
   /** Receives each package's code once, and each typed code. */
   onScan: (code: string) => void;
   /** Shown between the keyboard and torch buttons. */
   header: ReactNode;
   /** Shown under the header. */
   subheader?: ReactNode;
+  /** True while a sheet covers the camera, which can still be reading. */
+  isCovered?: boolean;
   isPaused?: boolean;
   isOffline?: boolean;
 }
@@ -32,6 +34,7 @@ export function ScannerView({
   onScan,
   header,
   subheader,
+  isCovered = false,
   isPaused = false,
   isOffline,
   ...guideProps
@@ -43,7 +46,7 @@ export function ScannerView({
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
-  const isNewCode = useRepeatFilter(isPaused);
+  const isNewCode = useRepeatFilter(isCovered);
 
   const hasCamera = permission === 'granted' && !isOffline;
   const startTyping = () => setIsTyping(true);
@@ -76,7 +79,7 @@ export function ScannerView({
       <Row justify="center" style={styles.header}>
         {subheader}
       </Row>
-      {hasCamera && <AimingGuide {...guideProps} />}
+      {hasCamera && <AimingGuide showsInstructions={!isCovered} {...guideProps} />}
       {!hasCamera && permission !== null && (
         <CameraUnavailable
           reason={isOffline ? 'offline' : 'denied'}
