@@ -20,7 +20,7 @@ test('a count keeps an exit that happens between counting and posting', async ({
   await app.tap('Decrease Counted, Lot L1');
   await app.tap('Save count');
   await expect(app.getText('Counted Gauze')).toBeVisible();
-  await app.tap('Close');
+  await app.tap('Done');
 
   await api.post('/movements/exit', { product_id: gauze.id, quantity: 2 });
   await app.tap('Post count');

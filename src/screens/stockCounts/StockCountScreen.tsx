@@ -49,6 +49,9 @@ function LoadedCount({
   const [target, setTarget] = useState<CountTarget | null>(productId ? { productId } : null);
   const [isScanning, setIsScanning] = useState(false);
   const isOpen = count.status === 'open';
+  const countSheet = target && (
+    <CountSheet countId={count.id} {...target} onClose={() => setTarget(null)} />
+  );
 
   const cancelAction = {
     label: t('cancel.action'),
@@ -97,14 +100,17 @@ function LoadedCount({
         onClearFilters={() => list.setSearch('')}
       />
       <ProductScannerModal
-        visible={isScanning && !target}
+        visible={isScanning}
+        isPaused={target !== null}
         title={t('scanPackage')}
         onProduct={({ id, scan: { lot, expiry_date } }) =>
           setTarget({ productId: id, scannedLot: lot ? { lot, expiry_date } : undefined })
         }
         onClose={() => setIsScanning(false)}
-      />
-      {target && <CountSheet countId={count.id} {...target} onClose={() => setTarget(null)} />}
+      >
+        {countSheet}
+      </ProductScannerModal>
+      {!isScanning && countSheet}
       <CountClosingModal count={count} closing={closing} />
     </PageLayout>
   );
