@@ -48,6 +48,12 @@ export const movements = {
     lot: 'lot {{lot}}',
     note: 'note {{number}}',
   },
+  openDocument: {
+    deliveryNote: 'Open the delivery note',
+    stockCount: 'Open the stock count',
+    recall: 'Open the recall',
+    transfer: 'Open the transfer',
+  },
   undo: {
     done: 'Undone · {{quantity}} in stock',
     undone: 'Undone',

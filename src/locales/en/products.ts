@@ -74,7 +74,7 @@ export const products = {
     managersOnly: 'Only managers can change the levels and the supplier.',
     maxRequired: 'Set a maximum too',
     ordering: 'Ordering',
-    noSupplier: 'None',
+
     saved: 'Saved {{name}}',
     conflictMessage: 'Saving again applies your changes on top of theirs.',
     saveAnyway: 'Save my changes',

@@ -50,6 +50,12 @@ export const movements: typeof english = {
     lot: 'lote {{lot}}',
     note: 'albarán {{number}}',
   },
+  openDocument: {
+    deliveryNote: 'Abrir el albarán',
+    stockCount: 'Abrir el recuento',
+    recall: 'Abrir la retirada',
+    transfer: 'Abrir el traspaso',
+  },
   undo: {
     done: 'Deshecho · {{quantity}} en stock',
     undone: 'Deshecho',

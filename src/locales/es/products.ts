@@ -77,7 +77,7 @@ export const products: typeof english = {
     managersOnly: 'Solo los responsables pueden cambiar los niveles y el proveedor.',
     maxRequired: 'Indica también un máximo',
     ordering: 'Pedidos',
-    noSupplier: 'Ninguno',
+
     saved: 'Guardado: {{name}}',
     conflictMessage: 'Si vuelves a guardar, tus cambios se aplicarán sobre los suyos.',
     saveAnyway: 'Guardar mis cambios',

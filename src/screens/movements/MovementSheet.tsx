@@ -13,6 +13,7 @@ import { formatCalendarDate, formatTimestamp } from '@/utils/dates';
 import { formatSignedQuantity } from '@/utils/quantities';
 import { formatUnit } from '@/utils/units';
 
+import { DocumentButton } from './DocumentButton';
 import { describeMovement } from './movementPresentation';
 
 interface MovementSheetProps {
@@ -75,6 +76,7 @@ export function MovementSheet({ movement, onClose, onOpenProduct }: MovementShee
           value ? <ValueRow key={label} label={label} value={value} /> : null,
         )}
       </RowGroup>
+      <DocumentButton movement={movement} onOpen={onClose} />
       {movement.can_undo && movement.type === 'exit' && (
         <AppText variant="caption" color="secondary" align="center">
           {t('undo.exitHint')}

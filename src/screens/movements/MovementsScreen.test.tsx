@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/navigation/navigationRef';
 import { FakeApi } from '@dev/fakeApi/FakeApi';
 import { postOperation } from '@dev/fakeApi/records/movements';
 import { addProduct } from '@dev/fakeApi/records/products';
@@ -50,6 +51,23 @@ it('filters by a product from the search sheet', async () => {
   await advanceTime();
 
   expect(listQuantities()).toEqual(['+5']);
+});
+
+it("opens a movement's stock count", async () => {
+  const { state } = api;
+  const context = { state, user: state.users.manager, centerId: state.centers[0].id };
+  postOperation(context, [
+    { batch: state.batches[1], quantity: '-1', reason: 'stock_count', stock_count_id: 'count-1' },
+  ]);
+  const { user } = await openMovements();
+
+  await user.press(screen.getByText('−1'));
+  await user.press(screen.getByRole('button', { name: 'Open the stock count' }));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'StockCount',
+    params: { countId: 'count-1' },
+  });
 });
 
 describe('undo', () => {

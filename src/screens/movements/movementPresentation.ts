@@ -26,7 +26,7 @@ const APPEARANCES: Record<MovementKind, { icon: IconName; tone: Tone }> = {
   recall_lifted: { icon: 'restore', tone: 'neutral' },
 };
 
-export function describeMovement({ type, reason }: Movement) {
+export function describeMovement({ type, reason }: Pick<Movement, 'type' | 'reason'>) {
   const kind = reason ?? type;
   return { ...APPEARANCES[kind], label: t(`movements:kinds.${kind}`) };
 }

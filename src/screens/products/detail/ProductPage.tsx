@@ -11,6 +11,7 @@ import { useRole } from '@/hooks/session/useRole';
 import { useCountProductAction } from '@/hooks/stockCounts/useCountProductAction';
 import type { Product } from '@/models/products';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { StockChartCard } from '@/screens/forecasts/StockChartCard';
 import { AddToOrderSheet } from '@/screens/orders/AddToOrderSheet';
 import { EntrySheet } from '@/screens/scan/EntrySheet';
 import { ExitSheet } from '@/screens/scan/ExitSheet';
@@ -96,6 +97,7 @@ export function ProductPage({ product, onRefresh }: ProductPageProps) {
     >
       <StockSummaryCard product={product} />
       <LotsSection product={product} />
+      <StockChartCard product={product} />
       <HistorySection productId={product.id} />
       <FieldsSection product={product} />
       {openSheet === 'entry' && <EntrySheet product={product} onClose={closeSheet} />}

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { QuantityText } from '@/components/ui/QuantityText';
 import type { Product } from '@/models/products';
+import { StockDurationText } from '@/screens/forecasts/StockDurationText';
 
 import { formatExpiredNote, formatLevels } from '../productTexts';
 import { StockStatusPills } from '../StockStatusPills';
@@ -32,6 +33,7 @@ export function StockSummaryCard({ product }: { product: Product }) {
         <AppText variant="caption" color="secondary">
           {formatLevels(product)}
         </AppText>
+        <StockDurationText productId={product.id} />
       </Row>
     </Card>
   );

@@ -9,10 +9,19 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import type { ProductFormValues } from '@/hooks/products/productForm';
 import { useRole } from '@/hooks/session/useRole';
+import type { SuggestedLevels } from '@/models/forecasts';
+import type { Product } from '@/models/products';
+import { LevelSuggestion } from '@/screens/forecasts/LevelSuggestion';
+import { formatQuantity } from '@/utils/quantities';
 
 import { fieldStyles } from './fieldStyles';
 
-export function LevelFields({ form }: { form: UseFormReturn<ProductFormValues> }) {
+interface LevelFieldsProps {
+  form: UseFormReturn<ProductFormValues>;
+  product: Product | undefined;
+}
+
+export function LevelFields({ form, product }: LevelFieldsProps) {
   const { t } = useTranslation('products');
   const { canManage } = useRole();
   const inputProps = {
@@ -21,6 +30,16 @@ export function LevelFields({ form }: { form: UseFormReturn<ProductFormValues> }
     readOnly: !canManage,
     containerStyle: fieldStyles.column,
   } as const;
+
+  function applyLevels(levels: SuggestedLevels) {
+    for (const name of ['min_level', 'max_level'] as const) {
+      form.setValue(name, formatQuantity(levels[name]), {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    }
+  }
+
   return (
     <>
       <SectionHeading title={t('editor.levels')} />
@@ -46,6 +65,7 @@ export function LevelFields({ form }: { form: UseFormReturn<ProductFormValues> }
         ) : (
           <Notice icon="lock-outline" message={t('editor.managersOnly')} />
         )}
+        {canManage && product && <LevelSuggestion product={product} onApply={applyLevels} />}
       </Card>
     </>
   );

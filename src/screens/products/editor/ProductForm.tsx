@@ -79,7 +79,7 @@ export function ProductForm({ product, barcode }: ProductFormProps) {
       footer={footer}
     >
       <IdentityFields control={form.control} product={product} />
-      <LevelFields form={form} />
+      <LevelFields form={form} product={product} />
       <BarcodeFields form={form} />
       <OrderingFields control={form.control} />
       {product && canManage && (
