@@ -35,6 +35,9 @@ from lotwise.stock.fefo import is_expired
 IS_LINE_OF_NOTE = (col(DeliveryNoteLine.center_id) == DeliveryNote.center_id) & (
     col(DeliveryNoteLine.note_id) == DeliveryNote.id
 )
+IS_ORDER_OF_NOTE = (col(PurchaseOrder.center_id) == DeliveryNote.center_id) & (
+    col(PurchaseOrder.id) == DeliveryNote.order_id
+)
 LINE_COUNTS = (
     select(
         func.count().label("line_count"),
@@ -57,7 +60,7 @@ SELECT_SUMMARIES = (
     )
     .select_from(DeliveryNote)
     .join(Supplier, col(Supplier.id) == DeliveryNote.supplier_id)
-    .outerjoin(PurchaseOrder)
+    .outerjoin(PurchaseOrder, IS_ORDER_OF_NOTE)
     .outerjoin(User, col(User.id) == DeliveryNote.verified_by)
     .join(LINE_COUNTS, true())
 )

@@ -137,6 +137,16 @@ def test_list_pages_newest_first(staff, supplier):
     assert list_numbers(staff, cursor=cursor) == ["A"]
 
 
+def test_list_names_only_the_linked_order(staff, supplier, send_order, order, gloves):
+    send_order(gloves)
+    create_note(staff, supplier, order_id=order["id"])
+    create_note(staff, supplier)
+
+    order_numbers = [note["order_number"] for note in staff.list_items("/delivery-notes")]
+
+    assert order_numbers == [None, order["number"]]
+
+
 def test_list_filters_by_status(manager, supplier, gauze):
     confirm_note(manager, create_note(manager, supplier, build_line(gauze, 1), note_number="A"))
     create_note(manager, supplier, note_number="B")
