@@ -2,6 +2,7 @@ import type { OrderDetail, OrderSuggestion, ProductSupply } from '@/models/order
 import { subtractQuantities } from '@/utils/quantities';
 
 import type { CenterContext } from './batches';
+import { listDeliveryNotes } from './deliveryNotes';
 import {
   type FakeOrder,
   getOutstandingQuantity,
@@ -45,10 +46,10 @@ export function describeOrder(context: CenterContext, order: FakeOrder): OrderDe
 }
 
 export function listOrderNotes(
-  _context: CenterContext,
-  _order: FakeOrder,
+  context: CenterContext,
+  order: FakeOrder,
 ): OrderDetail['delivery_notes'] {
-  return [];
+  return listDeliveryNotes(context).filter((note) => note.order_id === order.id);
 }
 
 export function listSuggestions(context: CenterContext): OrderSuggestion[] {

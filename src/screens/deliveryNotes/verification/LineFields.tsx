@@ -10,6 +10,9 @@ import { Row } from '@/components/layout/Row';
 import type { LineForm } from '@/hooks/deliveryNotes/useLineForm';
 import { formatUnit } from '@/utils/units';
 
+/** A longer lot would be cut off beside the expiry, and takes a row of its own. */
+const MAX_SHORT_LOT_LENGTH = 8;
+
 interface LineFieldsProps {
   lineForm: LineForm;
   unit: string;
@@ -46,7 +49,7 @@ export function LineFields({
           label={t('inputs.lot')}
           autoCapitalize="characters"
           autoCorrect={false}
-          containerStyle={styles.lot}
+          containerStyle={values.lot.length > MAX_SHORT_LOT_LENGTH ? styles.longLot : styles.lot}
           trailing={
             <IconButton
               icon="qr-code-scanner"
@@ -84,5 +87,6 @@ export function LineFields({
 
 const styles = StyleSheet.create({
   lot: { flexGrow: 1, flexBasis: 120 },
+  longLot: { width: '100%' },
   expiry: { flexGrow: 1, flexBasis: 160 },
 });

@@ -65,6 +65,17 @@ export function ScannedLineSheet({
         </Notice>
       )}
       <LineFields lineForm={lineForm} unit={line.unit} onScan={scanner.resume} />
+      {!hasLotConflict && (
+        <Row>
+          <AppButton
+            variant="text"
+            icon="add"
+            label={t('line.addLot')}
+            disabled={lineActions.isPending}
+            onPress={() => lineActions.splitLine(line, {})}
+          />
+        </Row>
+      )}
     </BottomSheet>
   );
 }
