@@ -63,6 +63,10 @@ test('Product detail and editor', async ({ app, page, t, capture, signInToDemo }
   await signInToDemo('manager');
   await openProduct(app, t, 'Composite A2');
   await capture('product-detail');
+  await app.tap(t('actions.more'));
+  await capture('product-menu');
+  await app.tap(t('actions.close'));
+
   await scrollToEnd(page);
   await capture('product-detail-end');
   await app.tap(t('actions.edit'));
@@ -77,6 +81,29 @@ test('Product detail and editor for staff', async ({ app, t, capture, signInToDe
   await capture('product-detail-staff');
   await app.tap(t('actions.edit'));
   await capture('product-editor-staff');
+});
+
+test('Product detail offline, and without stock', async ({
+  app,
+  api,
+  page,
+  t,
+  capture,
+  signInAs,
+}) => {
+  await api.post('/products', { name: 'Saliva ejectors', unit: 'bag' });
+  await api.post('/products', { name: 'Bibs', unit: 'pack' });
+  await signInAs('manager');
+  await openProduct(app, t, 'Bibs');
+  await capture('product-detail-no-stock');
+  await app.tap(t('actions.edit'));
+  await app.tap(t('products:editor.delete'));
+  await capture('product-delete');
+  await app.tap(t('actions.delete'));
+  await expect(app.getText(t('lists.noMatches'))).toBeVisible();
+  await page.context().setOffline(true);
+  await openProduct(app, t, 'Saliva');
+  await capture('product-detail-offline');
 });
 
 test('A long name, large quantities and corrections', async ({

@@ -54,6 +54,7 @@ export const products = {
     notSet: 'Not set',
     recordExit: 'Record exit',
     recordEntry: 'Record entry',
+    transfer: 'Send to another center',
     traceLot: 'Trace this lot',
     deletedTitle: 'This product was deleted',
     deletedMessage: 'Its movements stay in the history.',

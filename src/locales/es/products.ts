@@ -56,6 +56,7 @@ export const products: typeof english = {
     notSet: 'Sin definir',
     recordExit: 'Registrar salida',
     recordEntry: 'Registrar entrada',
+    transfer: 'Enviar a otro centro',
     traceLot: 'Rastrear este lote',
     deletedTitle: 'Este producto se eliminó',
     deletedMessage: 'Sus movimientos siguen en el historial.',

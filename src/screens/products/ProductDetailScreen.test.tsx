@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addProduct } from '@dev/fakeApi/records/products';
@@ -67,6 +67,24 @@ it('explains that the product was deleted', async () => {
   await openProduct();
 
   expect(screen.getByText('This product was deleted')).toBeVisible();
+});
+
+it('offers an entry in place of an exit without stock', async () => {
+  product = addProduct(api.state);
+
+  await openProduct();
+
+  expect(screen.getByRole('button', { name: 'Record entry' })).toBeEnabled();
+  expect(screen.queryByText('Record exit')).toBeNull();
+});
+
+it('says why an exit is disabled offline', async () => {
+  const { device } = await openProduct();
+
+  await act(async () => device.connectivity.setConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Record exit' })).toBeDisabled();
+  expect(screen.getByText('Connection needed to change stock')).toBeVisible();
 });
 
 describe('discard', () => {

@@ -2,15 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppButtonProps } from '@/components/buttons/AppButton';
-import { IconButton } from '@/components/buttons/IconButton';
-import { ActionMenu } from '@/components/dialogs/ActionMenu';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useRole } from '@/hooks/session/useRole';
-import { useCountProductAction } from '@/hooks/stockCounts/useCountProductAction';
 import type { Product } from '@/models/products';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { StockChartCard } from '@/screens/forecasts/StockChartCard';
 import { AddToOrderSheet } from '@/screens/orders/AddToOrderSheet';
 import { EntrySheet } from '@/screens/scan/EntrySheet';
@@ -21,6 +17,7 @@ import { joinDetails } from '@/utils/text';
 import { FieldsSection } from './FieldsSection';
 import { HistorySection } from './HistorySection';
 import { LotsSection } from './LotsSection';
+import { ProductHeaderActions } from './ProductHeaderActions';
 import { StockSummaryCard } from './StockSummaryCard';
 
 interface ProductPageProps {
@@ -29,10 +26,8 @@ interface ProductPageProps {
 }
 
 export function ProductPage({ product, onRefresh }: ProductPageProps) {
-  const { t } = useTranslation(['products', 'orders', 'stockCounts']);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation(['products', 'orders']);
   const { canManage } = useRole();
-  const countProduct = useCountProductAction(product.id);
   const disabledReason = useIsOnline() ? null : t('errors.offline');
   const [openSheet, setOpenSheet] = useState<'entry' | 'exit' | 'order' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -56,28 +51,6 @@ export function ProductPage({ product, onRefresh }: ProductPageProps) {
   const staffSecondary = hasStock ? entry : undefined;
   const secondary: AppButtonProps | undefined = canManage ? order : staffSecondary;
 
-  const actions = (
-    <>
-      <IconButton
-        icon="edit"
-        color="primary"
-        label={t('actions.edit')}
-        onPress={() => navigation.navigate('ProductEditor', { productId: product.id })}
-      />
-      <ActionMenu
-        title={product.name}
-        actions={[
-          { ...entry, disabledReason },
-          {
-            label: t('stockCounts:countProduct'),
-            icon: 'fact-check',
-            disabledReason,
-            onPress: countProduct,
-          },
-        ]}
-      />
-    </>
-  );
   const footer = (
     <FormFooter
       primary={hasStock ? exit : entry}
@@ -91,7 +64,7 @@ export function ProductPage({ product, onRefresh }: ProductPageProps) {
       scrollable
       title={product.name}
       subtitle={joinDetails(product.sku, product.supplier_name)}
-      actions={actions}
+      actions={<ProductHeaderActions product={product} onRecordEntry={entry.onPress} />}
       footer={footer}
       onRefresh={onRefresh}
     >
