@@ -33,8 +33,13 @@ async function overrideProfileLanguage(page: Page, apiUrl: string, language: str
 }
 
 export const test = base.extend<Fixtures>({
-  signInToDemo: async ({ app, page, apiUrl, locale }, provide) => {
+  page: async ({ page, apiUrl, locale }, provide) => {
     await overrideProfileLanguage(page, apiUrl, String(locale));
+    await provide(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
+  signInToDemo: async ({ app }, provide) => {
     await provide((role, centerName = 'Riverside Dental', query) =>
       app.signIn(
         { email: `${role}@lotwise.example`, password: DEMO_PASSWORD },

@@ -8,7 +8,8 @@ from lotwise.delivery_notes.editing import lock_pending_note
 from lotwise.delivery_notes.quantities import sum_received_quantities
 from lotwise.delivery_notes.queries import get_delivery_note
 from lotwise.delivery_notes.schemas import DeliveryNoteResponse, NoteConfirmationRequest
-from lotwise.orders.receipts import lock_order, record_received_quantities
+from lotwise.orders.receipts import record_received_quantities
+from lotwise.orders.records import lock_order
 from lotwise.stock.entries import require_expiry_confirmation
 from lotwise.stock.posting import NewBatch, StockChange, post_operation
 

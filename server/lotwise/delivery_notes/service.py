@@ -21,7 +21,8 @@ from lotwise.delivery_notes.schemas import (
 from lotwise.models.delivery_note import DeliveryNote
 from lotwise.models.order import IS_OPEN_ORDER, PurchaseOrder
 from lotwise.models.supplier import Supplier
-from lotwise.orders.receipts import get_outstanding_quantities, lock_order
+from lotwise.orders.receipts import get_outstanding_quantities
+from lotwise.orders.records import lock_order
 
 NOTE_NUMBER_CONSTRAINT = "uq_delivery_notes_supplier_id_note_number_key"
 
