@@ -15,7 +15,7 @@ const CLINIC_FILE = Buffer.from(
 test('import', async ({ app, page, signInToDemo, capture, t }) => {
   await signInToDemo('manager');
   await app.openTab(t('session:tabs.MoreTab'));
-  await app.tap(app.getText(t('session:menu.entries.ImportProducts.title')));
+  await app.tap(app.getText(t('session:menu.ImportProducts.title')));
   await capture('import-file');
 
   await pickFile(app, t('spreadsheets:file.choose'), 'empty.csv', Buffer.from('Name'));
@@ -48,7 +48,7 @@ test('import', async ({ app, page, signInToDemo, capture, t }) => {
 test('export', async ({ app, page, signInToDemo, capture, t }) => {
   await signInToDemo('staff');
   await app.openTab(t('session:tabs.MoreTab'));
-  await app.tap(app.getText(t('session:menu.entries.ExportRecords.title')));
+  await app.tap(app.getText(t('session:menu.ExportRecords.title')));
   await capture('export-stock');
 
   await app.tap(app.getText(t('spreadsheets:export.movements.description')));
