@@ -4,6 +4,7 @@ export const scan = {
     hint: 'Point the camera at a barcode',
     productCodeHint: 'Lot barcode read. Now scan the product barcode.',
     lookingUp: 'Looking it up…',
+    startOver: 'Start over',
     typeCode: 'Type a code',
     search: 'Search by name',
     torchOn: 'Turn the torch on',

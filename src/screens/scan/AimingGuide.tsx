@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useTheme } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
-import { CameraLabel, CameraTextButton } from './CameraControls';
+import { type CameraButtonProps, CameraLabel, CameraTextButton } from './CameraControls';
 import { Viewfinder } from './Viewfinder';
 
 export interface AimingGuideProps {
@@ -14,11 +14,12 @@ export interface AimingGuideProps {
   /** Replaces the default instruction. */
   hint?: string;
   isBusy?: boolean;
-  onSearch?: () => void;
+  /** Shown under the instruction. */
+  action?: CameraButtonProps;
 }
 
 /** Stays in the upper half of the camera, so that neither a sheet nor a toast covers it. */
-export function AimingGuide({ showsInstructions, hint, isBusy, onSearch }: AimingGuideProps) {
+export function AimingGuide({ showsInstructions, hint, isBusy, action }: AimingGuideProps) {
   const { t } = useTranslation('scan');
   const { colors } = useTheme();
   return (
@@ -40,9 +41,7 @@ export function AimingGuide({ showsInstructions, hint, isBusy, onSearch }: Aimin
             </AppText>
           </CameraLabel>
         )}
-        {showsInstructions && onSearch && (
-          <CameraTextButton icon="search" label={t('camera.search')} onPress={onSearch} />
-        )}
+        {showsInstructions && action && <CameraTextButton {...action} />}
       </Stack>
     </Stack>
   );

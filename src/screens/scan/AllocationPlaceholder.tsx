@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
 import { Notice } from '@/components/ui/Notice';
@@ -16,25 +16,22 @@ interface AllocationPlaceholderProps {
 export function AllocationPlaceholder({ error, onRetry }: AllocationPlaceholderProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (!error) {
-    return (
-      <ActivityIndicator
-        aria-label={t('lists.loading')}
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
-  }
   return (
-    <Notice tone="danger" message={translateError(error, 'scan')}>
-      {toApiError(error).code !== 'insufficient_stock' && (
-        <AppButton variant="text" tone="danger" label={t('actions.retry')} onPress={onRetry} />
+    <View style={styles.placeholder}>
+      {error ? (
+        <Notice tone="danger" message={translateError(error)}>
+          {toApiError(error).code !== 'insufficient_stock' && (
+            <AppButton variant="text" tone="danger" label={t('actions.retry')} onPress={onRetry} />
+          )}
+        </Notice>
+      ) : (
+        <ActivityIndicator aria-label={t('lists.loading')} color={colors.accent} />
       )}
-    </Notice>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The height of an allocation of one lot, so that the stepper does not move when it arrives.
-  spinner: { height: 132 },
+  // The height of an allocation of one lot, so that the stepper stays under the user's finger.
+  placeholder: { minHeight: 132, justifyContent: 'center' },
 });

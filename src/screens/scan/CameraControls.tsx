@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/styles/theme';
 import { radii, sizes, spacing } from '@/styles/tokens';
 
-interface CameraButtonProps {
+export interface CameraButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;

@@ -141,6 +141,16 @@ describe('split label', () => {
     expectLabelFields();
   });
 
+  it('forgets a lot barcode after Start over', async () => {
+    const { scan, press } = await openScanTab(api, 'entry');
+    await scan(LOT_CODE);
+
+    await press('Start over');
+    await scan(CODE);
+
+    expect(screen.getByLabelText('Lot')).toHaveDisplayValue('');
+  });
+
   it('ignores the barcode of another package', async () => {
     const { scan } = await scanEntry();
 

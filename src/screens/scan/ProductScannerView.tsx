@@ -17,13 +17,19 @@ export function ProductScannerView({ scanner, ...viewProps }: ProductScannerView
   const { t } = useTranslation('scan');
   const isOnline = useIsOnline();
   const { unknownCode, isFormOpen } = scanner;
-  const hint = scanner.isAwaitingProductCode ? t('camera.productCodeHint') : undefined;
+  const { onSearch } = viewProps;
+  const guide: Pick<ScannerViewProps, 'hint' | 'action'> = scanner.isAwaitingProductCode
+    ? {
+        hint: t('camera.productCodeHint'),
+        action: { icon: 'close', label: t('camera.startOver'), onPress: scanner.reset },
+      }
+    : { action: onSearch && { icon: 'search', label: t('camera.search'), onPress: onSearch } };
 
   return (
     <>
       <ScannerView
         {...viewProps}
-        hint={hint}
+        {...guide}
         isCovered={isFormOpen || unknownCode !== null}
         isBusy={scanner.isLookingUp}
         isPaused={!scanner.acceptsCodes}

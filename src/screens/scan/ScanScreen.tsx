@@ -31,8 +31,15 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
   const [isSearching, setIsSearching] = useState(false);
   const scanner = useProductScanner({
     isFormOpen: selection !== null || isSearching,
-    onResult: (result) => setSelection({ product: result.product, result }),
+    onResult: (result) => select({ product: result.product, result }),
   });
+
+  function select(nextSelection: Selection) {
+    setIsSearching(false);
+    setSelection(nextSelection);
+  }
+
+  // Unmounting the camera releases it.
   if (!isFocused) return null;
 
   const mode = route.params?.mode ?? 'exit';
@@ -64,12 +71,9 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
         }}
       />
       <ProductSearchSheet
-        visible={isSearching && !selection}
+        visible={isSearching}
         onClose={() => setIsSearching(false)}
-        onSelect={(product) => {
-          setIsSearching(false);
-          setSelection({ product });
-        }}
+        onSelect={(product) => select({ product })}
       />
       {scannedProduct?.recall_id ? (
         <RecalledLotSheet

@@ -27,6 +27,8 @@ export interface ScannerViewProps extends Omit<AimingGuideProps, 'showsInstructi
   isCovered?: boolean;
   isPaused?: boolean;
   isOffline?: boolean;
+  /** Offered while the camera is denied. */
+  onSearch?: () => void;
 }
 
 /** The camera with its controls. Mount it only while its screen has the focus. */
@@ -37,6 +39,7 @@ export function ScannerView({
   isCovered = false,
   isPaused = false,
   isOffline,
+  onSearch,
   ...guideProps
 }: ScannerViewProps) {
   const { t } = useTranslation('scan');
@@ -84,7 +87,7 @@ export function ScannerView({
         <CameraUnavailable
           reason={isOffline ? 'offline' : 'denied'}
           onTypeCode={startTyping}
-          onSearch={guideProps.onSearch}
+          onSearch={onSearch}
         />
       )}
       {isTyping && (

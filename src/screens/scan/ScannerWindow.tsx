@@ -38,9 +38,10 @@ export function ScannerWindow({ onClose, children }: { onClose: () => void; chil
 }
 
 export function ScannerTitle({ title, subtitle }: { title: string; subtitle?: string }) {
+  const styles = useStyles();
   return (
     <CameraLabel>
-      <Stack gap="none" style={{ flexShrink: 1 }}>
+      <Stack gap="none" style={styles.titles}>
         <AppText
           variant="bodyStrong"
           color="onSolid"
@@ -61,6 +62,7 @@ export function ScannerTitle({ title, subtitle }: { title: string; subtitle?: st
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  titles: { flexShrink: 1 },
   footer: {
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,

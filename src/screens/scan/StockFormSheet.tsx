@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { AppButtonProps } from '@/components/buttons/AppButton';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { ConfirmModal } from '@/components/dialogs/ConfirmModal';
 import { UnsavedChangesModal } from '@/components/dialogs/UnsavedChangesModal';
 import { FormFooter } from '@/components/layout/FormFooter';
+import { Stack } from '@/components/layout/Stack';
 import { Notice } from '@/components/ui/Notice';
 import type { StockWriteStatus } from '@/hooks/scan/useStockWrite';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
@@ -87,7 +89,7 @@ export function StockFormSheet({
           message={t('unanswered.message')}
         />
       ) : (
-        children
+        <Stack style={isPending && styles.locked}>{children}</Stack>
       )}
       {isLeaving && !retry && <UnsavedChangesModal onLeave={onClose} onStay={stay} />}
       {isLeaving && retry && (
@@ -102,3 +104,7 @@ export function StockFormSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  locked: { pointerEvents: 'none' },
+});
