@@ -21,6 +21,7 @@ export const orders = {
     draft: 'Draft',
     sent: 'Sent',
     partially_received: 'Partially received',
+    partial: 'Partial',
     received: 'Received',
     cancelled: 'Cancelled',
     closed: 'Closed',

@@ -23,6 +23,7 @@ export const orders: typeof english = {
     draft: 'Borrador',
     sent: 'Enviado',
     partially_received: 'Recibido en parte',
+    partial: 'Parcial',
     received: 'Recibido',
     cancelled: 'Cancelado',
     closed: 'Cerrado',

@@ -40,7 +40,7 @@ export function OrderDetailPage({ orderId }: { orderId: string }) {
       subtitle={formatOrderDate(order, timeZone)}
       actions={
         <>
-          <OrderStatusPill order={order} />
+          <OrderStatusPill order={order} compact />
           <OrderMenu
             order={order}
             onEnded={(ending) => ending === 'delete' && navigation.goBack()}

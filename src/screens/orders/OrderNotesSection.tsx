@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/data/RowGroup';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import type { OrderDetail } from '@/models/orders';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { NoteStatusPill } from '@/screens/deliveryNotes/NoteStatusPill';
 import { formatCalendarDate } from '@/utils/dates';
 
 export function OrderNotesSection({ notes }: { notes: OrderDetail['delivery_notes'] }) {
@@ -20,6 +21,7 @@ export function OrderNotesSection({ notes }: { notes: OrderDetail['delivery_note
             key={note.id}
             title={note.note_number}
             subtitle={formatCalendarDate(note.note_date)}
+            pills={<NoteStatusPill status={note.status} />}
             onPress={() => navigation.navigate('NoteVerification', { noteId: note.id })}
           />
         ))}

@@ -12,8 +12,15 @@ const APPEARANCES: Record<OrderStatus | 'closed', Omit<StatusPillProps, 'label'>
   closed: { icon: 'lock', tone: 'neutral' },
 };
 
-export function OrderStatusPill({ order }: { order: Pick<Order, 'status' | 'closed_at'> }) {
+interface OrderStatusPillProps {
+  order: Pick<Order, 'status' | 'closed_at'>;
+  /** Shortens the longest label, to leave room for a header's title. */
+  compact?: boolean;
+}
+
+export function OrderStatusPill({ order, compact }: OrderStatusPillProps) {
   const { t } = useTranslation('orders');
   const status = order.closed_at ? 'closed' : order.status;
-  return <StatusPill label={t(`statuses.${status}`)} {...APPEARANCES[status]} />;
+  const labelKey = compact && status === 'partially_received' ? 'partial' : status;
+  return <StatusPill label={t(`statuses.${labelKey}`)} {...APPEARANCES[status]} />;
 }
