@@ -8,6 +8,7 @@ import type { Transfer, TransferConfirmationRequest, TransferLine } from '@/mode
 import { refreshProducts } from '@/services/entities/products';
 import { useConfirmTransferMutation } from '@/services/entities/transfers';
 import { useAppDispatch } from '@/store/hooks';
+import { parseQuantity } from '@/utils/quantities';
 import { getQuantityError } from '@/utils/validation';
 
 export type ReceivingProduct = Pick<Product, 'id' | 'name' | 'sku' | 'unit'>;
@@ -69,7 +70,7 @@ export function useTransferReceipt(transfer: Transfer) {
   function toLineRequest(line: TransferLine) {
     const choice = getChoice(line);
     if (choice === 'create') return { line_id: line.id, create_product: true };
-    const quantity = getOtherUnit(line) ? getQuantity(line).trim() : undefined;
+    const quantity = getOtherUnit(line) ? parseQuantity(getQuantity(line)) : undefined;
     return { line_id: line.id, product_id: choice?.id, quantity };
   }
 
