@@ -7,8 +7,7 @@ export const forecasts: typeof english = {
     minLegend: '- - - Mín. {{level, quantity}}',
     today: 'Hoy',
     empty: 'Todavía no hay historial.',
-    summary:
-      'Stock de los últimos 90 días, de {{first}} a {{last}}. Consumo: {{used, quantity}}.',
+    summary: 'Stock de los últimos 90 días, de {{first}} a {{last}}. Consumo: {{used, quantity}}.',
   },
   duration: {
     days_one: 'Alcanza para {{count}} día',

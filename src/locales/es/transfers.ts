@@ -43,8 +43,7 @@ export const transfers: typeof english = {
   detail: {
     title: 'Traslado',
     recalled: 'Retirado',
-    recalledWarning:
-      'Se ha retirado un lote de este traslado. Apártalo: no entrará en stock.',
+    recalledWarning: 'Se ha retirado un lote de este traslado. Apártalo: no entrará en stock.',
     managerConfirms: 'Un responsable confirma este traslado cuando llega.',
   },
   progress: {

@@ -15,7 +15,12 @@ const FORECAST = {
   usage_days: 90,
   daily_usage: '0.244',
   days_of_stock: 49,
-  suggested_levels: { min_level: '4', max_level: '11', min_coverage_days: 14, max_coverage_days: 45 },
+  suggested_levels: {
+    min_level: '4',
+    max_level: '11',
+    min_coverage_days: 14,
+    max_coverage_days: 45,
+  },
 };
 
 async function renderProduct(route, forecast = FORECAST, role = 'manager') {

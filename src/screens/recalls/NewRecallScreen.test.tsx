@@ -12,10 +12,19 @@ const PROPOSED_MATCH = {
 
 function renderForm(coverage = {}) {
   const api = new FakeApi();
-  api.stub('post', '/recalls/preview', { covered: [buildRecallTarget()], uncovered: [], ...coverage });
+  api.stub('post', '/recalls/preview', {
+    covered: [buildRecallTarget()],
+    uncovered: [],
+    ...coverage,
+  });
   api.stub('post', '/recalls', buildRecall());
   api.stub('get', '/recalls/{recall_id}', buildRecall());
-  const params = { centerId: api.state.centers[0].id, productId: 'gauze', productName: 'Gauze', lot: 'L1' };
+  const params = {
+    centerId: api.state.centers[0].id,
+    productId: 'gauze',
+    productName: 'Gauze',
+    lot: 'L1',
+  };
   return renderApp({ api, route: 'NewRecall', params });
 }
 
@@ -29,7 +38,11 @@ it('recalls the lot with its reason', async () => {
   const app = await renderForm();
   await app.user.type(screen.getByLabelText('Reason'), 'Safety notice');
 
-  expect(await submitRecall(app)).toMatchObject({ product_id: 'gauze', lot: 'L1', comment: 'Safety notice' });
+  expect(await submitRecall(app)).toMatchObject({
+    product_id: 'gauze',
+    lot: 'L1',
+    comment: 'Safety notice',
+  });
 });
 
 it('opens the recall once it is made', async () => {

@@ -10,7 +10,11 @@ function renderTransfers(items, role = 'manager') {
 }
 
 it('names the other center of each transfer', async () => {
-  const incoming = buildTransfer({ id: 'transfer-2', direction: 'incoming', source_center_name: 'Lumen' });
+  const incoming = buildTransfer({
+    id: 'transfer-2',
+    direction: 'incoming',
+    source_center_name: 'Lumen',
+  });
 
   await renderTransfers([buildTransfer(), incoming]);
 

@@ -1,0 +1,152 @@
+import type { AppDriver } from '../support/AppDriver';
+import { expect, test } from './fixtures';
+
+const DRESSING = 'Hydrocolloid dressing 10 × 10 cm';
+const LONG_NAME = 'Absorbable braided polyglactin suture 4-0, reverse cutting needle 19 mm, 75 cm';
+
+async function openFromMenu(app: AppDriver, tabName: string, title: string) {
+  await app.openTab(tabName);
+  await app.tap(app.getText(title));
+}
+
+test('forecast', async ({ app, signInToDemo, capture, t }) => {
+  await signInToDemo('manager');
+  await app.tap(new RegExp(`^${t('session:header.alerts')}`));
+  const transferButton = app.getButton(t('forecasts:atRisk.transferProduct', { name: DRESSING }));
+  await transferButton.scrollIntoViewIfNeeded();
+  await capture('at-risk');
+  await app.tap(transferButton);
+  await capture('transfer-prefilled');
+  await app.tap(t('actions.back'));
+  await app.tap(app.getText('Composite A2 syringe 4 g').first());
+  await app.getText(t('forecasts:chart.today')).scrollIntoViewIfNeeded();
+  await capture('stock-chart');
+  await app.tap(t('actions.edit'));
+  await app.getButton(t('forecasts:levels.apply')).scrollIntoViewIfNeeded();
+  await capture('level-suggestion');
+});
+
+test('transfers', async ({ app, page, signInToDemo, capture, t }) => {
+  await signInToDemo('manager');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('transfers:title'));
+  await capture('transfers');
+  await app.tap(app.getText(t('transfers:to', { center: 'Northgate Medical' })));
+  await capture('transfer-received');
+  await app.tap(t('actions.back'));
+  await app.tap(app.getText(t('transfers:from', { center: 'Northgate Medical' })));
+  await capture('transfer-incoming');
+  await app.tap(app.getText(t('transfers:receipt.chooseProduct')));
+  await app.tap(app.getText('Alginate 500 g'));
+  await page.locator('input[inputmode=decimal]').fill('1,2,3');
+  await capture('transfer-other-unit');
+  await app.tap(app.getText(t('transfers:receipt.createProduct')));
+  await app.tap(t('transfers:receipt.confirm'));
+  await capture('transfer-confirmation');
+});
+
+test('new transfer', async ({ app, page, signInToDemo, capture, t }) => {
+  await signInToDemo('manager');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('transfers:title'));
+  await app.tap(t('transfers:new'));
+  await capture('transfer-new');
+  await app.tap(t('transfers:form.addProduct'));
+  await app.tap(app.getText('Composite A2 syringe 4 g'));
+  await app.tap(app.getText(t('transfers:form.earliestExpiry')));
+  await capture('transfer-lot-choice');
+  await app.tap(page.getByRole('radio').last());
+  await app.getField(t('transfers:form.destination')).selectOption({ label: 'Northgate Medical' });
+  await page.locator('input[inputmode=decimal]').fill('250000');
+  await app.tap(t('transfers:form.send'));
+  await capture('transfer-short-stock');
+});
+
+test('outgoing transfer with a long name and a recalled lot', async ({
+  app,
+  page,
+  apiUrl,
+  signInToDemo,
+  capture,
+  t,
+}) => {
+  await page.route(`${apiUrl}/transfers/*`, async (route) => {
+    const transfer = await (await route.fetch()).json();
+    Object.assign(transfer.lines[0], {
+      product_name: LONG_NAME,
+      quantity: '125000',
+      is_recalled: true,
+    });
+    await route.fulfill({ json: transfer });
+  });
+  await signInToDemo('manager', 'Northgate Medical');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('transfers:title'));
+  await app.tap(app.getText(t('transfers:to', { center: 'Riverside Dental' })));
+  await capture('transfer-outgoing');
+  await page.context().setOffline(true);
+  await capture('transfer-offline');
+});
+
+test('empty center', async ({ app, signInToDemo, capture, t }) => {
+  await signInToDemo('manager', 'Lumen Aesthetics');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('transfers:title'));
+  await capture('transfers-empty');
+  await app.tap(t('actions.back'));
+  await app.tap(app.getText(t('recalls:trace.title')));
+  await capture('lot-trace-empty');
+});
+
+test('lot trace and recall', async ({ app, signInToDemo, capture, t }) => {
+  await signInToDemo('manager');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await capture('lot-trace-start');
+  const lotField = app.getField(t('recalls:trace.placeholder'));
+  await lotField.fill('X999');
+  await expect(app.getText(t('recalls:trace.notFound', { lot: 'X999' }))).toBeVisible();
+  await capture('lot-trace-no-matches');
+  await lotField.fill('D7730');
+  await expect(app.getText(t('recalls:trace.history'))).toBeVisible();
+  await capture('lot-trace');
+  await app.tap(t('recalls:trace.recall'));
+  await capture('recall-new');
+  await app.tap(t('actions.back'));
+  await lotField.fill('H2291');
+  await expect(app.getText('Heparin flush 5 ml').first()).toBeVisible();
+  await capture('lot-trace-recalled');
+  await app.tap(app.getText(t('recalls:statuses.recalled')).first());
+  await capture('recall');
+  await app.tap(t('recalls:lifting.action'));
+  await capture('recall-lifting');
+});
+
+test('staff', async ({ app, signInToDemo, capture, t }) => {
+  await signInToDemo('staff');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await app.tap(app.getText('Heparin flush 5 ml'));
+  await capture('recall-staff');
+  await app.tap(t('actions.back'));
+  await app.tap(t('actions.back'));
+  await app.tap(app.getText(t('transfers:title')));
+  await app.tap(app.getText(t('transfers:from', { center: 'Northgate Medical' })));
+  await capture('transfer-staff');
+});
+
+test('lot trace while loading and failing', async ({
+  app,
+  page,
+  apiUrl,
+  signInToDemo,
+  capture,
+  t,
+}) => {
+  await signInToDemo('manager');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  const lotField = app.getField(t('recalls:trace.placeholder'));
+  await page.route(`${apiUrl}/lot-trace?lot=D7730`, () => {});
+  await lotField.fill('D7730');
+  await capture('lot-trace-loading');
+  await page.route(`${apiUrl}/lot-trace?lot=H2291`, (route) =>
+    route.fulfill({ status: 409, json: { code: 'unknown', detail: '', params: {} } }),
+  );
+  await lotField.fill('H2291');
+  await expect(app.getButton(t('actions.retry'))).toBeVisible();
+  await capture('lot-trace-error');
+});
