@@ -1,6 +1,7 @@
 import { isPositiveQuantity } from '@/utils/quantities';
 
 import { listAlerts, pickUrgentAlerts } from '../records/alerts';
+import { isOpenOrder, listOrders } from '../records/orders';
 import { listProducts } from '../records/products';
 import type { FakePush } from '../records/pushes';
 import { defineRoute, paginate } from '../route';
@@ -35,6 +36,7 @@ export const alertRoutes = [
   defineRoute('get', '/dashboard', (context) => {
     const alerts = listAlerts(context);
     const belowMinAlerts = alerts.filter(({ kind }) => kind === 'below_min');
+    const openOrders = listOrders(context).filter(isOpenOrder);
     return {
       below_min_count: belowMinAlerts.length,
       below_min_on_order_count: belowMinAlerts.filter((alert) =>
@@ -42,8 +44,8 @@ export const alertRoutes = [
       ).length,
       expiring_batch_count: alerts.length - belowMinAlerts.length,
       expiry_warning_days: context.user.profile.expiry_warning_days,
-      open_order_count: 0,
-      oldest_open_order_sent_at: null,
+      open_order_count: openOrders.length,
+      oldest_open_order_sent_at: openOrders.map(({ sent_at }) => sent_at).sort()[0] ?? null,
       pending_note_count: 0,
       has_products: listProducts(context).length > 0,
       urgent_alerts: pickUrgentAlerts(alerts, URGENT_ALERT_COUNT),

@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { AlertRow } from '@/screens/alerts/AlertRow';
 
 export function UrgentAlerts({ dashboard }: { dashboard: Dashboard }) {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'alerts']);
   const navigation = useAppNavigation();
   const alerts = dashboard.urgent_alerts;
 
