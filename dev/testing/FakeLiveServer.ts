@@ -8,6 +8,7 @@ export class FakeLiveServer {
     const socket = {
       url,
       sentMessages: [],
+      readyState: 0,
       isClosed: false,
       send: (text) => socket.sentMessages.push(JSON.parse(text)),
       close: () => void (socket.isClosed = true),
@@ -21,12 +22,13 @@ export class FakeLiveServer {
   }
 
   async acceptConnection() {
+    this.latestSocket.readyState = 1;
     this.latestSocket.onopen();
     await this.sendMessage({ type: 'ready' });
   }
 
   async sendMessage(message) {
-    await act(async () => this.latestSocket.onmessage({ data: JSON.stringify(message) }));
+    await act(async () => this.latestSocket.onmessage?.({ data: JSON.stringify(message) }));
   }
 
   async closeConnection(code = 1006) {

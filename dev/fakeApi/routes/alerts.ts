@@ -1,6 +1,7 @@
 import { isPositiveQuantity } from '@/utils/quantities';
 
 import { listAlerts, pickUrgentAlerts } from '../records/alerts';
+import { listDeliveryNotes } from '../records/deliveryNotes';
 import { isOpenOrder, listOrders } from '../records/orders';
 import { listProducts } from '../records/products';
 import type { FakePush } from '../records/pushes';
@@ -37,6 +38,7 @@ export const alertRoutes = [
     const alerts = listAlerts(context);
     const belowMinAlerts = alerts.filter(({ kind }) => kind === 'below_min');
     const openOrders = listOrders(context).filter(isOpenOrder);
+    const pendingNotes = listDeliveryNotes(context).filter(({ status }) => status === 'pending');
     return {
       below_min_count: belowMinAlerts.length,
       below_min_on_order_count: belowMinAlerts.filter((alert) =>
@@ -46,7 +48,7 @@ export const alertRoutes = [
       expiry_warning_days: context.user.profile.expiry_warning_days,
       open_order_count: openOrders.length,
       oldest_open_order_sent_at: openOrders.map(({ sent_at }) => sent_at).sort()[0] ?? null,
-      pending_note_count: 0,
+      pending_note_count: pendingNotes.length,
       has_products: listProducts(context).length > 0,
       urgent_alerts: pickUrgentAlerts(alerts, URGENT_ALERT_COUNT),
     };

@@ -86,3 +86,11 @@ it('does not reconnect once closed', async () => {
 
   expect(server.sockets).toHaveLength(1);
 });
+
+it('closes a socket that opens after the connection was closed, without subscribing', async () => {
+  connection.close();
+
+  await server.acceptConnection();
+
+  expect(server.latestSocket).toMatchObject({ isClosed: true, sentMessages: [] });
+});

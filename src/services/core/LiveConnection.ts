@@ -1,6 +1,7 @@
 import type { LiveChange, LiveMessage } from '@/models/live';
 
 const ACCESS_DENIED_CLOSE_CODE = 4403;
+const CONNECTING_READY_STATE = 0;
 const CONNECT_TIMEOUT_MS = 15_000;
 /** The server sends a heartbeat after 25 seconds without a message. */
 const MESSAGE_TIMEOUT_MS = 60_000;
@@ -43,10 +44,13 @@ export class LiveConnection {
 
   close(): void {
     clearTimeout(this.timer);
-    if (!this.socket) return;
-    this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
-    this.socket.close();
+    const { socket } = this;
+    if (!socket) return;
     this.socket = null;
+    socket.onmessage = socket.onclose = null;
+    // React Native on Android ignores `close` until the connection is established.
+    if (socket.readyState === CONNECTING_READY_STATE) socket.onopen = () => socket.close();
+    else socket.close();
   }
 
   private handleMessage(message: LiveMessage): void {
