@@ -40,7 +40,7 @@ IN_TRANSIT_QUANTITY = (
     )
     .scalar_subquery()
 )
-SELECT_TRACED_PRODUCTS = (
+SELECT_TRACED_PRODUCTS: Select[*tuple[Any, ...]] = (
     select(
         col(Product.id).label("product_id"),
         col(Product.name).label("product_name"),
