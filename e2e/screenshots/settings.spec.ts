@@ -77,3 +77,21 @@ test('tab bar, offline', async ({ app, signInToDemo, capture, context, t }) => {
   await context.setOffline(true);
   await capture('tabs-offline');
 });
+
+test('long center names', async ({ app, signInToDemo, capture, page, t }) => {
+  const name = 'Clínica Universitaria de Odontología y Cirugía Maxilofacial Nuestra Señora del Río';
+  await page.route('**/centers?*', async (route) => {
+    const response = await route.fetch();
+    const { items } = await response.json();
+    await route.fulfill({
+      response,
+      json: { items: items.map((center) => ({ ...center, name })), next_cursor: null },
+    });
+  });
+  await signInToDemo('staff');
+  await app.openTab(t('session:tabs.MoreTab'));
+  await capture('more-long-name');
+
+  await app.tap(t('session:centers.change', { name }));
+  await capture('center-picker-long-name');
+});

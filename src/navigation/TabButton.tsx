@@ -85,6 +85,8 @@ const useStyles = createStyles(({ colors, tones }) => ({
   scanCircle: {
     width: sizes.mainAction,
     height: sizes.mainAction,
+    // Takes the height of a plain icon, and rises above the bar with the rest.
+    marginTop: -spacing.xxxl,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,
