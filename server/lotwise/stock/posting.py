@@ -145,12 +145,11 @@ def reject_recalled_lots(context: CenterContext, differences: dict[UUID, Decimal
         return
     connection = context.session.connection()
     if recall := connection.execute(SELECT_RECALLED_LOT, {"batch_ids": batch_ids}).first():
-        raise ConflictError(
-            "lot_recalled",
-            f"Lot {recall.lot} is recalled",
-            lot=recall.lot,
-            product_id=recall.product_id,
-        )
+        raise build_recalled_lot_error(recall.product_id, recall.lot)
+
+
+def build_recalled_lot_error(product_id: UUID, lot: str) -> ConflictError:
+    return ConflictError("lot_recalled", f"Lot {lot} is recalled", lot=lot, product_id=product_id)
 
 
 def insert_movements(

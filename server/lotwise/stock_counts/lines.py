@@ -12,6 +12,8 @@ from lotwise.core.statements import insert_rows, match_any_id
 from lotwise.models.base import generate_id
 from lotwise.models.stock_count import StockCountLine, StockCountProduct
 from lotwise.stock.batches import LotKey, lock_products
+from lotwise.stock.posting import build_recalled_lot_error
+from lotwise.stock.recalled_lots import build_recall_key, load_active_recalls
 from lotwise.stock_counts.queries import load_lot_quantities
 from lotwise.stock_counts.schemas import CountLinesRequest, StockCountResponse
 from lotwise.stock_counts.service import lock_open_count, publish_count
@@ -32,6 +34,7 @@ def record_lines(
     lock_open_count(context, count_id, shared=True)
     lock_products(context, product_ids)
     require_products_in_count(context, count_id, product_ids)
+    reject_recalled_lots(context, [key for key, quantity in counted_quantities.items() if quantity])
     delete_lines(context, count_id, counted_quantities)
 
     recorded_quantities = load_lot_quantities(context, product_ids)
@@ -64,6 +67,14 @@ def require_products_in_count(
         raise InvalidInputError(
             "product_not_in_count", "This product is not in the count", product_id=min(missing_ids)
         )
+
+
+def reject_recalled_lots(context: CenterContext, keys: list[LotKey]) -> None:
+    """Tell whoever holds the package now, since posting would refuse it later."""
+    recalls = load_active_recalls(context, {key.product_id for key in keys})
+    for key in keys:
+        if build_recall_key(key.product_id, key.lot) in recalls:
+            raise build_recalled_lot_error(key.product_id, key.lot)
 
 
 def delete_lines(context: CenterContext, count_id: UUID, keys: Collection[LotKey]) -> None:

@@ -132,7 +132,8 @@ class StockMachine(RuleBasedStateMachine):
         if index not in self.open_counts:
             self.open_counts[index] = read_json(client.post("/stock-counts", {}))["id"]
         lines = [self.build_body(index, counted_quantity=quantity, **lot)]
-        read_json(client.post(f"/stock-counts/{self.open_counts[index]}/lines", {"lines": lines}))
+        path = f"/stock-counts/{self.open_counts[index]}/lines"
+        read_if_accepted(client.post(path, {"lines": lines}))
 
     @precondition(lambda self: self.open_counts)
     @rule(data=st.data())

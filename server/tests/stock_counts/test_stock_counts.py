@@ -10,6 +10,7 @@ from tests.support.api import (
     record_exit,
     run_concurrently,
 )
+from tests.support.centers import recall_lot
 from tests.support.pushes import create_product_near_minimum, list_queued_pushes
 
 
@@ -185,3 +186,9 @@ def test_count_that_lowers_several_products_sends_one_push(database, manager):
 
     assert len(manager.list_items("/alerts")) == 2
     assert len(list_queued_pushes(database, manager.center_id)) == 1
+
+
+def test_recalled_lot_cannot_be_counted_into_stock(manager, product, count_path):
+    recall_lot(manager, product, "L1")
+
+    assert read_error(post_line(manager, count_path, product, 1)) == (409, "lot_recalled")

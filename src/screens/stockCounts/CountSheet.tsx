@@ -17,13 +17,10 @@ import { CountLotInput } from './CountLotInput';
 import { getLotKey } from './countPresentation';
 import { FoundLotModal } from './FoundLotModal';
 
-export interface CountTarget {
+interface CountSheetProps {
+  countId: string;
   productId: string;
   scannedLot?: LotIdentity;
-}
-
-interface CountSheetProps extends CountTarget {
-  countId: string;
   /** Also called after a successful save. */
   onClose: () => void;
 }

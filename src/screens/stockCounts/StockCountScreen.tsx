@@ -13,14 +13,14 @@ import { useCountClosing } from '@/hooks/stockCounts/useCountClosing';
 import { useCountProducts } from '@/hooks/stockCounts/useCountProducts';
 import type { StockCount } from '@/models/stockCounts';
 import type { ScreenProps } from '@/navigation/types';
-import { ProductScannerModal } from '@/screens/scan/ProductScannerModal';
 import { useGetStockCountQuery } from '@/services/entities/stockCounts';
 
 import { CountClosingModal } from './CountClosingModal';
 import { CountFooter } from './CountFooter';
 import { STATUS_STYLES } from './countPresentation';
 import { CountProductCard } from './CountProductCard';
-import { CountSheet, type CountTarget } from './CountSheet';
+import { CountScanner } from './CountScanner';
+import { CountSheet } from './CountSheet';
 import { CountToolbar } from './CountToolbar';
 
 export function StockCountScreen(props: ScreenProps<'StockCount'>) {
@@ -45,13 +45,9 @@ function LoadedCount({
   const { canManage } = useRole();
   const list = useCountProducts(count);
   const closing = useCountClosing(count.id, navigation.goBack);
-  const { productId } = route.params;
-  const [target, setTarget] = useState<CountTarget | null>(productId ? { productId } : null);
+  const [productId, setProductId] = useState(route.params.productId);
   const [isScanning, setIsScanning] = useState(false);
   const isOpen = count.status === 'open';
-  const countSheet = target && (
-    <CountSheet countId={count.id} {...target} onClose={() => setTarget(null)} />
-  );
 
   const cancelAction = {
     label: t('cancel.action'),
@@ -92,25 +88,21 @@ function LoadedCount({
         renderItem={({ item }) => (
           <CountProductCard
             product={item}
-            onPress={isOpen ? () => setTarget({ productId: item.product_id }) : undefined}
+            onPress={isOpen ? () => setProductId(item.product_id) : undefined}
           />
         )}
         empty={{ icon: 'fact-check', title: t(`empty.${list.filter}`) }}
         isFiltered={list.isSearching}
         onClearFilters={() => list.setSearch('')}
       />
-      <ProductScannerModal
-        visible={isScanning}
-        isPaused={target !== null}
-        title={t('scanPackage')}
-        onProduct={({ id, scan: { lot, expiry_date } }) =>
-          setTarget({ productId: id, scannedLot: lot ? { lot, expiry_date } : undefined })
-        }
-        onClose={() => setIsScanning(false)}
-      >
-        {countSheet}
-      </ProductScannerModal>
-      {!isScanning && countSheet}
+      {isScanning && <CountScanner countId={count.id} onClose={() => setIsScanning(false)} />}
+      {productId && (
+        <CountSheet
+          countId={count.id}
+          productId={productId}
+          onClose={() => setProductId(undefined)}
+        />
+      )}
       <CountClosingModal count={count} closing={closing} />
     </PageLayout>
   );
