@@ -130,3 +130,11 @@ test('denied permission', async ({ app, page, signInAs, capture }) => {
   await app.tap(page.getByRole('tab').nth(2));
   await capture('scan-denied');
 });
+
+test('scanner over another screen', async ({ app, page, signInAs, capture, t }) => {
+  await signInAs('staff');
+  await app.tap(page.getByRole('tab').nth(1));
+  await app.tap(page.getByRole('button', { name: t('products:list.add') }).first());
+  await app.tap(page.getByRole('button', { name: t('products:editor.scanBarcode') }).first());
+  await capture('scan-modal');
+});

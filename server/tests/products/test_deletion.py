@@ -1,7 +1,7 @@
 import pytest
 
 from tests.products.documents import insert_order, insert_pending_note
-from tests.support.api import create_product, read_error, record_entry, record_exit
+from tests.support.api import create_product, read_error, read_json, record_entry, record_exit
 
 
 def delete_product(client, product):
@@ -65,3 +65,22 @@ def test_deletion_resolves_the_alert(manager):
     delete_product(manager, create_product(manager, min_level=10, max_level=30))
 
     assert manager.list_items("/alerts") == []
+
+
+def test_product_in_transit_cannot_be_deleted(manager, other_center_manager):
+    product = create_product(manager)
+    record_entry(manager, product, 1)
+    transfer = {
+        "destination_center_id": str(other_center_manager.center_id),
+        "lines": [{"product_id": product["id"], "quantity": 1}],
+    }
+    read_json(manager.post("/transfers", transfer))
+
+    assert read_error(delete_product(manager, product)) == (409, "product_in_transfer")
+
+
+def test_product_in_an_open_count_cannot_be_deleted(manager):
+    product = create_product(manager)
+    read_json(manager.post("/stock-counts", {"product_ids": [product["id"]]}))
+
+    assert read_error(delete_product(manager, product)) == (409, "product_in_stock_count")
