@@ -1,29 +1,24 @@
 import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { Product } from '@/models/products';
 import { createStyles } from '@/styles/theme';
-import {
-  compareQuantities,
-  getQuantityRatio,
-  isPositiveQuantity,
-  type Quantity,
-} from '@/utils/quantities';
+import { getQuantityRatio, isPositiveQuantity } from '@/utils/quantities';
 
 interface StockLevelBarProps {
-  quantity: Quantity;
-  minLevel: Quantity;
-  maxLevel: Quantity;
+  product: Pick<Product, 'total_quantity' | 'min_level' | 'max_level' | 'is_below_min'>;
 }
 
-/** Fills up to `maxLevel`, with a tick at `minLevel`. */
-export function StockLevelBar({ quantity, minLevel, maxLevel }: StockLevelBarProps) {
+/** Fills up to the maximum, with a tick at the minimum. Renders nothing without levels. */
+export function StockLevelBar({ product }: StockLevelBarProps) {
   const styles = useStyles();
-  const isBelowMin = compareQuantities(quantity, minLevel) < 0;
+  const { total_quantity: quantity, min_level: minLevel, max_level: maxLevel } = product;
+  if (maxLevel === null) return null;
   return (
     <View style={styles.container}>
       <ProgressBar
         ratio={getQuantityRatio(quantity, maxLevel)}
-        tone={isBelowMin ? 'danger' : 'primary'}
+        tone={product.is_below_min ? 'danger' : 'primary'}
       />
       {isPositiveQuantity(minLevel) && (
         <View style={[styles.tick, { left: `${getQuantityRatio(minLevel, maxLevel) * 100}%` }]} />

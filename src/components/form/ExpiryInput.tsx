@@ -10,7 +10,7 @@ import { parseTypedDate } from '@/utils/typedDates';
 import type { FieldProps } from './FieldFrame';
 import { LabeledInput } from './LabeledInput';
 
-interface ExpiryInputProps extends Partial<FieldProps> {
+export interface ExpiryInputProps extends Partial<FieldProps> {
   /** "YYYY-MM-DD", "" when empty, or typed text that is not a date, which `expiryRule` rejects. */
   value: string;
   onChange: (value: string) => void;

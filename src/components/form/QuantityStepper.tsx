@@ -18,7 +18,7 @@ import { formatUnit } from '@/utils/units';
 
 import { AppTextInput } from './AppTextInput';
 
-interface QuantityStepperProps {
+export interface QuantityStepperProps {
   /** Text as typed; read it with `parseQuantity` or `quantityRule`. */
   value: string;
   onChange: (value: string) => void;

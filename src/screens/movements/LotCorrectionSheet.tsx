@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { UnsavedChangesModal } from '@/components/dialogs/UnsavedChangesModal';
 import { ControlledInput } from '@/components/form/ControlledInput';
-import { ExpiryInput } from '@/components/form/ExpiryInput';
-import { QuantityStepper } from '@/components/form/QuantityStepper';
+import { ControlledExpiryInput } from '@/components/form/ControlledExpiryInput';
+import { ControlledQuantityStepper } from '@/components/form/ControlledQuantityStepper';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { Row } from '@/components/layout/Row';
 import { Notice } from '@/components/ui/Notice';
@@ -41,33 +40,15 @@ export function LotCorrectionSheet({ lot, onClose }: { lot: Lot; onClose: () => 
           autoCorrect={false}
           containerStyle={styles.field}
         />
-        <Controller
-          control={control}
-          name="expiryDate"
-          render={({ field, fieldState }) => (
-            <ExpiryInput
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-              containerStyle={styles.field}
-            />
-          )}
-        />
+        <ControlledExpiryInput control={control} name="expiryDate" containerStyle={styles.field} />
       </Row>
-      <Controller
+      <ControlledQuantityStepper
         control={control}
         name="quantity"
-        render={({ field, fieldState }) => (
-          <QuantityStepper
-            value={field.value}
-            onChange={field.onChange}
-            max={lot.quantity}
-            caption={t('correction.ofTotal', {
-              quantity: formatQuantityWithUnit(lot.quantity, lot.unit),
-            })}
-            error={fieldState.error?.message}
-          />
-        )}
+        max={lot.quantity}
+        caption={t('correction.ofTotal', {
+          quantity: formatQuantityWithUnit(lot.quantity, lot.unit),
+        })}
       />
       <Notice message={t('correction.hint')} />
       {isLeaving && <UnsavedChangesModal onLeave={onClose} onStay={() => setIsLeaving(false)} />}

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addProduct } from '@dev/fakeApi/records/products';
+import { pressButtons } from '@dev/testing/pressButtons';
 import { navigateTo, renderApp } from '@dev/testing/renderApp';
 
 let api;
@@ -9,7 +10,6 @@ let product;
 
 const openProduct = (role = 'manager') =>
   renderApp({ api, role, route: 'ProductDetail', params: { productId: product.id } });
-const pressButton = (user, name) => user.press(screen.getByRole('button', { name }));
 
 beforeEach(() => {
   jest.setSystemTime(new Date('2027-01-11T10:00:00Z'));
@@ -91,14 +91,14 @@ describe('discard', () => {
   async function openDiscardSheet(lotName) {
     const { user } = await openProduct('staff');
     await user.press(screen.getByText(lotName));
-    await pressButton(user, 'Discard');
+    await pressButtons(user, 'Discard');
     return user;
   }
 
   it('proposes a whole expired lot with its reason', async () => {
     const user = await openDiscardSheet('Lot OLD');
 
-    await pressButton(user, 'Discard 3 syringes');
+    await pressButtons(user, 'Discard 3 syringes');
 
     expect(await screen.findByText('Discarded, expired · lot OLD')).toBeVisible();
     expect(screen.getByText('11 syringes')).toBeVisible();
@@ -121,7 +121,7 @@ describe('discard', () => {
 
   it('is undone from its toast after the sheet has closed', async () => {
     const user = await openDiscardSheet('Lot OLD');
-    await pressButton(user, 'Discard 3 syringes');
+    await pressButtons(user, 'Discard 3 syringes');
 
     await user.press(await screen.findByRole('button', { name: 'Undo' }));
 
@@ -133,7 +133,7 @@ describe('discard', () => {
     const user = await openDiscardSheet('Lot L1');
     await user.press(screen.getByRole('radio', { name: 'Damaged' }));
     api.dropNextWriteResponse();
-    await pressButton(user, 'Discard 1 syringe');
+    await pressButtons(user, 'Discard 1 syringe');
 
     await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
@@ -145,7 +145,7 @@ describe('lot correction', () => {
   async function openCorrectionSheet() {
     const { user } = await openProduct();
     await user.press(screen.getByText('Lot L1'));
-    await pressButton(user, 'Correct lot or expiry');
+    await pressButtons(user, 'Correct lot or expiry');
     return user;
   }
 
@@ -154,7 +154,7 @@ describe('lot correction', () => {
     await user.paste(screen.getByLabelText('Lot'), 'L7');
     await user.paste(screen.getByLabelText('Expiry'), '04/29');
 
-    await pressButton(user, 'Save correction');
+    await pressButtons(user, 'Save correction');
 
     expect(await screen.findByRole('button', { name: /^Lot L7/ })).toHaveTextContent(
       /30 Apr 20296/,
@@ -165,7 +165,7 @@ describe('lot correction', () => {
     const user = await openCorrectionSheet();
     await user.paste(screen.getByLabelText('Expiry'), '13/29');
 
-    await pressButton(user, 'Save correction');
+    await pressButtons(user, 'Save correction');
 
     expect(await screen.findByText('Enter a date such as 04/29 or 30/04/2029')).toBeVisible();
   });

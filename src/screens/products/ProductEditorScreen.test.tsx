@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addProduct } from '@dev/fakeApi/records/products';
+import { pressButtons } from '@dev/testing/pressButtons';
 import { advanceTime, navigateTo, renderApp } from '@dev/testing/renderApp';
 
 let api;
@@ -18,11 +19,6 @@ async function fillFields(values) {
     await user.paste(screen.getByLabelText(label), text);
 }
 
-async function pressButton(name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 beforeEach(() => {
   api = new FakeApi();
 });
@@ -32,7 +28,7 @@ describe('levels', () => {
     await openEditor();
     await fillFields({ Name: 'Gauze', Minimum: '10', Maximum: '5' });
 
-    await pressButton('Save');
+    await pressButtons(user, 'Save');
 
     expect(screen.getByText('The maximum must be greater than the minimum')).toBeVisible();
     expect(api.getRequests('post', '/products')).toEqual([]);
@@ -42,7 +38,7 @@ describe('levels', () => {
     await openEditor();
     await fillFields({ Name: 'Gauze', Minimum: '10' });
 
-    await pressButton('Save');
+    await pressButtons(user, 'Save');
 
     expect(screen.getByText('Set a maximum too')).toBeVisible();
   });
@@ -62,7 +58,7 @@ describe('a new product', () => {
     await openEditor();
     await fillFields({ Name: 'Saline', Minimum: '1,5', Maximum: '4' });
 
-    await pressButton('Save');
+    await pressButtons(user, 'Save');
 
     expect(screen.getByRole('button', { name: /^Saline/ })).toHaveTextContent(/Min 1.5 · Max 4/);
   });
@@ -71,18 +67,18 @@ describe('a new product', () => {
     await openEditor(undefined, 'staff');
     await fillFields({ Name: 'Saline' });
 
-    await pressButton('Save');
+    await pressButtons(user, 'Save');
 
     expect(screen.getByText('Levels not set')).toBeVisible();
   });
 
   it('saves several barcodes with their unit counts', async () => {
     await openEditor({ barcode: 'SINGLE-1' });
-    await pressButton('Add another barcode');
+    await pressButtons(user, 'Add another barcode');
     await fillFields({ Name: 'Saline', 'Barcode 2': 'BOX-1' });
     await user.paste(screen.getAllByLabelText('Contains')[1], '20');
 
-    await pressButton('Save');
+    await pressButtons(user, 'Save');
 
     expect(api.state.products[0].barcodes).toEqual([
       { code: 'SINGLE-1', unit_count: '1' },
@@ -93,7 +89,7 @@ describe('a new product', () => {
   it('takes the product code from a scanned medical code', async () => {
     api.stub('get', '/barcodes/parse', { format: 'gs1', product_code: '08412345678905' });
     await openEditor();
-    await pressButton('Scan barcode');
+    await pressButtons(user, 'Scan barcode');
 
     await act(async () => device.camera.scan('010841234567890510AB12'));
     await advanceTime();
@@ -113,7 +109,7 @@ describe('a new product', () => {
     await openEditor();
     await fillFields({ Name: 'Saline', [label]: text });
 
-    await pressButton('Save');
+    await pressButtons(user, 'Save');
 
     expect(screen.getByLabelText(label)).toHaveProp('accessibilityHint', message);
   });
@@ -127,7 +123,7 @@ describe("after another user's edit", () => {
     await openEditor({ productId: product.id });
     await fillFields({ Name: 'Sterile gauze' });
     Object.assign(product, { sku: 'THEIRS', updated_at: '2030-01-01T00:00:00.000Z' });
-    await pressButton('Save');
+    await pressButtons(user, 'Save');
   });
 
   it('reports the conflict and keeps the form', () => {
@@ -138,13 +134,13 @@ describe("after another user's edit", () => {
   });
 
   it('keeps their other changes when saved again', async () => {
-    await pressButton('Save my changes');
+    await pressButtons(user, 'Save my changes');
 
     expect(product).toMatchObject({ name: 'Sterile gauze', sku: 'THEIRS' });
   });
 
   it('loads their version on request', async () => {
-    await pressButton('Use theirs');
+    await pressButtons(user, 'Use theirs');
 
     expect(screen.getByLabelText('SKU')).toHaveDisplayValue('THEIRS');
   });
@@ -166,8 +162,8 @@ describe('an existing product', () => {
   it('leaves the Stock list when deleted', async () => {
     await openEditor({ productId: addProduct(api.state).id });
 
-    await pressButton('Delete product');
-    await pressButton('Delete');
+    await pressButtons(user, 'Delete product');
+    await pressButtons(user, 'Delete');
 
     expect(screen.getByText('No products yet — add one')).toBeVisible();
   });
@@ -177,7 +173,7 @@ it('asks before leaving unsaved changes', async () => {
   await openEditor();
   await fillFields({ Name: 'Saline' });
 
-  await pressButton('Back');
+  await pressButtons(user, 'Back');
 
   expect(screen.getByText('Leave without saving?')).toBeVisible();
 });

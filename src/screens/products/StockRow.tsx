@@ -32,13 +32,7 @@ export const StockRow = memo(function StockRow({ product, onPress }: StockRowPro
           style={styles.quantity}
         />
       </Row>
-      {product.max_level !== null && (
-        <StockLevelBar
-          quantity={product.total_quantity}
-          minLevel={product.min_level}
-          maxLevel={product.max_level}
-        />
-      )}
+      <StockLevelBar product={product} />
       <Row gap="xs">
         <AppText variant="caption" color="secondary" style={styles.levels}>
           {formatLevels(product)}

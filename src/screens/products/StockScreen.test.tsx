@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { FakeApi } from '@dev/fakeApi/FakeApi';
 import { FakeApiError } from '@dev/fakeApi/errors';
 import { addProduct } from '@dev/fakeApi/records/products';
+import { FakeLiveServer } from '@dev/testing/FakeLiveServer';
+import { pressButtons } from '@dev/testing/pressButtons';
 import { advanceTime, navigateTo, renderApp } from '@dev/testing/renderApp';
 
 import * as productTexts from './productTexts';
@@ -126,6 +128,25 @@ describe('search and filters', () => {
     expect(screen.getByText('No matches')).toBeVisible();
   });
 
+  it('keeps the search while a product is open', async () => {
+    const { user } = await openStock();
+    await user.paste(getSearchField(), 'gloves');
+
+    await pressButtons(user, /^Nitrile/, 'Back');
+
+    expect(getSearchField()).toHaveDisplayValue('gloves');
+  });
+
+  it('shows the whole list of a Home tile after an earlier search', async () => {
+    const { user } = await openStock();
+    await user.paste(getSearchField(), 'gloves');
+    await navigateTo('HomeTab');
+
+    await pressButtons(user, /^Below minimum/);
+
+    expect(listNames()).toEqual(['Articaína 4% cartridge']);
+  });
+
   it('searches the cached list while the server is unreachable', async () => {
     const { user } = await openStock();
     api.isReachable = false;
@@ -184,6 +205,20 @@ describe('with 5,000 products', () => {
     await user.type(getSearchField(), 'u');
 
     expect(listRenderedRows()).toEqual([]);
+  });
+
+  it('re-renders only the changed row for a live event', async () => {
+    const server = new FakeLiveServer();
+    await openStock({ createWebSocket: server.createWebSocket });
+    await server.acceptConnection();
+    await advanceTime();
+    const listRenderedRows = trackRenderedRows();
+    api.state.batches[0].quantity = '7';
+
+    await server.sendMessage({ type: 'change', resource: 'stock', ids: [changedProduct.id] });
+    await advanceTime();
+
+    expect(listRenderedRows()).toEqual(['Gauze']);
   });
 
   it('sends no request for a search', async () => {

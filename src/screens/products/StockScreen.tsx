@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
 
@@ -26,6 +26,16 @@ export function StockScreen({ navigation, route }: TabScreenProps<'StockTab'>) {
   const filter = route.params?.filter;
   const items = useMemo(() => matches && filterProducts(matches, filter), [matches, filter]);
   const hasProducts = Boolean(query.data?.length);
+
+  // A search survives opening a product but not a change of tab, or it would narrow a Home tile's list.
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        const { routes, index } = navigation.getState();
+        if (routes[index]?.name !== 'StockTab') setSearch('');
+      }),
+    [navigation, setSearch],
+  );
 
   const setFilter = (nextFilter: ProductFilter | undefined) =>
     navigation.setParams({ filter: nextFilter });

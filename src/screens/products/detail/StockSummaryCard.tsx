@@ -22,13 +22,7 @@ export function StockSummaryCard({ product }: { product: Product }) {
         />
         <StockStatusPills product={product} showsExpiry={false} />
       </Row>
-      {product.max_level !== null && (
-        <StockLevelBar
-          quantity={product.total_quantity}
-          minLevel={product.min_level}
-          maxLevel={product.max_level}
-        />
-      )}
+      <StockLevelBar product={product} />
       <Row wrap justify="space-between">
         <AppText variant="caption" color="secondary">
           {formatLevels(product)}
