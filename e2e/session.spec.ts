@@ -6,6 +6,11 @@ function dumpLocalStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
+/** Finds the banner or a toast. Home, under the current tab, holds the same texts. */
+function getStatus(page, hasText) {
+  return page.getByRole('status').filter({ hasText });
+}
+
 test.beforeEach(async ({ api, createApiClient }) => {
   await api.post('/products', { ...PRODUCT, name: 'Nitrile gloves' });
   await api.post('/products', { ...PRODUCT, name: 'Sterile gauze' });
@@ -38,11 +43,11 @@ test('offline, Stock shows cached data with the banner, and Scan is disabled', a
   await app.openTab('Stock');
 
   await expect(app.getText('Nitrile gloves')).toBeVisible();
-  await expect(app.getText('Offline')).toBeVisible();
+  await expect(getStatus(page, 'Offline')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Scan' })).toBeDisabled();
 });
 
-test('a tap on the disabled Scan tab says why', async ({ app, context, page, signInAs }) => {
+test('a tap on the disabled Scan tab says why', async ({ context, page, signInAs }) => {
   await signInAs('staff');
   await context.setOffline(true);
   const scanTab = page.getByRole('tab', { name: 'Scan' });
@@ -50,7 +55,7 @@ test('a tap on the disabled Scan tab says why', async ({ app, context, page, sig
 
   await scanTab.click({ force: true });
 
-  await expect(app.getText('Connection needed to change stock')).toBeVisible();
+  await expect(getStatus(page, 'Connection needed to change stock')).toBeVisible();
 });
 
 test('a cold start without the server searches the cache, then recovers', async ({
@@ -68,12 +73,12 @@ test('a cold start without the server searches the cache, then recovers', async 
   await app.openTab('Stock');
   await page.getByRole('searchbox').fill('gloves');
   await expect(app.getText('Nitrile gloves')).toBeVisible();
-  await expect(app.getText('Offline')).toBeVisible();
+  await expect(getStatus(page, 'Offline')).toBeVisible();
 
   await api.post('/products', { ...PRODUCT, name: 'Latex gloves' });
   await page.unrouteAll();
   await expect(app.getText('Latex gloves')).toBeVisible();
-  await expect(app.getText('Offline')).toBeHidden();
+  await expect(getStatus(page, 'Offline')).toBeHidden();
 });
 
 test('AsyncStorage never holds the token, and sign-out empties it', async ({
