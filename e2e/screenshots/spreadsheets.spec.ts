@@ -45,6 +45,32 @@ test('import', async ({ app, page, signInToDemo, capture, t }) => {
   await capture('import-result');
 });
 
+test('import of a workbook with several sheets', async ({
+  app,
+  page,
+  signInToDemo,
+  capture,
+  t,
+}) => {
+  await page.route('**/imports/products/layout*', (route) =>
+    route.fulfill({
+      json: {
+        sheet: 'Dental',
+        sheets: ['Dental', 'Aesthetics', 'Office and cleaning supplies'],
+        is_sheet_ambiguous: true,
+        row_count: 12480,
+        columns: [{ label: 'Bezeichnung', field: null, samples: ['Gauze', 'Masks'] }],
+      },
+    }),
+  );
+  await signInToDemo('manager');
+  await app.openTab(t('session:tabs.MoreTab'));
+  await app.tap(app.getText(t('session:menu.ImportProducts.title')));
+  await pickFile(app, t('spreadsheets:file.choose'), 'stock.xlsx', CLINIC_FILE);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('import-sheets');
+});
+
 test('export', async ({ app, page, signInToDemo, capture, t }) => {
   await signInToDemo('staff');
   await app.openTab(t('session:tabs.MoreTab'));

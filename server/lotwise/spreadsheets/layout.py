@@ -3,11 +3,11 @@
 from itertools import islice
 from typing import cast
 
-from lotwise.spreadsheets.parsing.cells import format_cell
+from lotwise.spreadsheets.parsing.cells import quote_cell
 from lotwise.spreadsheets.parsing.errors import SpreadsheetError
 from lotwise.spreadsheets.parsing.headings import ImportField
 from lotwise.spreadsheets.parsing.reading import Sheet, read_sheets
-from lotwise.spreadsheets.parsing.rows import MAX_QUOTED_VALUE_LENGTH, RowParser
+from lotwise.spreadsheets.parsing.rows import RowParser
 from lotwise.spreadsheets.parsing.table import (
     ColumnMapping,
     Table,
@@ -68,7 +68,7 @@ def _list_candidate_sheets(sheets: list[Sheet], options: TableOptions) -> list[S
 
 def _list_samples(table: Table, index: int) -> list[str]:
     values = islice(table.iterate_values(index), SAMPLE_COUNT)
-    return [format_cell(cell)[:MAX_QUOTED_VALUE_LENGTH] for cell in values]
+    return [quote_cell(cell) for cell in values]
 
 
 def _parse_columns(columns: str) -> ColumnMapping:

@@ -4,6 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass, field, replace
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -25,6 +26,9 @@ PRODUCT_FIELDS: tuple[ImportField, ...] = (
     "supplier_sku",
     "pack_size",
 )
+
+# The rows of one product repeat its name.
+_normalize_name = lru_cache(maxsize=256)(normalize_search_text)
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -120,7 +124,7 @@ class ImportPlan:
             self._by_sku[normalize_identifier(product.values.sku)] = product
         for code in product.values.barcodes:
             self._by_barcode[code] = product
-        self._by_name[normalize_search_text(product.values.name)].add(product)
+        self._by_name[_normalize_name(product.values.name)].add(product)
 
     def _find_product(self, row: ProductRow) -> PlannedProduct | None:
         if row.sku and (product := self._by_sku.get(normalize_identifier(row.sku))):
@@ -132,7 +136,7 @@ class ImportPlan:
                 return product
         if row.sku or row.barcodes or not row.name:
             return None
-        products = self._by_name[normalize_search_text(row.name)]
+        products = self._by_name[_normalize_name(row.name)]
         if len(products) > 1:
             raise InvalidValueError("ambiguous_name", "name")
         return next(iter(products), None)
@@ -171,7 +175,7 @@ def _is_respelling(name: ImportField, value: object, current_value: object) -> b
         return False
     if name == "unit":
         current_value = normalize_unit(current_value)
-    return normalize_search_text(value) == normalize_search_text(current_value)
+    return _normalize_name(value) == _normalize_name(current_value)
 
 
 def _check_values(product: PlannedProduct, values: ProductValues) -> None:

@@ -7,7 +7,7 @@ import pytest
 from lotwise.spreadsheets.layout import describe_layout
 from lotwise.spreadsheets.parsing.errors import SpreadsheetError
 from lotwise.spreadsheets.schemas import TableOptions
-from tests.spreadsheets.files import build_xlsx, parse_file, save_workbook
+from tests.spreadsheets.files import build_xls, build_xlsx, parse_file, save_workbook
 
 TWO_PRODUCT_SHEETS = build_xlsx(
     Dental=[["Name", "SKU"], ["Bur", "B1"]], Office=[["Name", "SKU"], ["Paper", "P1"]]
@@ -22,6 +22,11 @@ def build_workbook_with_distant_cell():
     workbook = openpyxl.Workbook()
     workbook.active["A1"], workbook.active["BZ1000000"] = "Name", "stray"
     return save_workbook(workbook)
+
+
+def build_xls_that_panics_calamine():
+    content = build_xls([["Name", "Quantity"], ["Gauze", 4]])
+    return content[:1468] + b"\xff\xff\xff\x7f" + content[1472:]
 
 
 def build_highly_compressed_archive():
@@ -96,6 +101,7 @@ def test_chosen_sheet_is_read():
         (lambda: b"x" * (10 * 1024**2 + 1), "larger than 10 MB"),
         (lambda: b"Name\n" + b"Gauze\n" * 50_001, "more than 50000 rows"),
         (lambda: b"Name" + b",x" * 500, "more than 500 columns"),
+        (build_xls_that_panics_calamine, "not a readable"),
         (build_workbook_with_distant_cell, "more than 2500000 cells"),
         (build_highly_compressed_archive, "larger than 80 MB when unpacked"),
     ],

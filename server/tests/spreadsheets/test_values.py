@@ -92,6 +92,12 @@ def test_unquoted_delimiter_is_an_error():
     assert error.code == "too_many_cells"
 
 
+def test_placeholder_is_an_empty_cell_except_as_a_name():
+    [row], _ = parse_file("Name,SKU,Expiry\nN/A,N/A,-")
+
+    assert (row.name, row.sku, row.expiry_date) == ("N/A", None, None)
+
+
 def test_zero_minimum_and_maximum_mean_levels_not_set():
     [row], _ = parse_file("Name,Min,Max\nGauze,0,0")
 

@@ -36,13 +36,13 @@ export function ResultStep({ report, onImportAnother }: ResultStepProps) {
         title={t('result.title')}
         message={t('result.message')}
       />
-      <ReportCounts report={report} />
       {report.invalid_row_count > 0 && (
         <Notice
           tone="warning"
           message={t('result.skippedRows', { count: report.invalid_row_count })}
         />
       )}
+      <ReportCounts report={report} />
     </ImportPage>
   );
 }

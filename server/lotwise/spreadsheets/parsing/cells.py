@@ -10,6 +10,7 @@ from python_calamine import CellError
 # An empty cell is the empty string.
 Cell = str | float | date
 
+MAX_QUOTED_LENGTH = 40
 SPACING_PATTERN = re.compile(r"[\x00-\x1f\x7f-\xa0\u2000-\u200a\u2028\u2029\u202f]+")
 INVISIBLE_PATTERN = re.compile(r"[\u200b\u200e\u200f\u2060\ufeff]")
 # Programs that write CSV for Excel protect leading zeros as ="00123".
@@ -35,6 +36,12 @@ def convert_cell(value: object) -> Cell:
 def format_cell(cell: Cell) -> str:
     """Return the cell as text. Numbers have the 15 significant digits of a spreadsheet."""
     return f"{cell:.15g}" if isinstance(cell, float) else str(cell)
+
+
+def quote_cell(cell: Cell) -> str:
+    """Return the cell as text that is short enough for a sample or a message."""
+    text = format_cell(cell)
+    return text if len(text) <= MAX_QUOTED_LENGTH else f"{text[:MAX_QUOTED_LENGTH]}…"
 
 
 @lru_cache(maxsize=1024)

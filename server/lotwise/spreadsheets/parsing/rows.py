@@ -7,7 +7,7 @@ from decimal import Decimal
 from functools import cache, partial
 from typing import Any
 
-from lotwise.spreadsheets.parsing.cells import PLACEHOLDERS, Cell, format_cell
+from lotwise.spreadsheets.parsing.cells import PLACEHOLDERS, Cell, quote_cell
 from lotwise.spreadsheets.parsing.dates import DateOrder, parse_expiry_date
 from lotwise.spreadsheets.parsing.errors import InvalidValueError, RowError
 from lotwise.spreadsheets.parsing.headings import UNIT_COUNT_FIELDS, ImportField
@@ -29,7 +29,6 @@ from lotwise.spreadsheets.parsing.texts import (
 MAX_NAME_LENGTH = 200
 MAX_CODE_LENGTH = 100
 MAX_UNIT_LENGTH = 30
-MAX_QUOTED_VALUE_LENGTH = 60
 
 QUANTITY_FIELDS: tuple[ImportField, ...] = ("min_level", "max_level", "quantity")
 POSITIVE_QUANTITY_FIELDS: tuple[ImportField, ...] = ("pack_size", *UNIT_COUNT_FIELDS.values())
@@ -94,13 +93,13 @@ class RowParser:
         self, source: SheetRow, field: ImportField | None, error: InvalidValueError
     ) -> None:
         index = self.mapping.get(field) if field else None
-        value = "" if index is None else format_cell(source.get_cell(index))
+        value = "" if index is None else quote_cell(source.get_cell(index))
         self.errors.append(
             RowError(
                 row=source.number,
                 column=None if index is None else self.table.get_column_label(index),
                 code=error.code,
-                params={"value": value[:MAX_QUOTED_VALUE_LENGTH], **error.params},
+                params={"value": value, **error.params},
             )
         )
 
@@ -114,7 +113,7 @@ class RowParser:
         values: dict[str, Any] = {}
         for field, index in self.mapping.items():
             cell = source.get_cell(index)
-            if cell == "" or cell in PLACEHOLDERS:
+            if cell == "" or (cell in PLACEHOLDERS and field != "name"):
                 continue
             try:
                 values[field] = self._cell_parsers[field](cell)
