@@ -117,6 +117,45 @@ test('lot trace and recall', async ({ app, signInToDemo, capture, t }) => {
   await capture('recall-lifting');
 });
 
+test('recall with a proposed match', async ({ app, page, apiUrl, signInToDemo, capture, t }) => {
+  await page.route(`${apiUrl}/recalls/preview`, async (route) => {
+    const coverage = await (await route.fetch()).json();
+    const target = { ...coverage.covered.shift(), product_name: LONG_NAME };
+    coverage.uncovered.push({ ...target, reason: 'proposed_match', target });
+    await route.fulfill({ json: coverage });
+  });
+  await signInToDemo('manager');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await app.getField(t('recalls:trace.placeholder')).fill('D7730');
+  await app.tap(t('recalls:trace.recall'));
+  await app.tap(page.getByRole('checkbox'));
+  await capture('recall-proposed-match');
+});
+
+test('lifted recall', async ({ app, page, apiUrl, signInToDemo, capture, t }) => {
+  await page.route(`${apiUrl}/recalls/*`, async (route) => {
+    const recall = await (await route.fetch()).json();
+    const lifting = { lifted_at: new Date().toISOString(), lifted_by_name: 'Elena Vidal' };
+    await route.fulfill({ json: { ...recall, ...lifting, covered: [] } });
+  });
+  await signInToDemo('manager');
+  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await app.tap(app.getText('Heparin flush 5 ml'));
+  await capture('recall-lifted');
+});
+
+test('long list of stock at risk', async ({ app, page, apiUrl, signInToDemo, capture, t }) => {
+  await page.route(`${apiUrl}/forecasts/at-risk*`, async (route) => {
+    const lot = (await (await route.fetch()).json()).items.at(-1);
+    const items = [...'ABCDEF'].map((name) => ({ ...lot, lot: name, product_name: LONG_NAME }));
+    await route.fulfill({ json: { items, next_cursor: null } });
+  });
+  await signInToDemo('manager');
+  await app.tap(new RegExp(`^${t('session:header.alerts')}`));
+  await app.tap(t('forecasts:atRisk.seeAll'));
+  await capture('at-risk-list');
+});
+
 test('staff', async ({ app, signInToDemo, capture, t }) => {
   await signInToDemo('staff');
   await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));

@@ -17,6 +17,8 @@ from lotwise.products.matching import load_identities
 
 # The usage of 90 days says little about a lot that expires much later.
 HORIZON_DAYS = 180
+# A large catalog fills a page with its earliest lots, which spares computing the others.
+NEAR_HORIZON_DAYS = 21
 
 
 class AtRiskLot(NamedTuple):
@@ -30,10 +32,7 @@ class AtRiskLot(NamedTuple):
 
 
 def list_at_risk_lots(context: CenterContext, page: PageRequest) -> Page[AtRiskLotResponse]:
-    cursor = page.decode_cursor(tuple[date, UUID, str])
-    later_lots = (lot for lot in find_at_risk_lots(context) if cursor is None or lot[:3] > cursor)
-    lots = heapq.nsmallest(page.fetch_count, later_lots)
-
+    lots = find_page_lots(context, page)
     products = load_identities(context.session, {lot.product_id for lot in lots})
     items = [
         AtRiskLotResponse(
@@ -48,9 +47,21 @@ def list_at_risk_lots(context: CenterContext, page: PageRequest) -> Page[AtRiskL
     return page.build_page(items, lambda item: (item.expiry_date, item.product_id, item.lot))
 
 
-def find_at_risk_lots(context: CenterContext) -> Iterator[AtRiskLot]:
+def find_page_lots(context: CenterContext, page: PageRequest) -> list[AtRiskLot]:
+    cursor = page.decode_cursor(tuple[date, UUID, str])
+    for horizon_days in (NEAR_HORIZON_DAYS, HORIZON_DAYS):
+        lots = find_at_risk_lots(context, horizon_days)
+        page_lots = heapq.nsmallest(
+            page.fetch_count, (lot for lot in lots if cursor is None or lot[:3] > cursor)
+        )
+        if len(page_lots) == page.fetch_count:
+            break
+    return page_lots
+
+
+def find_at_risk_lots(context: CenterContext, horizon_days: int) -> Iterator[AtRiskLot]:
     """Later lots need not be loaded: by FEFO, a lot's risk depends only on earlier ones."""
-    product_lots = load_lots(context, last_expiry_date=context.today + timedelta(days=HORIZON_DAYS))
+    product_lots = load_lots(context, last_expiry_date=context.today + timedelta(days=horizon_days))
     for product_id, usage in load_usage(context, product_lots).items():
         daily_usage = usage.daily_usage
         if daily_usage is None:

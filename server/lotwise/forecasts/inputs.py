@@ -28,9 +28,10 @@ Reversal = aliased(Movement)
 IS_MOVEMENT_OF_PRODUCT = (col(Movement.center_id) == Product.center_id) & (
     col(Movement.product_id) == Product.id
 )
+WINDOW_START = bindparam("window_start", type_=DateTime(timezone=True))
 # The type is a literal so that a prepared statement can use the partial index.
 IS_RECENT_EXIT = (col(Movement.type) == literal_column("'exit'")) & (
-    col(Movement.created_at) >= bindparam("window_start", type_=DateTime(timezone=True))
+    col(Movement.created_at) >= WINDOW_START
 )
 SELECT_EXITS = select(
     col(Product.id),
@@ -45,6 +46,7 @@ SELECT_REVERSALS = (
     .where(
         col(Reversal.reversed_movement_id).is_not(None),
         col(Reversal.product_id) == ANY_PRODUCT_ID,
+        col(Reversal.created_at) >= WINDOW_START,
         IS_RECENT_EXIT,
     )
     .group_by(col(Reversal.product_id))

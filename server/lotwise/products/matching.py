@@ -90,11 +90,23 @@ def find_matches(
     }
     rows = session.connection().execute(SELECT_CANDIDATES, parameters)
     candidates = [build_identity(*row) for row in rows]
-    return {source.id: filter_matches(source, candidates) for source in sources}
+    by_code = {code: candidate for candidate in candidates for code in candidate.barcodes}
+    by_sku_key = {normalize_identifier(candidate.sku): candidate for candidate in candidates}
+
+    matches = {}
+    for source in sources:
+        related = [
+            *map(by_code.get, source.barcodes),
+            by_sku_key.get(normalize_identifier(source.sku)),
+        ]
+        matches[source.id] = filter_matches(
+            source, {product.id: product for product in related if product}.values()
+        )
+    return matches
 
 
 def filter_matches(
-    source: ProductIdentity, candidates: Sequence[ProductIdentity]
+    source: ProductIdentity, candidates: Collection[ProductIdentity]
 ) -> list[ProductMatch]:
     matches = [
         ProductMatch(candidate, kind)

@@ -16,7 +16,8 @@ export const forecasts = {
   },
   levels: {
     title: 'Suggested: min {{min, quantity}}, max {{max, quantity}}',
-    explanation: 'Enough for {{minDays}} and {{maxDays}} days, at {{used}} in {{usageDays}} days.',
+    explanation:
+      'You used {{used}} in {{usageDays}} days. These cover {{minDays}} and {{maxDays}} days.',
     apply: 'Use these levels',
   },
   atRisk: {

@@ -55,6 +55,7 @@ export const recalls = {
     traceHint: 'See who took it and when',
     withdrawn: 'Withdrawn',
     stillRecalled: 'Still recalled',
+    notVisible: 'Not covered, or not visible to you',
     extend: 'Extend',
   },
   lifting: {

@@ -18,7 +18,7 @@ export const forecasts: typeof english = {
   },
   levels: {
     title: 'Sugerencia: mín. {{min, quantity}}, máx. {{max, quantity}}',
-    explanation: 'Cubren {{minDays}} y {{maxDays}} días, a {{used}} en {{usageDays}} días.',
+    explanation: 'Has usado {{used}} en {{usageDays}} días. Cubren {{minDays}} y {{maxDays}} días.',
     apply: 'Usar estos niveles',
   },
   atRisk: {
@@ -26,8 +26,8 @@ export const forecasts: typeof english = {
     seeAll: 'Ver todo',
     quantity: '{{atRisk, quantity}} de {{total}} en riesgo',
     suggestion: '{{center}} usaría {{quantity}} a tiempo',
-    transfer: 'Trasladar',
-    transferProduct: 'Trasladar {{name}}',
+    transfer: 'Traspasar',
+    transferProduct: 'Traspasar {{name}}',
     emptyTitle: 'Nada en riesgo',
     emptyMessage:
       'Con el consumo actual, no sobrará nada de los lotes que caducan en los próximos seis meses.',

@@ -7,7 +7,7 @@ export const recalls: typeof english = {
     lifted: 'Anulada',
   },
   trace: {
-    title: 'Trazabilidad',
+    title: 'Trazabilidad de lotes',
     allCenters: 'En tus {{count}} centros',
     placeholder: 'Número de lote',
     scan: 'Escanear un envase',
@@ -30,7 +30,7 @@ export const recalls: typeof english = {
   form: {
     title: 'Retirar el lote {{lot}}',
     consequence:
-      'El lote sale del stock y se rechaza en escaneos, entregas y traslados. Se avisa a los responsables.',
+      'El lote sale del stock y se rechaza en escaneos, entregas y traspasos. Se avisa a los responsables.',
     covered: 'Se retirará',
     proposed: '¿Es el mismo producto? Márcalo',
     comment: 'Motivo',
@@ -57,6 +57,7 @@ export const recalls: typeof english = {
     traceHint: 'Quién lo usó y cuándo',
     withdrawn: 'Cantidad retirada',
     stillRecalled: 'Sigue retirado',
+    notVisible: 'Sin cubrir, o no visible para ti',
     extend: 'Ampliar',
   },
   lifting: {

@@ -1,9 +1,9 @@
 import type { transfers as english } from '../en/transfers';
 
 export const transfers: typeof english = {
-  title: 'Traslados',
-  new: 'Nuevo traslado',
-  backToList: 'Volver a los traslados',
+  title: 'Traspasos',
+  new: 'Nuevo traspaso',
+  backToList: 'Volver a los traspasos',
   from: 'Desde {{center}}',
   to: 'A {{center}}',
   products: 'Productos',
@@ -16,7 +16,7 @@ export const transfers: typeof english = {
     cancelled: 'Cancelado',
   },
   empty: {
-    title: 'Todavía no hay traslados',
+    title: 'Todavía no hay traspasos',
     message: 'Envía stock a otro centro de tu organización, con su lote y caducidad.',
     staffMessage: 'Aquí aparece lo que un responsable envía entre centros.',
   },
@@ -25,7 +25,7 @@ export const transfers: typeof english = {
     chooseDestination: 'Elige un centro',
     noDestinations: 'No hay otro centro',
     noDestinationsHint:
-      'Un traslado necesita un segundo centro. Pide a tu organización que lo añada.',
+      'Un traspaso necesita un segundo centro. Pide a tu organización que lo añada.',
     addProduct: 'Añadir producto',
     scan: 'Escanear',
     scanTitle: 'Escanea un envase para enviarlo',
@@ -37,14 +37,14 @@ export const transfers: typeof english = {
     earliestExpiry: 'Primero lo que caduca antes',
     available: '{{quantity}} sin caducar',
     noLines: 'Añade un producto para enviar',
-    send: 'Enviar traslado',
+    send: 'Enviar traspaso',
     sent: 'Enviado a {{center}}',
   },
   detail: {
-    title: 'Traslado',
+    title: 'Traspaso',
     recalled: 'Retirado',
-    recalledWarning: 'Se ha retirado un lote de este traslado. Apártalo: no entrará en stock.',
-    managerConfirms: 'Un responsable confirma este traslado cuando llega.',
+    recalledWarning: 'Se ha retirado un lote de este traspaso. Apártalo: no entrará en stock.',
+    managerConfirms: 'Un responsable confirma este traspaso cuando llega.',
   },
   progress: {
     sent: 'Enviado desde {{center}}',
@@ -69,18 +69,18 @@ export const transfers: typeof english = {
     done: '{{number}} recibido',
   },
   cancellation: {
-    action: 'Cancelar traslado',
+    action: 'Cancelar traspaso',
     question: '¿Cancelar {{number}}?',
     consequence: 'Sus productos vuelven al stock de {{center}}.',
     confirm: 'Devolver al stock',
-    keep: 'Mantener traslado',
+    keep: 'Mantener traspaso',
     done: '{{number}} cancelado',
   },
   errors: {
     transfer_already_received: '{{number}} ya se recibió.',
     transfer_already_cancelled: '{{number}} ya se canceló.',
-    transfer_sender_required: 'Solo el centro que envía puede cancelar un traslado.',
-    transfer_receiver_required: 'Solo el centro que recibe puede confirmar un traslado.',
+    transfer_sender_required: 'Solo el centro que envía puede cancelar un traspaso.',
+    transfer_receiver_required: 'Solo el centro que recibe puede confirmar un traspaso.',
     transfer_line_unmatched: 'Elige un producto para {{product_name}}',
     transfer_quantity_required: 'Introduce la cantidad de {{product_name}} en tu unidad',
   },

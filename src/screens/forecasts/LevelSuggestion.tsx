@@ -31,7 +31,12 @@ export function LevelSuggestion({ product, onApply }: LevelSuggestionProps) {
         maxDays: levels.max_coverage_days,
       })}
     >
-      <AppButton size="medium" label={t('levels.apply')} onPress={() => onApply(levels)} />
+      <AppButton
+        variant="text"
+        icon="check"
+        label={t('levels.apply')}
+        onPress={() => onApply(levels)}
+      />
     </Notice>
   );
 }

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/buttons/IconButton';
 import { SearchField } from '@/components/form/SearchField';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
@@ -27,17 +28,16 @@ export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
   const [isScanning, setIsScanning] = useState(false);
   const products = traceQuery.currentData?.products;
 
-  const footer = products?.length ? (
+  const hasResults = products !== undefined && products.length > 0;
+  const scanAction = {
+    label: t('trace.scan'),
+    icon: 'qr-code-scanner',
+    onPress: () => setIsScanning(true),
+  } as const;
+  const footer = hasResults ? (
     <TraceFooter lot={lot} products={products} preferredProductId={route.params?.productId} />
   ) : (
-    <FormFooter
-      primary={{
-        label: t('trace.scan'),
-        icon: 'qr-code-scanner',
-        onPress: () => setIsScanning(true),
-      }}
-      disabledReason={isOnline ? null : t('offline')}
-    />
+    <FormFooter primary={scanAction} disabledReason={isOnline ? null : t('offline')} />
   );
 
   return (
@@ -46,6 +46,7 @@ export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
       subtitle={
         centers.length === 1 ? centers[0]?.name : t('trace.allCenters', { count: centers.length })
       }
+      actions={hasResults && isOnline && <IconButton color="primary" {...scanAction} />}
       toolbar={
         <SearchField
           placeholder={t('trace.placeholder')}

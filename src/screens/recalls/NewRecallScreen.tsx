@@ -67,6 +67,7 @@ export function NewRecallScreen({ navigation, route }: ScreenProps<'NewRecall'>)
             onToggle={form.toggleProduct}
           />
           <UncoveredSection
+            title={t('uncovered.title')}
             entries={coverage.uncovered.filter(({ reason }) => reason !== 'proposed_match')}
           />
           <LabeledInput

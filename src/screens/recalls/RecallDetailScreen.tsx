@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
 import { PageLayout } from '@/components/layout/PageLayout';
+import { Row } from '@/components/layout/Row';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Notice } from '@/components/ui/Notice';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useCenters } from '@/hooks/session/useCenters';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetRecallQuery } from '@/services/entities/recalls';
+import { spacing } from '@/styles/tokens';
 import { formatLot } from '@/utils/text';
 
 import { RecallFooter } from './RecallFooter';
@@ -33,12 +36,18 @@ export function RecallDetailScreen({ route }: ScreenProps<'RecallDetail'>) {
   }
 
   const isLifted = recall.lifted_at !== null;
+  // Someone else may have recalled the lot in a center that this user cannot read.
+  const hasHiddenCenters = recall.uncovered.some(({ reason }) => reason === 'not_member');
   return (
     <PageLayout
       scrollable
       title={formatLot(recall.lot)}
       subtitle={recall.product_name}
-      actions={<RecallStatusPill isLifted={isLifted} />}
+      actions={
+        <Row style={styles.status}>
+          <RecallStatusPill isLifted={isLifted} />
+        </Row>
+      }
       footer={canManage && !isLifted && <RecallFooter recall={recall} centerId={centerId} />}
       onRefresh={query.refetch}
     >
@@ -59,7 +68,16 @@ export function RecallDetailScreen({ route }: ScreenProps<'RecallDetail'>) {
           <TargetRows targets={recall.covered} />
         </>
       )}
-      {!isLifted && <UncoveredSection entries={recall.uncovered} />}
+      {!isLifted && (
+        <UncoveredSection
+          title={t(hasHiddenCenters ? 'detail.notVisible' : 'uncovered.title')}
+          entries={recall.uncovered}
+        />
+      )}
     </PageLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { marginRight: spacing.md },
+});

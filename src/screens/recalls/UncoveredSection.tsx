@@ -7,8 +7,13 @@ import type { UncoveredEntry } from '@/models/recalls';
 import { joinDetails } from '@/utils/text';
 import { formatQuantityWithUnit } from '@/utils/units';
 
+interface UncoveredSectionProps {
+  title: string;
+  entries: UncoveredEntry[];
+}
+
 /** The centers and products that a recall leaves out, each with its reason. */
-export function UncoveredSection({ entries }: { entries: UncoveredEntry[] }) {
+export function UncoveredSection({ title, entries }: UncoveredSectionProps) {
   const { t } = useTranslation('recalls');
   if (entries.length === 0) return null;
 
@@ -21,7 +26,7 @@ export function UncoveredSection({ entries }: { entries: UncoveredEntry[] }) {
 
   return (
     <>
-      <SectionHeading title={t('uncovered.title')} />
+      <SectionHeading title={title} />
       <RowGroup>
         {entries.map((entry) => (
           <ListRow

@@ -139,3 +139,22 @@ it('explains that a transfer needs a second center', async () => {
 
   expect(screen.getByText('No other center')).toBeVisible();
 });
+
+it('adds a scanned package with its lot', async () => {
+  const scan = { lot: 'L2', expiry_date: null };
+  api.stub('get', '/products/by-barcode/{code}', {
+    ...gauze,
+    scan,
+    unit_count: '1',
+    recall_id: null,
+  });
+  const { user, device } = await renderApp({ api, route: 'NewTransfer' });
+
+  await user.press(screen.getByRole('button', { name: 'Scan' }));
+  await advanceTime();
+  await act(async () => device.camera.scan('package-code'));
+  await advanceTime();
+
+  expect(screen.getByText('Lot L2')).toBeVisible();
+  expect(screen.getByText('5 packs in date')).toBeVisible();
+});

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PageLayout } from '@/components/layout/PageLayout';
+import { Row } from '@/components/layout/Row';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Notice } from '@/components/ui/Notice';
 import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
@@ -8,6 +10,7 @@ import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useRole } from '@/hooks/session/useRole';
 import { useTransferReceipt } from '@/hooks/transfers/useTransferReceipt';
 import type { Transfer } from '@/models/transfers';
+import { spacing } from '@/styles/tokens';
 
 import { CancelTransferFooter } from './CancelTransferFooter';
 import { ConfirmArrivalFooter } from './ConfirmArrivalFooter';
@@ -42,7 +45,11 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
       scrollable
       title={transfer.number}
       subtitle={center.name}
-      actions={<TransferStatusPill transfer={transfer} />}
+      actions={
+        <Row style={styles.status}>
+          <TransferStatusPill transfer={transfer} />
+        </Row>
+      }
       footer={canManage && isInTransit && footer}
       onRefresh={onRefresh}
     >
@@ -66,3 +73,7 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
     </PageLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { marginRight: spacing.md },
+});
