@@ -1,3 +1,4 @@
+import { pickFile } from '../support/pickFile';
 import { test } from './fixtures';
 
 const GLOVES_CODE = '(01)08437719261231(17)310831(10)G5512';
@@ -90,14 +91,7 @@ for (const [status, noteNumber] of Object.entries({ verified: 'A-20418', rejecte
   });
 }
 
-test('warnings, long names and an attachment', async ({
-  app,
-  page,
-  api,
-  signInAs,
-  capture,
-  t,
-}) => {
+test('warnings, long names and an attachment', async ({ app, api, signInAs, capture, t }) => {
   const supplier = await api.post('/suppliers', {
     name: 'Distribuciones Sanitarias del Cantábrico y Asociados',
   });
@@ -129,15 +123,12 @@ test('warnings, long names and an attachment', async ({
   await capture('note-confirm-warnings');
   await app.tap(t('actions.cancel'));
   await app.tap(t('deliveryNotes:attachments.title'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.tap(t('deliveryNotes:attachments.pickPdf'));
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'ALB-2027-000123.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.7'),
-  });
+  await pickFile(
+    app,
+    t('deliveryNotes:attachments.pickPdf'),
+    'ALB-2027-000123.pdf',
+    Buffer.from('%PDF-1.7'),
+  );
   await app.getText('ALB-2027-000123.pdf').waitFor();
   await capture('note-attachments');
 });
