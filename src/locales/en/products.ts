@@ -95,7 +95,6 @@ export const products = {
     sku_in_use: 'SKU {{sku}} already belongs to {{product_name}}',
     barcode_in_use: 'This barcode already belongs to {{product_name}}',
     duplicate_barcode: 'This barcode is listed twice',
-    invalid_barcode: 'This is not a valid barcode',
     too_many_barcodes: 'A product can have at most {{limit}} barcodes',
     product_has_stock: 'A product with stock cannot be deleted',
     product_on_order: 'This product is on order {{number}} and cannot be deleted',

@@ -98,7 +98,6 @@ export const products: typeof english = {
     sku_in_use: 'El SKU {{sku}} ya pertenece a {{product_name}}',
     barcode_in_use: 'Este código ya pertenece a {{product_name}}',
     duplicate_barcode: 'Este código está repetido',
-    invalid_barcode: 'Este código de barras no es válido',
     too_many_barcodes: 'Un producto puede tener {{limit}} códigos como máximo',
     product_has_stock: 'No se puede eliminar un producto con stock',
     product_on_order: 'Este producto está en el pedido {{number}} y no se puede eliminar',
