@@ -1,4 +1,4 @@
-"""What a delivery note reads from and writes to its order. Call `lock_order` first."""
+"""What a delivery note reads from and writes to its order. Call `records.lock_order` first."""
 
 from collections.abc import Mapping
 from decimal import Decimal
@@ -8,9 +8,7 @@ from sqlalchemy import ARRAY, Numeric, Uuid, func, literal, update
 from sqlmodel import Session, col, select
 
 from lotwise.models.order import OUTSTANDING_QUANTITY, OrderLine, PurchaseOrder
-from lotwise.orders.records import lock_order, mark_order_changed
-
-__all__ = ["get_outstanding_quantities", "lock_order", "record_received_quantities"]
+from lotwise.orders.records import mark_order_changed
 
 
 def get_outstanding_quantities(session: Session, order: PurchaseOrder) -> dict[UUID, Decimal]:

@@ -41,6 +41,13 @@ export function OrdersScreen() {
     ...FILTERS.map((value) => ({ value, label: t(`filters.${value}`) })),
   ];
 
+  function renderListHeader() {
+    if (filter === 'draft' && unassignedProductCount) {
+      return <UnassignedProductsNotice count={unassignedProductCount} />;
+    }
+    return canManage && !filter ? <DraftOrdersButton /> : null;
+  }
+
   function renderOrder({ item: order }: { item: Order }) {
     const isEditable = canManage && order.status === 'draft';
     return (
@@ -73,14 +80,7 @@ export function OrdersScreen() {
         items={orders}
         query={query}
         renderItem={renderOrder}
-        header={
-          <>
-            {canManage && !filter && <DraftOrdersButton />}
-            {filter === 'draft' && unassignedProductCount ? (
-              <UnassignedProductsNotice count={unassignedProductCount} />
-            ) : null}
-          </>
-        }
+        header={renderListHeader()}
         empty={{
           icon: 'local-shipping',
           title: t(`empty.${filter ?? 'all'}`),
