@@ -12,6 +12,8 @@ test('home and alerts, as a manager', async ({ app, page, signInToDemo, capture,
   await capture('alerts');
   await app.getText(t('alerts:urgencies.below_min')).evaluate((node) => node.scrollIntoView());
   await capture('alerts-scrolled');
+  await app.tap(page.getByLabel(new RegExp(`^${t('alerts:kinds.expiring')}`)));
+  await capture('alerts-expiring');
 
   await app.tap(t('actions.back'));
   await app.tap(app.getText(t('home:tiles.expiring')));

@@ -5,6 +5,7 @@ import { FilterChips } from '@/components/form/FilterChips';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { useAlertCount } from '@/hooks/alerts/useAlertCount';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useRole } from '@/hooks/session/useRole';
 import type { AlertKind } from '@/models/alerts';
 import { AtRiskSection } from '@/screens/forecasts/AtRiskSection';
@@ -18,10 +19,12 @@ export function AlertsScreen() {
   const { t } = useTranslation('alerts');
   const center = useActiveCenter();
   const { canManage } = useRole();
+  const isOnline = useIsOnline();
   const { data: counts } = useGetDashboardQuery();
   const alertCount = useAlertCount();
   const [filter, setFilter] = useState<AlertKind | 'all'>('all');
-  const canDraftOrders = canManage && filter !== 'expiring' && Boolean(counts?.below_min_count);
+  const canDraftOrders =
+    canManage && isOnline && filter !== 'expiring' && Boolean(counts?.below_min_count);
 
   return (
     <PageLayout

@@ -18,7 +18,8 @@ export const URGENCY_STYLES: Record<Urgency, { icon: IconName; tone: Tone }> = {
 
 /** "Lot K2207 expired 3 days ago · 2 tubes", or "3 boxes left · minimum 10". */
 export function describeAlert(alert: Alert, today: CalendarDate): string {
-  const quantity = formatQuantityWithUnit(alert.quantity, alert.unit);
+  // A no-break space keeps the number on the line of its unit.
+  const quantity = formatQuantityWithUnit(alert.quantity, alert.unit).replace(' ', '\u00a0');
   if (alert.expiry_date === null) {
     return joinDetails(
       alert.urgency === 'out_of_stock' ? t('alerts:noneLeft') : t('alerts:left', { quantity }),

@@ -47,8 +47,10 @@ export function ScanShortcuts() {
 
 const useStyles = createStyles(({ colors }) => ({
   container: {
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
+    // Clears the Scan button, which rises above the tab bar.
+    paddingBottom: spacing.xxl,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
