@@ -41,5 +41,5 @@ export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
 
 /** The component of each route of one feature. */
 export type ScreenMap<Routes> = {
-  [Name in keyof Routes & keyof RootRoutes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Routes & keyof RootRoutes]: ComponentType<ScreenProps<Name>>;
 };
