@@ -7,6 +7,7 @@ from passlib.hash import bcrypt_sha256
 from sqlmodel import Session
 
 from dev.app import create_dev_app
+from dev.backdating import backdate_movements
 from lotwise.auth import accounts
 from lotwise.core.dependencies import AppDatabase
 from lotwise.models.organization import Center, Organization
@@ -21,6 +22,7 @@ CENTER_NAMES = ["Riverside Dental", "Northgate Medical"]
 def create_testing_app() -> FastAPI:
     app = create_dev_app()
     app.add_api_route("/test/organizations", create_organization, methods=["POST"])
+    app.add_api_route("/test/backdate", backdate_movements, methods=["POST"])
     return app
 
 

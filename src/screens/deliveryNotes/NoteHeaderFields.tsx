@@ -1,8 +1,8 @@
-import { Controller, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ControlledExpiryInput } from '@/components/form/ControlledExpiryInput';
 import { ControlledInput } from '@/components/form/ControlledInput';
-import { ExpiryInput } from '@/components/form/ExpiryInput';
 import type { NoteHeaderValues } from '@/hooks/deliveryNotes/schemas';
 
 /** The number and date fields of the enclosing `FormProvider`. */
@@ -20,18 +20,11 @@ export function NoteHeaderFields({ autoFocus }: { autoFocus?: boolean }) {
         autoCorrect={false}
         autoFocus={autoFocus}
       />
-      <Controller
+      <ControlledExpiryInput
         control={control}
         name="note_date"
-        render={({ field, fieldState }) => (
-          <ExpiryInput
-            label={t('form.date')}
-            placeholder={t('form.datePlaceholder')}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('form.date')}
+        placeholder={t('form.datePlaceholder')}
       />
     </>
   );

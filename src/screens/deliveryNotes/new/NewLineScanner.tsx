@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { NewNoteLines } from '@/hooks/deliveryNotes/useNewNoteLines';
 import type { ScannedProduct } from '@/models/scan';
 import { ProductScannerModal } from '@/screens/scan/ProductScannerModal';
+import { RecalledLotSheet } from '@/screens/scan/RecalledLotSheet';
 
 import { ScannedQuantitySheet } from './ScannedQuantitySheet';
 
@@ -20,10 +21,19 @@ export function NewLineScanner({ noteLines, onClose }: NewLineScannerProps) {
       title={t('form.scanTitle')}
       subtitle={t('lineCount', { count: noteLines.lines.length })}
       isPaused={product !== null}
-      onProduct={(scanned) => setProduct(noteLines.acceptScan(scanned) ? scanned : null)}
+      onProduct={(scanned) =>
+        setProduct(scanned.recall_id || noteLines.acceptScan(scanned) ? scanned : null)
+      }
       onClose={onClose}
     >
-      {product && (
+      {product?.recall_id && (
+        <RecalledLotSheet
+          product={product}
+          recallId={product.recall_id}
+          onClose={() => setProduct(null)}
+        />
+      )}
+      {product && !product.recall_id && (
         <ScannedQuantitySheet
           product={product}
           onAdd={(quantity) => {

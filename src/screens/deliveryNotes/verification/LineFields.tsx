@@ -1,11 +1,10 @@
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { ControlledExpiryInput } from '@/components/form/ControlledExpiryInput';
 import { ControlledInput } from '@/components/form/ControlledInput';
-import { ExpiryInput } from '@/components/form/ExpiryInput';
-import { QuantityStepper } from '@/components/form/QuantityStepper';
+import { ControlledQuantityStepper } from '@/components/form/ControlledQuantityStepper';
 import { Row } from '@/components/layout/Row';
 import type { LineForm } from '@/hooks/deliveryNotes/useLineForm';
 import { formatUnit } from '@/utils/units';
@@ -28,19 +27,12 @@ export function LineFields({
   const { control } = form;
   return (
     <>
-      <Controller
+      <ControlledQuantityStepper
         control={control}
         name="received_quantity"
-        render={({ field, fieldState }) => (
-          <QuantityStepper
-            label={t('line.receivedQuantity')}
-            caption={t('line.receivedCaption', { unit: formatUnit(unit, field.value) })}
-            min="0"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('line.receivedQuantity')}
+        caption={t('line.receivedCaption', { unit: formatUnit(unit, values.received_quantity) })}
+        min="0"
       />
       <Row gap="md" align="flex-start" wrap>
         <ControlledInput
@@ -59,17 +51,10 @@ export function LineFields({
             />
           }
         />
-        <Controller
+        <ControlledExpiryInput
           control={control}
           name="expiry_date"
-          render={({ field, fieldState }) => (
-            <ExpiryInput
-              value={field.value}
-              error={fieldState.error?.message}
-              containerStyle={styles.expiry}
-              onChange={field.onChange}
-            />
-          )}
+          containerStyle={styles.expiry}
         />
       </Row>
       {hasCommentField && (
