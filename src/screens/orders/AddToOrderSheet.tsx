@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
-import { QuantityStepper } from '@/components/form/QuantityStepper';
+import { ControlledQuantityStepper } from '@/components/form/ControlledQuantityStepper';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { Notice } from '@/components/ui/Notice';
 import { useAddToOrderForm } from '@/hooks/orders/useAddToOrderForm';
@@ -47,18 +47,11 @@ export function AddToOrderSheet({ product, onClose }: AddToOrderSheetProps) {
     >
       {suggestion ? (
         <>
-          <Controller
+          <ControlledQuantityStepper
             control={control}
             name="quantity"
-            render={({ field, fieldState }) => (
-              <QuantityStepper
-                unit={suggestion.unit}
-                step={suggestion.pack_size ?? undefined}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
+            unit={suggestion.unit}
+            step={suggestion.pack_size ?? undefined}
           />
           {orderedText ? <Notice tone="info" icon="local-shipping" message={orderedText} /> : null}
           <Controller
