@@ -25,9 +25,9 @@ def sum_unreversed(condition: ColumnElement[bool]) -> ColumnElement[Any]:
     return func.coalesce(func.sum(Movement.quantity).filter(condition, ~IS_REVERSED), 0)
 
 
-IS_RECEIPT = (col(Movement.quantity) > 0) & (
-    (col(Movement.type) == "entry")
-    | col(Movement.reason).in_(["opening_stock", "transfer_received", "lot_correction"])
+# A lot correction moves a receipt from one lot to another, so both of its signs count.
+IS_RECEIPT = (col(Movement.type) == "entry") | col(Movement.reason).in_(
+    ["opening_stock", "transfer_received", "lot_correction"]
 )
 IN_TRANSIT_QUANTITY = (
     select(func.coalesce(func.sum(TransferLine.quantity), 0))

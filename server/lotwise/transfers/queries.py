@@ -12,9 +12,11 @@ from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
 from lotwise.models.organization import Center
+from lotwise.models.stock import Movement
 from lotwise.models.transfer import IS_TRANSFER_OF_LINE, Transfer, TransferLine, TransferStatus
 from lotwise.models.user import User
 from lotwise.products.matching import ProductMatch, find_matches, get_only_exact_match
+from lotwise.stock.recalled_lots import load_active_recalls
 from lotwise.transfers.documents import get_sent_products, load_lines
 from lotwise.transfers.schemas import (
     ProductMatchResponse,
@@ -93,19 +95,32 @@ def get_transfer(context: CenterContext, transfer_id: UUID) -> TransferResponse:
     lines = load_lines(context, transfer_id)
 
     matches: dict[UUID, list[ProductMatch]] = {}
-    if summary.direction == "incoming" and summary.status == "in_transit":
+    is_in_transit = summary.status == "in_transit"
+    if summary.direction == "incoming" and is_in_transit:
         matches = find_matches(context.session, get_sent_products(lines).values())
+    recalled_lot_keys = load_recalled_lot_keys(context, transfer_id, matches)
     return TransferResponse(
         **dict(summary),
         lines=[
             TransferLineResponse(
                 **line.model_dump(),
-                is_recalled=line.recall_group_id is not None,
+                is_recalled=line.lot_key in recalled_lot_keys
+                or (is_in_transit and line.recall_group_id is not None),
                 match=build_best_match(matches.get(line.product_id, [])),
             )
             for line in lines
         ],
     )
+
+
+def load_recalled_lot_keys(
+    context: CenterContext, transfer_id: UUID, matches: dict[UUID, list[ProductMatch]]
+) -> set[str]:
+    """Return the lots that this center has recalled, of the products that the transfer concerns."""
+    statement = select(col(Movement.product_id)).where(col(Movement.transfer_id) == transfer_id)
+    product_ids = set(context.session.connection().scalars(statement))
+    product_ids |= {match.product.id for group in matches.values() for match in group}
+    return {lot_key for _, lot_key in load_active_recalls(context, product_ids)}
 
 
 def build_summary(context: CenterContext, row: Row[*tuple[Any, ...]]) -> TransferSummaryResponse:

@@ -69,7 +69,7 @@ class TransferLineResponse(ResponseModel):
     lot: str
     expiry_date: date | None
     quantity: Quantity
-    is_recalled: bool = Field(description="The sender recalled the lot while it was in transit.")
+    is_recalled: bool = Field(description="In this center, or by the sender while in transit.")
     match: ProductMatchResponse | None = Field(description="Only for the receiver, in transit.")
 
 

@@ -48,6 +48,18 @@ def test_undone_exit_does_not_count_as_used(pair):
     assert get_traced_products(pair.riverside)["Northgate Medical"]["used_quantity"] == "0"
 
 
+def test_corrected_expiry_does_not_count_as_a_second_receipt(pair):
+    body = {
+        "product_id": pair.northgate_product["id"],
+        "lot": "L1",
+        "new_lot": "L1",
+        "new_expiry_date": "2028-01-31",
+    }
+    read_json(pair.northgate.post("/movements/lot-correction", body))
+
+    assert get_traced_products(pair.riverside)["Northgate Medical"]["received_quantity"] == "3"
+
+
 def test_trace_lists_who_moved_the_lot_where(pair):
     movements = pair.riverside.list_items("/lot-trace/movements", lot="L1")
 

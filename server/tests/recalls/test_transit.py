@@ -58,6 +58,19 @@ def test_receiver_sees_that_a_line_was_recalled(pair, manager, transfer):
     assert read_json(pair.northgate.get(f"/transfers/{transfer['id']}"))["lines"][0]["is_recalled"]
 
 
+def test_receiver_is_warned_of_its_own_recall(tenant, pair, transfer):
+    receiver = tenant.create_user("manager", center_ids=[pair.northgate.center_id])
+    recall_lot(receiver, pair.northgate_product, "L1")
+
+    assert read_json(receiver.get(f"/transfers/{transfer['id']}"))["lines"][0]["is_recalled"]
+
+
+def test_confirmation_reports_a_line_that_it_withdrew(pair, transfer):
+    recall_lot(pair.riverside, pair.riverside_product, "L1")
+
+    assert read_json(post_confirmation(pair.northgate, transfer))["lines"][0]["is_recalled"]
+
+
 def test_recall_follows_the_goods_into_a_center_that_it_did_not_cover(pair, manager, transfer):
     recall_lot(manager, pair.riverside_product, "L1")
 

@@ -40,8 +40,7 @@ export const transfers = {
   detail: {
     title: 'Transfer',
     recalled: 'Recalled',
-    recalledWarning:
-      'A lot in this transfer was recalled. Set it aside: it will not go into stock.',
+    recalledWarning: 'A lot in this transfer was recalled. Set it aside and do not use it.',
     managerConfirms: 'A manager confirms this transfer when it arrives.',
   },
   progress: {

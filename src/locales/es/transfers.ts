@@ -43,7 +43,7 @@ export const transfers: typeof english = {
   detail: {
     title: 'Traspaso',
     recalled: 'Retirado',
-    recalledWarning: 'Se ha retirado un lote de este traspaso. Apártalo: no entrará en stock.',
+    recalledWarning: 'Se ha retirado un lote de este traspaso. Apártalo y no lo uses.',
     managerConfirms: 'Un responsable confirma este traspaso cuando llega.',
   },
   progress: {

@@ -53,7 +53,7 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
       footer={canManage && isInTransit && footer}
       onRefresh={onRefresh}
     >
-      {isInTransit && transfer.lines.some((line) => line.is_recalled) && (
+      {transfer.lines.some((line) => line.is_recalled) && (
         <Notice tone="danger" icon="block" message={t('detail.recalledWarning')} />
       )}
       {isInTransit && isIncoming && !canManage && <Notice message={t('detail.managerConfirms')} />}
