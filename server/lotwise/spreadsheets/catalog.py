@@ -2,8 +2,10 @@
 
 from collections import defaultdict
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Select
 from sqlalchemy import select as select_columns
 from sqlmodel import Session, col, select
 
@@ -29,7 +31,7 @@ def load_product_values(session: Session) -> dict[UUID, ProductValues]:
     ):
         barcodes[product_id][code] = unit_count
 
-    statement = (
+    statement: Select[Any] = (
         select_columns(
             col(Product.id),
             col(Product.name),

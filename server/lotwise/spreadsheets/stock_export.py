@@ -21,12 +21,12 @@ BARCODE_FIELDS = list(chain.from_iterable(UNIT_COUNT_FIELDS.items()))
 
 def export_stock(session: Session, language: Language) -> bytes:
     batches: defaultdict[UUID, list[Sequence[XlsxValue]]] = defaultdict(list)
-    for product_id, *batch_cells in session.exec(
+    for product_id, quantity, lot, expiry_date in session.exec(
         select(col(Batch.product_id), col(Batch.quantity), col(Batch.lot), col(Batch.expiry_date))
         .where(IS_IN_STOCK)
         .order_by(col(Batch.expiry_date), col(Batch.received_at), col(Batch.id))
     ):
-        batches[product_id].append(batch_cells)
+        batches[product_id].append([quantity, lot, expiry_date])
     rows = (
         row
         for product_id, product in load_product_values(session).items()
