@@ -5,6 +5,7 @@ receipts, limits and errors. `GET /pushes` lists the accepted messages.
 """
 
 import json
+from collections import defaultdict
 from dataclasses import dataclass, field
 from typing import Annotated, Any
 from uuid import uuid4
@@ -14,6 +15,7 @@ from fastapi.responses import JSONResponse
 
 SEND_PATH = "/--/api/v2/push/send"
 RECEIPTS_PATH = "/--/api/v2/push/getReceipts"
+DEFAULT_PROJECT = "@clinic/lotwise"
 
 JsonObject = dict[str, Any]
 
@@ -28,6 +30,10 @@ class PushRecorder:
     ticket_errors: dict[str, str] = field(default_factory=dict)
     receipt_errors: dict[str, str] = field(default_factory=dict)
     receipts: dict[str, JsonObject] = field(default_factory=dict)
+    # By push token, for the tokens that are not of DEFAULT_PROJECT.
+    projects: dict[str, str] = field(default_factory=dict)
+    # The projects that require an access token which the server does not have.
+    protected_projects: set[str] = field(default_factory=set)
 
     def send_messages(self, messages: list[JsonObject]) -> JSONResponse:
         self.send_request_count += 1
@@ -37,6 +43,11 @@ class PushRecorder:
             return build_request_error(status_code, code)
         if len(messages) > 100:
             return build_request_error(400, "PUSH_TOO_MANY_NOTIFICATIONS")
+        tokens_by_project = self.group_tokens_by_project(messages)
+        if len(tokens_by_project) > 1:
+            return build_request_error(400, "PUSH_TOO_MANY_EXPERIENCE_IDS", tokens_by_project)
+        if self.protected_projects.intersection(tokens_by_project):
+            return build_request_error(403, "UNAUTHORIZED")
         return JSONResponse({"data": [self.issue_ticket(message) for message in messages]})
 
     def get_receipts(self, ids: Annotated[list[str], Body(embed=True)]) -> JSONResponse:
@@ -46,6 +57,12 @@ class PushRecorder:
 
     def list_pushes(self) -> list[JsonObject]:
         return self.pushes
+
+    def group_tokens_by_project(self, messages: list[JsonObject]) -> dict[str, list[str]]:
+        tokens_by_project = defaultdict(list)
+        for token in (message["to"] for message in messages):
+            tokens_by_project[self.projects.get(token, DEFAULT_PROJECT)].append(token)
+        return tokens_by_project
 
     def issue_ticket(self, message: JsonObject) -> JsonObject:
         if error_code := self.ticket_errors.get(message["to"]):
@@ -64,8 +81,9 @@ class PushRecorder:
         return {"status": "ok"}
 
 
-def build_request_error(status_code: int, code: str) -> JSONResponse:
-    return JSONResponse({"errors": [{"code": code, "message": code}]}, status_code)
+def build_request_error(status_code: int, code: str, details: object = None) -> JSONResponse:
+    error = {"code": code, "message": code, "details": details}
+    return JSONResponse({"errors": [error]}, status_code)
 
 
 def build_message_error(error_code: str) -> JsonObject:

@@ -4,13 +4,18 @@ from collections.abc import Sequence
 from typing import Literal, TypeVar
 
 import httpx
-from pydantic import BaseModel, Field, JsonValue, ValidationError
+from pydantic import BaseModel, Field, JsonValue, TypeAdapter, ValidationError
 
 MAX_MESSAGES_PER_REQUEST = 100
 MAX_RECEIPTS_PER_REQUEST = 1000
 REQUEST_TIMEOUT_SECONDS = 10
+PERMANENT_ERROR_CODES = {"InvalidCredentials", "MessageTooBig", "MismatchSenderId"}
+# How long Apple and Google keep a message for a phone that is off. Their defaults differ.
+MESSAGE_TTL_SECONDS = 7 * 24 * 60 * 60
 # The app creates an Android notification channel with this id.
 ANDROID_CHANNEL_ID = "alerts"
+
+TOKENS_BY_PROJECT_ADAPTER = TypeAdapter(dict[str, list[str]])
 
 ResponseT = TypeVar("ResponseT", bound=BaseModel)
 
@@ -22,6 +27,7 @@ class ExpoMessage(BaseModel):
     data: dict[str, JsonValue]
     sound: str = "default"
     priority: str = "high"
+    ttl: int = MESSAGE_TTL_SECONDS
     channel_id: str = Field(default=ANDROID_CHANNEL_ID, serialization_alias="channelId")
 
 
@@ -49,12 +55,42 @@ class ReceiptResponse(BaseModel):
     data: dict[str, ExpoResult]
 
 
+class RequestErrorEntry(BaseModel):
+    code: str
+    details: JsonValue = None
+
+
+class RequestErrorResponse(BaseModel):
+    errors: list[RequestErrorEntry] = Field(min_length=1)
+
+
 class ExpoRequestError(Exception):
     """A whole request failed. Errors of single messages are in their tickets."""
 
     def __init__(self, message: str, *, is_retryable: bool) -> None:
         super().__init__(message)
         self.is_retryable = is_retryable
+
+
+class MixedProjectsError(ExpoRequestError):
+    """The tokens of one request belong to several Expo projects, so no message was sent."""
+
+    def __init__(self, tokens_by_project: dict[str, list[str]]) -> None:
+        super().__init__(f"tokens of projects {list(tokens_by_project)}", is_retryable=False)
+        self.tokens_by_project = tokens_by_project
+
+
+def build_request_error(response: httpx.Response) -> ExpoRequestError:
+    """Describe a failed request by its error code. The body can hold push tokens."""
+    summary = f"POST {response.url} returned {response.status_code}"
+    is_retryable = not response.is_client_error or response.status_code == 429
+    try:
+        error = RequestErrorResponse.model_validate_json(response.content).errors[0]
+    except ValidationError:
+        return ExpoRequestError(f"{summary} with an unexpected body", is_retryable=is_retryable)
+    if error.code == "PUSH_TOO_MANY_EXPERIENCE_IDS":
+        return MixedProjectsError(TOKENS_BY_PROJECT_ADAPTER.validate_python(error.details))
+    return ExpoRequestError(f"{summary} with {error.code}", is_retryable=is_retryable)
 
 
 class ExpoPushClient:
@@ -81,13 +117,8 @@ class ExpoPushClient:
         except httpx.RequestError as error:
             raise ExpoRequestError(f"POST {url} failed: {error!r}", is_retryable=True) from error
         if not response.is_success:
-            raise ExpoRequestError(
-                f"POST {url} returned {response.status_code}: {response.text[:200]}",
-                is_retryable=response.is_server_error or response.status_code == 429,
-            )
+            raise build_request_error(response)
         try:
             return response_type.model_validate_json(response.content)
-        except ValidationError as error:
-            raise ExpoRequestError(
-                f"POST {url} returned an unexpected body: {response.text[:200]}", is_retryable=True
-            ) from error
+        except ValidationError:
+            raise build_request_error(response) from None

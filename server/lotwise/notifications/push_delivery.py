@@ -3,6 +3,8 @@
 import logging
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import NamedTuple
+from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlmodel import Session, col, delete, select
@@ -13,10 +15,11 @@ from lotwise.models.user import LoginSession, User, center_roles
 from lotwise.notifications.expo import (
     MAX_MESSAGES_PER_REQUEST,
     MAX_RECEIPTS_PER_REQUEST,
+    PERMANENT_ERROR_CODES,
     ExpoMessage,
     ExpoPushClient,
     ExpoRequestError,
-    ExpoResult,
+    MixedProjectsError,
 )
 from lotwise.notifications.messages import Push
 from lotwise.notifications.outbox import PermanentDeliveryError, TemporaryDeliveryError
@@ -30,23 +33,22 @@ RECEIPT_LIFETIME = timedelta(hours=24)
 PUSH_ADAPTER: TypeAdapter[Push] = TypeAdapter(Push)
 
 
+class SendFailure(NamedTuple):
+    reason: str
+    is_retryable: bool
+
+
 def deliver_push(session: Session, outbox_message: OutboxMessage, client: ExpoPushClient) -> None:
     """Send to each recipient that has no ticket yet, so that a retry notifies nobody twice."""
     messages = build_unsent_messages(session, outbox_message)
-    error_codes = []
+    failures: list[SendFailure] = []
     for start in range(0, len(messages), MAX_MESSAGES_PER_REQUEST):
         batch = messages[start : start + MAX_MESSAGES_PER_REQUEST]
-        for message, ticket in zip(batch, send_batch(client, batch), strict=True):
-            if ticket.id:
-                session.add(
-                    PushTicket(id=ticket.id, outbox_message_id=outbox_message.id, token=message.to)
-                )
-            elif ticket.error_code == "DeviceNotRegistered":
-                remove_device(session, message.to)
-            else:
-                error_codes.append(ticket.error_code)
-    if error_codes:
-        raise TemporaryDeliveryError(f"Expo returned error tickets: {error_codes}")
+        failures += send_batch(session, client, batch, outbox_message_id=outbox_message.id)
+    if failures:
+        is_retryable = any(failure.is_retryable for failure in failures)
+        error_type = TemporaryDeliveryError if is_retryable else PermanentDeliveryError
+        raise error_type("; ".join(sorted({failure.reason for failure in failures})))
 
 
 def build_unsent_messages(session: Session, outbox_message: OutboxMessage) -> list[ExpoMessage]:
@@ -70,12 +72,36 @@ def build_unsent_messages(session: Session, outbox_message: OutboxMessage) -> li
     ]
 
 
-def send_batch(client: ExpoPushClient, messages: Sequence[ExpoMessage]) -> list[ExpoResult]:
+def send_batch(
+    session: Session,
+    client: ExpoPushClient,
+    messages: Sequence[ExpoMessage],
+    *,
+    outbox_message_id: UUID,
+) -> list[SendFailure]:
+    """Send `messages`, store their tickets and return what failed."""
+    failures: list[SendFailure] = []
     try:
-        return client.send_messages(messages)
+        tickets = client.send_messages(messages)
+    except MixedProjectsError as error:
+        for tokens in error.tokens_by_project.values():
+            batch = [message for message in messages if message.to in tokens]
+            failures += send_batch(session, client, batch, outbox_message_id=outbox_message_id)
+        return failures
     except ExpoRequestError as error:
-        error_type = TemporaryDeliveryError if error.is_retryable else PermanentDeliveryError
-        raise error_type(str(error)) from error
+        return [SendFailure(str(error), error.is_retryable)]
+
+    for message, ticket in zip(messages, tickets, strict=True):
+        if ticket.id:
+            session.add(
+                PushTicket(id=ticket.id, outbox_message_id=outbox_message_id, token=message.to)
+            )
+        elif ticket.error_code == "DeviceNotRegistered":
+            remove_device(session, message.to)
+        else:
+            is_retryable = ticket.error_code not in PERMANENT_ERROR_CODES
+            failures.append(SendFailure(f"ticket error {ticket.error_code}", is_retryable))
+    return failures
 
 
 def process_receipts(session: Session, client: ExpoPushClient, *, now: datetime) -> None:

@@ -125,6 +125,31 @@ def test_retry_of_an_error_ticket_notifies_nobody_twice(manager, admin, recorder
     assert (list_recipients(recorder), recorder.send_request_count) == ([working_token], 3)
 
 
+def test_permanent_ticket_error_is_not_retried(manager, recorder, send_push):
+    recorder.ticket_errors[register_device(manager)] = "InvalidCredentials"
+
+    assert (send_push().status, recorder.send_request_count) == ("failed", 1)
+
+
+def test_tokens_of_two_expo_projects_are_both_notified(manager, admin, recorder, send_push):
+    tokens = [register_device(manager), register_device(admin)]
+    recorder.projects[tokens[0]] = "@clinic/staging"
+
+    send_push()
+
+    assert sorted(list_recipients(recorder)) == sorted(tokens)
+
+
+def test_refused_expo_project_does_not_block_the_other(manager, admin, recorder, send_push):
+    recorder.projects[register_device(manager)] = "@clinic/staging"
+    recorder.protected_projects.add("@clinic/staging")
+    token = register_device(admin)
+
+    send_push()
+
+    assert list_recipients(recorder) == [token]
+
+
 def test_unregistered_device_in_a_receipt_is_removed(
     database, manager, recorder, send_push, read_receipts
 ):
