@@ -5,7 +5,7 @@ from celery.schedules import crontab
 from lotwise.core.database import Database
 from lotwise.core.settings import Settings, load_settings
 from lotwise.notifications.expo import ExpoPushClient
-from lotwise.notifications.publisher import RedisPublisher
+from lotwise.notifications.publisher import RedisPublisher, get_broker_ssl_options
 from lotwise.notifications.worker_context import WorkerApp, WorkerContext
 
 TASK_PACKAGES = ["lotwise.alerts", "lotwise.notifications", "lotwise.orders", "lotwise.retention"]
@@ -30,6 +30,7 @@ def create_worker_app(settings: Settings) -> WorkerApp:
         beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
+        broker_use_ssl=get_broker_ssl_options(settings.redis_url),
         task_ignore_result=True,
     )
     worker_app.autodiscover_tasks(TASK_PACKAGES)

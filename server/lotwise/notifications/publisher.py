@@ -1,6 +1,7 @@
 """Publishes live events and Celery tasks to Redis without making a request wait for it."""
 
 import logging
+import ssl
 import time
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
@@ -53,6 +54,11 @@ def get_publisher(session: Session) -> Publisher:
     return publisher
 
 
+def get_broker_ssl_options(redis_url: str) -> dict[str, ssl.VerifyMode] | None:
+    """Return Celery's `broker_use_ssl`. Without it, a `rediss://` certificate is not verified."""
+    return {"ssl_cert_reqs": ssl.CERT_REQUIRED} if redis_url.startswith("rediss://") else None
+
+
 class RedisPublisher:
     """Publishes from one background thread, and drops what Redis does not accept.
 
@@ -68,6 +74,7 @@ class RedisPublisher:
         self._redis = Redis.from_url(redis_url, **timeouts)
         self._celery = Celery(broker=redis_url, set_as_current=False)
         self._celery.conf.broker_transport_options = {**timeouts, "max_retries": 0}
+        self._celery.conf.broker_use_ssl = get_broker_ssl_options(redis_url)
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="publisher")
         self._last_failure_time = float("-inf")
 
