@@ -2,10 +2,9 @@
 
 from collections import defaultdict
 from decimal import Decimal
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Label
 from sqlalchemy import select as select_columns
 from sqlmodel import Session, col, select
 
@@ -31,7 +30,8 @@ def load_product_values(session: Session) -> dict[UUID, ProductValues]:
     ):
         barcodes[product_id][code] = unit_count
 
-    statement: Select[Any] = (
+    supplier_name: Label[str] = col(Supplier.name).label("supplier")
+    statement = (
         select_columns(
             col(Product.id),
             col(Product.name),
@@ -39,7 +39,7 @@ def load_product_values(session: Session) -> dict[UUID, ProductValues]:
             col(Product.unit),
             col(Product.min_level),
             col(Product.max_level),
-            col(Supplier.name).label("supplier"),
+            supplier_name,
             col(Product.supplier_id),
             col(Product.supplier_sku),
             col(Product.pack_size),
