@@ -1,6 +1,12 @@
 import '@/locales/i18n';
 
-import { addQuantities, formatSignedQuantity, parseQuantity } from './quantities';
+import {
+  addQuantities,
+  formatQuantity,
+  formatQuantityInput,
+  formatSignedQuantity,
+  parseQuantity,
+} from './quantities';
 import { formatQuantityWithUnit } from './units';
 import { quantityRule } from './validation';
 
@@ -11,6 +17,7 @@ describe('parseQuantity', () => {
     [' 007.50 ', '7.5'],
     [',5', '0.5'],
     ['3.', '3'],
+    ['12\u202f500', '12500'],
   ])('reads %j as %s', (text, expected) => {
     expect(parseQuantity(text)).toBe(expected);
   });
@@ -22,6 +29,19 @@ describe('parseQuantity', () => {
 
 it('adds quantities exactly', () => {
   expect(addQuantities('0.1', '0.2')).toBe('0.3');
+});
+
+it.each([
+  ['1500', '1500'],
+  ['12500', '12\u202f500'],
+  ['-123456', '−123\u202f456'],
+  ['1234567.125', '1\u202f234\u202f567.125'],
+])('groups the digits of %s from five on', (quantity, expected) => {
+  expect(formatQuantity(quantity)).toBe(expected);
+});
+
+it('groups no digits in an input', () => {
+  expect(formatQuantityInput('123456.5')).toBe('123456.5');
 });
 
 it.each([

@@ -5,10 +5,14 @@ import { t } from 'i18next';
 export type Quantity = string;
 
 const TYPED_QUANTITY = /^(\d+[.,]?\d*|[.,]\d+)$/;
+/** A narrow no-break space. A point or a comma could be read as the decimal separator. */
+const GROUP_SEPARATOR = '\u202f';
+const LONG_INTEGER_PART = /^-?\d{5,}/;
+const GROUP_BOUNDARIES = /\B(?=(\d{3})+$)/g;
 
 /** Returns the quantity for typed `text` with either decimal separator, or null if malformed. */
 export function parseQuantity(text: string): Quantity | null {
-  const trimmedText = text.trim();
+  const trimmedText = text.trim().replaceAll(GROUP_SEPARATOR, '');
   return TYPED_QUANTITY.test(trimmedText) ? Big(trimmedText.replace(',', '.')).toFixed() : null;
 }
 
@@ -38,9 +42,16 @@ export function getQuantityRatio(part: Quantity, whole: Quantity): number {
   return Big(whole).eq(0) ? 0 : Big(part).div(whole).toNumber();
 }
 
-/** Digits are not grouped, because "1,500" means 1.5 when it is typed. */
+/** Formats the text of an input, whose digits are not grouped. */
+export function formatQuantityInput(quantity: Quantity): string {
+  return quantity.replace('.', t('numbers.decimalSeparator'));
+}
+
+/** "1500", "12 500.5". An integer part of five or more digits is grouped. */
 export function formatQuantity(quantity: Quantity): string {
-  return quantity.replace('.', t('numbers.decimalSeparator')).replace('-', '−');
+  return formatQuantityInput(quantity)
+    .replace(LONG_INTEGER_PART, (digits) => digits.replace(GROUP_BOUNDARIES, GROUP_SEPARATOR))
+    .replace('-', '−');
 }
 
 export function formatSignedQuantity(quantity: Quantity): string {

@@ -9,7 +9,7 @@ import { fontWeights, sizes, typography } from '@/styles/tokens';
 import {
   addQuantities,
   compareQuantities,
-  formatQuantity,
+  formatQuantityInput,
   parseQuantity,
   subtractQuantities,
   type Quantity,
@@ -74,7 +74,7 @@ export function QuantityStepper({
         <Stack gap="none" align="center" fill={isLarge}>
           <AppTextInput
             aria-label={name}
-            value={formatQuantity(value)}
+            value={formatQuantityInput(value)}
             onChangeText={onChange}
             editable={!disabled}
             keyboardType="decimal-pad"
