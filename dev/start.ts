@@ -47,7 +47,7 @@ function startProcesses() {
   const commands = [
     buildServerCommand(
       'api',
-      `uvicorn dev.app:create_dev_app --factory --host 0.0.0.0 --port ${API_PORT} --reload --no-access-log`,
+      `uvicorn dev.app:create_dev_app --factory --host 0.0.0.0 --port ${API_PORT} --reload`,
     ),
     buildServerCommand('worker', WORKER_COMMAND),
     buildServerCommand('email', buildEmailRecorderCommand(SMTP_PORT)),

@@ -8,6 +8,7 @@ export interface ServerEnvironment {
   DATABASE_URL: string;
   REDIS_URL: string;
   SECRET_KEY: string;
+  LOG_LEVEL: string;
 }
 
 /** Returns the server's settings, defaulting to a local PostgreSQL and Redis. */
@@ -16,6 +17,7 @@ export function getServerEnvironment(): ServerEnvironment {
     DATABASE_URL: process.env.DATABASE_URL ?? 'postgresql:///lotwise_dev',
     REDIS_URL: process.env.REDIS_URL ?? 'redis://localhost:6379/0',
     SECRET_KEY: process.env.SECRET_KEY ?? 'development-only-secret-key-0123456789',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
   };
 }
 

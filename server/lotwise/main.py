@@ -1,6 +1,5 @@
 """The API's entry point: `uvicorn lotwise.main:create_app --factory`."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -8,13 +7,16 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from lotwise.alerts.router import router as alerts_router
+from lotwise.auth.passwords import MAX_CONCURRENT_PASSWORD_CHECKS
 from lotwise.auth.router import router as auth_router
 from lotwise.centers.router import router as centers_router
 from lotwise.core.body_limit import BodyLimitMiddleware
+from lotwise.core.concurrency import ConcurrencyLimiter
 from lotwise.core.database import REQUEST_POOL_SIZE, Database
 from lotwise.core.error_handlers import register_error_handlers
 from lotwise.core.errors import ErrorResponse
 from lotwise.core.health import router as health_router
+from lotwise.core.request_logging import RequestLogMiddleware, configure_logging
 from lotwise.core.settings import Settings, load_settings
 from lotwise.dashboard.router import router as dashboard_router
 from lotwise.delivery_notes.router import router as delivery_notes_router
@@ -53,6 +55,7 @@ ROUTERS = (
 
 def create_app(settings: Settings | None = None, publisher: Publisher | None = None) -> FastAPI:
     settings = settings or load_settings(Settings)
+    configure_logging(settings.log_level)
     publisher = publisher or RedisPublisher(settings.redis_url)
     database = Database(settings.database_url, session_info={"publisher": publisher})
 
@@ -72,8 +75,10 @@ def create_app(settings: Settings | None = None, publisher: Publisher | None = N
     )
     app.state.settings = settings
     app.state.database = database
-    app.state.connection_semaphore = asyncio.Semaphore(REQUEST_POOL_SIZE)
+    app.state.request_limiter = ConcurrencyLimiter(REQUEST_POOL_SIZE)
+    app.state.password_limiter = ConcurrencyLimiter(MAX_CONCURRENT_PASSWORD_CHECKS)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

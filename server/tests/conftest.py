@@ -40,6 +40,7 @@ def settings():
         smtp_url=None,
         email_from=None,
         expo_push_url="http://127.0.0.1/push-is-not-sent-in-tests",
+        log_level="WARNING",
     )
     drop_database(database_url)
 

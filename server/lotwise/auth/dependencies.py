@@ -19,31 +19,43 @@ BearerCredentials = Annotated[
 ]
 
 
-def get_current_user(request: Request, credentials: BearerCredentials) -> CurrentUser:
+async def acquire_password_check_slot(request: Request) -> AsyncIterator[None]:
+    async with request.app.state.password_limiter.acquire_slot():
+        yield
+
+
+PASSWORD_CHECK_SLOT = Depends(acquire_password_check_slot, scope="function")
+
+
+async def authenticate_request(
+    request: Request, credentials: BearerCredentials
+) -> AsyncIterator[CurrentUser]:
     if credentials is None:
         raise build_session_expired_error()
     state = request.app.state
-    return authenticate_token(state.database, state.settings, credentials.credentials)
+    # One slot per pooled connection, held until the commit: a request that holds locks then never
+    # waits for a thread or a connection.
+    async with state.request_limiter.acquire_slot():
+        yield await run_in_threadpool(
+            authenticate_token, state.database, state.settings, credentials.credentials
+        )
 
 
-SignedInUser = Annotated[CurrentUser, Depends(get_current_user)]
+SignedInUser = Annotated[CurrentUser, Depends(authenticate_request, scope="function")]
 
 
 async def open_request_context(
     request: Request, user: SignedInUser, now: RequestTime, x_center_id: Annotated[UUID, Header()]
 ) -> AsyncIterator[CenterContext]:
     center = user.get_center(x_center_id)
-    state = request.app.state
-    # Waiting for a connection here, and not in a thread, leaves threads for the requests that
-    # hold one.
-    async with state.connection_semaphore:
-        session = state.database.create_request_session(user_id=user.id, center_id=center.id)
-        try:
-            yield CenterContext(session, user, center, now)
-        except BaseException:
-            await run_in_threadpool(session.close)
-            raise
-        await run_in_threadpool(commit_session, session)
+    database = request.app.state.database
+    session = database.create_request_session(user_id=user.id, center_id=center.id)
+    try:
+        yield CenterContext(session, user, center, now)
+    except BaseException:
+        await run_in_threadpool(session.close)
+        raise
+    await run_in_threadpool(commit_session, session)
 
 
 # The function scope commits before the response is sent, so a failed commit is not a 200.

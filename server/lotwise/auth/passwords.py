@@ -12,6 +12,8 @@ from lotwise.models.user import Credential, LoginAttempt, User
 
 MAX_FAILED_ATTEMPTS = 10
 THROTTLE_WINDOW = timedelta(minutes=15)
+# Per process. A hash occupies a core, so a flood of logins must not run many at once.
+MAX_CONCURRENT_PASSWORD_CHECKS = 2
 
 # bcrypt_sha256 uses the whole password, where plain bcrypt stops at 72 bytes.
 password_context = CryptContext(schemes=["bcrypt_sha256"])

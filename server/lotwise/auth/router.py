@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from lotwise.auth import service
-from lotwise.auth.dependencies import SignedInUser
+from lotwise.auth.dependencies import PASSWORD_CHECK_SLOT, SignedInUser
 from lotwise.auth.schemas import (
     LoginRequest,
     LoginResponse,
@@ -14,7 +14,7 @@ from lotwise.core.dependencies import AppDatabase, AppSettings
 router = APIRouter(tags=["accounts"])
 
 
-@router.post("/auth/login")
+@router.post("/auth/login", dependencies=[PASSWORD_CHECK_SLOT])
 def log_in(body: LoginRequest, database: AppDatabase, settings: AppSettings) -> LoginResponse:
     return service.log_in(database, settings, body)
 
@@ -24,7 +24,7 @@ def log_out(user: SignedInUser, database: AppDatabase) -> None:
     service.log_out(database, user)
 
 
-@router.post("/auth/password", status_code=204)
+@router.post("/auth/password", status_code=204, dependencies=[PASSWORD_CHECK_SLOT])
 def change_password(body: PasswordChangeRequest, user: SignedInUser, database: AppDatabase) -> None:
     service.change_password(database, user, body)
 

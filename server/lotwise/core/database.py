@@ -18,6 +18,15 @@ logger = logging.getLogger(__name__)
 REQUEST_ROLE = "lotwise_request"
 REQUEST_POOL_SIZE = 10
 OWNER_POOL_SIZE = 4
+LOCK_TIMEOUT_SECONDS = 5
+SERVER_OPTIONS = f"-c jit=off -c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_SECONDS}s"
+# Without these, a query to a host that has gone away blocks its thread for many minutes.
+NETWORK_TIMEOUTS = {
+    "connect_timeout": 5,
+    "keepalives_idle": 5,
+    "keepalives_interval": 1,
+    "tcp_user_timeout": 10_000,
+}
 
 SET_SCOPE = text(
     "SELECT set_config('lotwise.user_id', :user_id, true),"
@@ -35,8 +44,9 @@ def create_pooled_engine(database_url: str, *, pool_size: int, options: str = ""
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=10,
+        pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": f"-c jit=off -c timezone=UTC {options}"},
+        connect_args={**NETWORK_TIMEOUTS, "options": f"{SERVER_OPTIONS} {options}"},
     )
 
 

@@ -17,6 +17,7 @@ from starlette.exceptions import HTTPException
 
 from lotwise.core.errors import ApiError, InvalidInputError, ServiceUnavailableError
 from lotwise.core.quantities import format_quantity
+from lotwise.core.request_logging import REQUEST_ID_HEADER, current_request_id
 
 logger = logging.getLogger(__name__)
 
@@ -77,12 +78,11 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
-        logger.error("database unavailable: %s", error)
-        return build_error_response(
-            ServiceUnavailableError("service_unavailable", "the database is unavailable")
-        )
+        logger.error("database busy or unavailable: %s", error)
+        return build_error_response(ServiceUnavailableError("the database is busy or unavailable"))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
         content = {"code": "internal_error", "detail": "internal server error", "params": {}}
-        return JSONResponse(content, 500)
+        # This response is sent from outside RequestLogMiddleware.
+        return JSONResponse(content, 500, {REQUEST_ID_HEADER: current_request_id.get()})

@@ -59,3 +59,7 @@ class TooManyRequestsError(ApiError):
 
 class ServiceUnavailableError(ApiError):
     status_code = 503
+    headers: ClassVar[Mapping[str, str]] = {"Retry-After": "2"}
+
+    def __init__(self, detail: str) -> None:
+        super().__init__("service_unavailable", detail)

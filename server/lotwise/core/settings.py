@@ -1,9 +1,10 @@
 """Configuration, read from environment variables."""
 
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from pydantic import (
     AfterValidator,
+    BeforeValidator,
     Field,
     SecretStr,
     StringConstraints,
@@ -11,6 +12,8 @@ from pydantic import (
     ValidationInfo,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR"]
 
 
 def validate_database_url(database_url: str) -> str:
@@ -46,6 +49,7 @@ class Settings(DatabaseSettings):
     email_from: Annotated[str | None, AfterValidator(validate_email_from)] = None
     expo_push_url: str = "https://exp.host/--/api/v2/push/send"
     expo_access_token: SecretStr | None = None
+    log_level: Annotated[LogLevel, BeforeValidator(str.upper)] = "INFO"
 
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import RootModel, StringConstraints
 
-from lotwise.core.schemas import RequestModel, ResponseModel, Storable
+from lotwise.core.schemas import RequestModel, ResponseModel, ShortText, Storable
 from lotwise.notifications.publisher import LiveResource
 
 
@@ -13,7 +13,7 @@ class DeviceRequest(RequestModel):
         str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200), Storable
     ]
     # Accepted and ignored: a token always belongs to the signed-in user.
-    user_id: str | None = None
+    user_id: ShortText | None = None
 
 
 class SubscribeMessage(RequestModel):

@@ -38,6 +38,7 @@ class Deployment(ExitStack):
             "EXPO_PUSH_URL": self.enter_context(serve_push_recorder(self.push_recorder)),
             "EXPO_ACCESS_TOKEN": "",
             "SMTP_URL": "",
+            "LOG_LEVEL": "WARNING",
         }
         return self
 
