@@ -3,6 +3,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import openpyxl
 import pytest
+import xlwt
 
 from lotwise.spreadsheets.layout import describe_layout
 from lotwise.spreadsheets.parsing.errors import SpreadsheetError
@@ -12,6 +13,8 @@ from tests.spreadsheets.files import build_xls, build_xlsx, parse_file, save_wor
 TWO_PRODUCT_SHEETS = build_xlsx(
     Dental=[["Name", "SKU"], ["Bur", "B1"]], Office=[["Name", "SKU"], ["Paper", "P1"]]
 )
+
+REPEATED_LONG_TEXT = [["x" * 30_000]] * 3_000
 
 
 def get_proposed_fields(text):
@@ -27,6 +30,12 @@ def build_workbook_with_distant_cell():
 def build_xls_that_panics_calamine():
     content = build_xls([["Name", "Quantity"], ["Gauze", 4]])
     return content[:1468] + b"\xff\xff\xff\x7f" + content[1472:]
+
+
+def build_xls_with_distant_cell():
+    workbook = xlwt.Workbook()
+    workbook.add_sheet("Stock").write(65_535, 255, "x")
+    return save_workbook(workbook)
 
 
 def build_highly_compressed_archive():
@@ -103,6 +112,9 @@ def test_chosen_sheet_is_read():
         (lambda: b"Name" + b",x" * 500, "more than 500 columns"),
         (build_xls_that_panics_calamine, "not a readable"),
         (build_workbook_with_distant_cell, "more than 2500000 cells"),
+        (build_xls_with_distant_cell, "more than 2500000 cells"),
+        (lambda: build_xlsx(Stock=REPEATED_LONG_TEXT), "larger than 80 MB when unpacked"),
+        (lambda: build_xls(REPEATED_LONG_TEXT), "larger than 80 MB when unpacked"),
         (build_highly_compressed_archive, "larger than 80 MB when unpacked"),
     ],
 )

@@ -2,29 +2,32 @@
 
 import csv
 import math
-import re
-import zlib
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO, StringIO
 from itertools import islice
-from zipfile import BadZipFile, ZipFile
 
 from charset_normalizer import from_bytes
 from python_calamine import (
-    CalamineError,
     CalamineWorkbook,
     PasswordError,
     SheetTypeEnum,
     SheetVisibleEnum,
 )
-from xlsxwriter.utility import xl_cell_to_rowcol
+from xlrd import XLRDError
 
 from lotwise.spreadsheets.parsing import limits
 from lotwise.spreadsheets.parsing.cells import Cell, convert_cell
+from lotwise.spreadsheets.parsing.display_formats import (
+    CellAddress,
+    open_xls,
+    read_xls_displayed_cells,
+    read_xlsx_displayed_cells,
+)
 from lotwise.spreadsheets.parsing.errors import SpreadsheetError
 from lotwise.spreadsheets.parsing.headings import HEADER_SEARCH_ROW_COUNT, score_header
+from lotwise.spreadsheets.parsing.workbook_size import check_xls_size, check_xlsx_size
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -32,17 +35,6 @@ XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # The first wins a tie, so that a list of names is not split at its commas.
 DELIMITERS = "\t;,|"
-# zipfile reports some damaged headers with built-in exceptions.
-DAMAGED_WORKBOOK_ERRORS = (
-    CalamineError,
-    BadZipFile,
-    zlib.error,
-    EOFError,
-    OSError,
-    RuntimeError,
-    ValueError,
-)
-FILLED_CELL_PATTERN = re.compile(rb'\br="([A-Z]{1,3})([0-9]{1,9})"[^<>/]{0,80}><(?!/)')
 
 
 @dataclass(frozen=True, slots=True)
@@ -104,18 +96,20 @@ def _split_records(text: str, delimiter: str) -> Iterator[list[str]]:
 
 def _read_workbook(content: bytes) -> list[Sheet]:
     try:
-        if content.startswith(ZIP_SIGNATURE):
-            _check_archive(content)
+        displayed_cells = _inspect_workbook(content)
         with CalamineWorkbook.from_filelike(BytesIO(content)) as workbook:
             return [
-                _read_worksheet(workbook, sheet.name)
+                _read_worksheet(workbook, sheet.name, displayed_cells)
                 for sheet in workbook.sheets_metadata
                 if sheet.typ == SheetTypeEnum.WorkSheet
                 and sheet.visible == SheetVisibleEnum.Visible
             ]
+    except SpreadsheetError:
+        raise
     except PasswordError as error:
         raise SpreadsheetError("spreadsheet_password_protected") from error
-    except DAMAGED_WORKBOOK_ERRORS as error:
+    except Exception as error:
+        # The readers report a damaged file with many built-in exception types.
         raise SpreadsheetError("spreadsheet_unreadable") from error
     except BaseException as error:
         # calamine panics on some damaged XLS files, with a class that cannot be imported.
@@ -124,29 +118,28 @@ def _read_workbook(content: bytes) -> list[Sheet]:
         raise
 
 
-def _check_archive(content: bytes) -> None:
-    """Refuse an XLSX file whose size in memory is out of proportion to its size on disk."""
-    with ZipFile(BytesIO(content)) as archive:
-        limits.check_unpacked_size(sum(member.file_size for member in archive.infolist()))
-        if "xl/workbook.xml" not in archive.namelist():
-            raise SpreadsheetError("spreadsheet_unreadable")
-        sheet_paths = [path for path in archive.namelist() if path.startswith("xl/worksheets/")]
-        limits.check_cell_count(sum(_measure_area(archive.read(path)) for path in sheet_paths))
+def _inspect_workbook(content: bytes) -> dict[CellAddress, Cell]:
+    """Check the workbook's size, and return the cells that their display format changes."""
+    if content.startswith(ZIP_SIGNATURE):
+        check_xlsx_size(content)
+        return read_xlsx_displayed_cells(content)
+    try:
+        book = open_xls(content)
+    except XLRDError:
+        # calamine tells a password-protected workbook from a damaged one.
+        return {}
+    check_xls_size(book)
+    return read_xls_displayed_cells(book)
 
 
-def _measure_area(sheet_xml: bytes) -> int:
-    """Return the number of cells that calamine allocates: all, up to the farthest value."""
-    columns, row_numbers = {b"A"}, {b"1"}
-    for cell in FILLED_CELL_PATTERN.finditer(sheet_xml):
-        columns.add(cell[1])
-        row_numbers.add(cell[2])
-    last_column_index: int = max(xl_cell_to_rowcol(f"{name.decode()}1")[1] for name in columns)
-    return (last_column_index + 1) * max(map(int, row_numbers))
-
-
-def _read_worksheet(workbook: CalamineWorkbook, name: str) -> Sheet:
+def _read_worksheet(
+    workbook: CalamineWorkbook, name: str, displayed_cells: dict[CellAddress, Cell]
+) -> Sheet:
     sheet = workbook.get_sheet_by_name(name, load_merged_cells=False)
     records = sheet.to_python(skip_empty_area=False, preserve_errors=True)
+    for (sheet_name, row_index, column_index), cell in displayed_cells.items():
+        if sheet_name == name:
+            records[row_index][column_index] = cell
     return Sheet(name=name, rows=_collect_rows(records))
 
 
