@@ -17,8 +17,9 @@ from tests.support.tenant import Tenant
 class Deployment(ExitStack):
     """Starts Redis and the push recorder. Add to `environment` before starting a process."""
 
-    def __init__(self, settings):
+    def __init__(self, settings, *, redis_output=None):
         super().__init__()
+        self.redis_output = redis_output
         self.settings = settings
 
     def __enter__(self):
@@ -29,7 +30,7 @@ class Deployment(ExitStack):
         self.callback(drop_database, database_url)
         self.database = Database(database_url, session_info={"publisher": RecordingPublisher()})
         self.callback(self.database.dispose_engines)
-        self.redis = self.enter_context(RedisServer())
+        self.redis = self.enter_context(RedisServer(output=self.redis_output))
         self.push_recorder = PushRecorder()
         self.environment = {
             "DATABASE_URL": database_url,
@@ -42,11 +43,11 @@ class Deployment(ExitStack):
         }
         return self
 
-    def start_api(self):
-        return self.enter_context(ApiProcess(self.environment))
+    def start_api(self, **options):
+        return self.enter_context(ApiProcess(self.environment, **options))
 
-    def start_worker(self):
-        return self.enter_context(WorkerProcess(self.environment))
+    def start_worker(self, **options):
+        return self.enter_context(WorkerProcess(self.environment, **options))
 
     def create_tenant(self, api_process):
         """Return a new organization whose users send their requests to `api_process`."""

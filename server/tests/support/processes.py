@@ -39,15 +39,22 @@ def is_port_open(port):
 class ChildProcess:
     """A command that runs in a process group of its own, so that its children stop with it."""
 
-    def __init__(self, command, *, environment=None, port=None):
+    def __init__(self, command, *, environment=None, port=None, output=None):
+        """`output` is a file for standard output and standard error."""
         self.command = command
         self.environment = {**os.environ, **(environment or {})}
         self.port = port
+        self.output = output
         self.process = None
 
     def start(self):
         self.process = subprocess.Popen(
-            self.command, cwd=SERVER_DIRECTORY, env=self.environment, start_new_session=True
+            self.command,
+            cwd=SERVER_DIRECTORY,
+            env=self.environment,
+            stdout=self.output,
+            stderr=self.output,
+            start_new_session=True,
         )
         if self.port:
             wait_until(lambda: is_port_open(self.port))
@@ -70,7 +77,7 @@ class ChildProcess:
 
 
 class RedisServer(ChildProcess):
-    def __init__(self):
+    def __init__(self, *, output=None):
         port = find_free_port()
         options = [
             "--bind",
@@ -82,7 +89,7 @@ class RedisServer(ChildProcess):
             "--loglevel",
             "warning",
         ]
-        super().__init__(["redis-server", *options], port=port)
+        super().__init__(["redis-server", *options], port=port, output=output)
         self.url = f"redis://127.0.0.1:{port}/0"
 
     def count_subscribers(self):
@@ -91,14 +98,19 @@ class RedisServer(ChildProcess):
 
 
 class ApiProcess(ChildProcess):
-    def __init__(self, environment):
+    def __init__(self, environment, *, worker_count=1, output=None):
         port = find_free_port()
         command = ["uvicorn", "lotwise.main:create_app", "--factory", "--port", str(port)]
-        super().__init__([sys.executable, "-m", *command], environment=environment, port=port)
+        super().__init__(
+            [sys.executable, "-m", *command, "--workers", str(worker_count)],
+            environment=environment,
+            port=port,
+            output=output,
+        )
         self.url = f"http://127.0.0.1:{port}"
 
 
 class WorkerProcess(ChildProcess):
-    def __init__(self, environment):
+    def __init__(self, environment, *, output=None):
         command = ["celery", "-A", "lotwise.worker", "worker", "--beat", "--concurrency", "2"]
-        super().__init__([sys.executable, "-m", *command], environment=environment)
+        super().__init__([sys.executable, "-m", *command], environment=environment, output=output)
