@@ -20,10 +20,3 @@ export function getServerEnvironment(): ServerEnvironment {
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
   };
 }
-
-/** Replaces the path of `serviceUrl`, which selects the database in PostgreSQL and in Redis. */
-export function replaceDatabase(serviceUrl: string, database: string): string {
-  const url = new URL(serviceUrl);
-  url.pathname = `/${database}`;
-  return url.toString();
-}

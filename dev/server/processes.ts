@@ -30,6 +30,11 @@ export function startServerProcess(command: string, environment: ServerEnvironme
   });
 }
 
+/** Starts a Redis that keeps nothing on disk. */
+export function startRedis(port: number) {
+  return spawn('redis-server', ['--bind', '127.0.0.1', '--port', String(port), '--save', ''], { stdio: 'ignore' });
+}
+
 export function isRunning(childProcess: ChildProcess): boolean {
   return childProcess.exitCode === null && childProcess.signalCode === null;
 }

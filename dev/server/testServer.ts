@@ -6,12 +6,9 @@ import {
   buildRecorderEnvironment,
   WORKER_COMMAND,
 } from './commands';
-import { getServerEnvironment, replaceDatabase } from './environment';
+import { getServerEnvironment } from './environment';
 import { findFreePort, waitUntilHealthy } from './network';
-import { runServerModule, startServerProcess, stopProcess } from './processes';
-
-/** Keeps the tests' queued tasks away from the worker of `npm run dev`. */
-const TEST_REDIS_DATABASE = '1';
+import { runServerModule, startRedis, startServerProcess, stopProcess } from './processes';
 
 export interface Credentials {
   email: string;
@@ -48,27 +45,29 @@ export async function createTestOrganization(apiUrl: string): Promise<TestOrgani
   return (await response.json()) as TestOrganization;
 }
 
-function buildTestEnvironment() {
-  const defaults = getServerEnvironment();
-  const databaseName = `lotwise_test_${randomUUID().replaceAll('-', '')}`;
-  return {
-    ...defaults,
-    DATABASE_URL: replaceDatabase(defaults.DATABASE_URL, databaseName),
-    REDIS_URL: replaceDatabase(defaults.REDIS_URL, TEST_REDIS_DATABASE),
-  };
+function buildDatabaseEnvironment() {
+  const environment = getServerEnvironment();
+  const databaseUrl = new URL(environment.DATABASE_URL);
+  databaseUrl.pathname = `/lotwise_test_${randomUUID().replaceAll('-', '')}`;
+  return { ...environment, DATABASE_URL: databaseUrl.toString() };
 }
 
-/** Starts the real server on a free port and a new database, which `stop` drops. */
+/**
+ * Starts the real server on a free port and a new database, which `stop` drops. It has a Redis of
+ * its own, so that no other worker takes its tasks.
+ */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const [apiPort, smtpPort, pushPort] = await Promise.all([
-    findFreePort(),
-    findFreePort(),
-    findFreePort(),
-  ]);
-  const url = `http://127.0.0.1:${apiPort}`;
-  const environment = { ...buildTestEnvironment(), ...buildRecorderEnvironment(smtpPort, pushPort) };
-  runServerModule(options.hasDemoData ? 'dev.prepare' : 'dev.create_database', environment);
+  const databaseEnvironment = buildDatabaseEnvironment();
+  runServerModule(options.hasDemoData ? 'dev.prepare' : 'dev.create_database', databaseEnvironment);
 
+  const [apiPort, redisPort, smtpPort, pushPort] = await Promise.all([findFreePort(), findFreePort(), findFreePort(), findFreePort()]);
+  const url = `http://127.0.0.1:${apiPort}`;
+  const environment = {
+    ...databaseEnvironment,
+    ...buildRecorderEnvironment(smtpPort, pushPort),
+    REDIS_URL: `redis://127.0.0.1:${redisPort}`,
+  };
+  const redisProcess = startRedis(redisPort);
   const apiProcess = startServerProcess(
     `uvicorn dev.testing_app:create_testing_app --factory --port ${apiPort} --log-level warning`,
     environment,
@@ -82,6 +81,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   async function stop(): Promise<void> {
     await Promise.all([apiProcess, ...backgroundProcesses].map(stopProcess));
+    await stopProcess(redisProcess);
     runServerModule('dev.drop_database', environment);
   }
 

@@ -29,7 +29,7 @@ export const deliveryNotes: typeof english = {
     },
     expected: 'Entregas previstas',
     allOrders: 'Ver pedidos',
-    recordDelivery: 'Toca para registrar su entrega',
+    recordDelivery: 'Registrar su entrega',
     recorded: 'Albaranes registrados',
     empty: {
       title: 'Aún no hay albaranes',
@@ -71,7 +71,7 @@ export const deliveryNotes: typeof english = {
     scanLot: 'Escanear lote y caducidad',
     comment: 'Comentario',
     commentPlaceholder: '¿Qué ha pasado?',
-    saveDiscrepancy: 'Guardar incidencia',
+    saveDiscrepancy: 'Guardar',
     addLot: 'Añadir otro lote',
     lowerQuantityFirst:
       'Baja primero la cantidad a la de este lote. El resto pasará al lote nuevo.',

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Row } from '@/components/layout/Row';
 import type { LineForm } from '@/hooks/deliveryNotes/useLineForm';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { DeliveryNote } from '@/models/deliveryNotes';
 
 interface LineCheckButtonsProps {
@@ -14,6 +15,7 @@ interface LineCheckButtonsProps {
 /** While a discrepancy's comment is being written, the main button saves that discrepancy. */
 export function LineCheckButtons({ lineForm, onChecked }: LineCheckButtonsProps) {
   const { t } = useTranslation('deliveryNotes');
+  const isOnline = useIsOnline();
   const { isReportingDiscrepancy, setIsReportingDiscrepancy, checkLine, isSaving } = lineForm;
 
   if (isReportingDiscrepancy) {
@@ -28,7 +30,8 @@ export function LineCheckButtons({ lineForm, onChecked }: LineCheckButtonsProps)
         <AppButton
           label={t('line.saveDiscrepancy')}
           loading={isSaving}
-          style={styles.wideButton}
+          disabled={!isOnline}
+          style={styles.button}
           onPress={() => checkLine('discrepancy', onChecked)}
         />
       </Row>
@@ -49,6 +52,7 @@ export function LineCheckButtons({ lineForm, onChecked }: LineCheckButtonsProps)
         icon="check"
         label={t('check.ok')}
         loading={isSaving}
+        disabled={!isOnline}
         style={styles.button}
         onPress={() => checkLine('ok', onChecked)}
       />
@@ -58,5 +62,4 @@ export function LineCheckButtons({ lineForm, onChecked }: LineCheckButtonsProps)
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, flexShrink: 1 },
-  wideButton: { flex: 2 },
 });

@@ -39,21 +39,23 @@ export function OpenLineCard({
       </Row>
       <LineWarnings line={line} />
       <LineFields lineForm={lineForm} unit={line.unit} onScan={scanner.open} />
-      <Row justify="space-between" wrap gap="none">
-        <AppButton
-          variant="text"
-          icon="add"
-          label={t('line.addLot')}
-          disabled={lineActions.isPending}
-          onPress={() => lineActions.splitLine(line, {})}
-        />
-        <AppButton
-          variant="text"
-          tone="neutral"
-          label={t('actions.remove')}
-          onPress={() => setIsRemoving(true)}
-        />
-      </Row>
+      {!lineForm.isReportingDiscrepancy && (
+        <Row justify="space-between" wrap gap="none">
+          <AppButton
+            variant="text"
+            icon="add"
+            label={t('line.addLot')}
+            disabled={lineActions.isPending}
+            onPress={() => lineActions.splitLine(line, {})}
+          />
+          <AppButton
+            variant="text"
+            tone="neutral"
+            label={t('actions.remove')}
+            onPress={() => setIsRemoving(true)}
+          />
+        </Row>
+      )}
       <LineCheckButtons lineForm={lineForm} />
       <ConfirmModal
         visible={isRemoving}

@@ -65,7 +65,7 @@ export function ScannedLineSheet({
         </Notice>
       )}
       <LineFields lineForm={lineForm} unit={line.unit} onScan={scanner.resume} />
-      {!hasLotConflict && (
+      {!hasLotConflict && !lineForm.isReportingDiscrepancy && (
         <Row>
           <AppButton
             variant="text"
