@@ -1,5 +1,7 @@
 """Configuration, read from environment variables."""
 
+import re
+from email.utils import parseaddr
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import (
@@ -14,6 +16,7 @@ from pydantic import (
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR"]
+SMTP_URL_PATTERN = re.compile(r"smtps?://([^/?#]+@)?([\w.-]+|\[[0-9a-f:]+\])(:\d{1,5})?/?")
 
 
 def validate_database_url(database_url: str) -> str:
@@ -23,14 +26,18 @@ def validate_database_url(database_url: str) -> str:
 
 
 def validate_smtp_url(smtp_url: SecretStr) -> SecretStr:
-    if not smtp_url.get_secret_value().startswith(("smtp://", "smtps://")):
-        raise ValueError("must start with smtp:// or smtps://")
+    if not SMTP_URL_PATTERN.fullmatch(smtp_url.get_secret_value()):
+        raise ValueError(
+            "must be smtp[s]://[user:password@]host[:port], with the password percent-encoded"
+        )
     return smtp_url
 
 
 def validate_email_from(email_from: str | None, info: ValidationInfo) -> str | None:
     if info.data.get("smtp_url") and not email_from:
         raise ValueError("is required when SMTP_URL is set")
+    if email_from and "@" not in parseaddr(email_from)[1]:
+        raise ValueError("must be an address, such as Lotwise <orders@clinic.example>")
     return email_from
 
 

@@ -20,7 +20,13 @@ def test_missing_variable_stops_start_up_with_its_name(monkeypatch, name):
 
 @pytest.mark.parametrize(
     ("name", "value"),
-    [("DATABASE_URL", "mysql://host/db"), ("SECRET_KEY", "short"), ("SMTP_URL", "mail.example")],
+    [
+        ("DATABASE_URL", "mysql://host/db"),
+        ("SECRET_KEY", "short"),
+        ("SMTP_URL", "mail.example"),
+        ("SMTP_URL", "smtp://user:not/encoded@mail.example"),
+        ("EMAIL_FROM", "Purchasing"),
+    ],
 )
 def test_invalid_variable_is_named_without_its_value(monkeypatch, name, value):
     monkeypatch.setenv(name, value)
