@@ -47,6 +47,18 @@ def test_generated_sku_skips_one_that_a_user_typed(manager):
     assert create_product(manager)["sku"] == "P-00002"
 
 
+def test_generated_sku_skips_one_typed_in_another_center(manager, other_center_manager):
+    create_product(other_center_manager, sku="P-00001")
+
+    assert create_product(manager)["sku"] == "P-00002"
+
+
+def test_generated_sku_ignores_another_organization(manager, other_organization_admin):
+    create_product(other_organization_admin, sku="P-00001")
+
+    assert create_product(manager)["sku"] == "P-00001"
+
+
 def test_sku_conflict_ignores_case_and_names_the_existing_product(manager):
     create_product(manager, name="Gloves", sku="GLV")
 
