@@ -4,8 +4,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import typer
+from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from lotwise.core.error_handlers import convert_validation_issue
 from lotwise.core.errors import ApiError
@@ -23,6 +24,10 @@ def exit_on_error() -> Iterator[None]:
         message = convert_validation_issue({**issue, "loc": ("options", *issue["loc"])}).detail
     except OperationalError as error:
         message = f"the database at DATABASE_URL is unavailable: {error.orig}"
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        message = "the database at DATABASE_URL is not migrated: run `alembic upgrade head`"
     else:
         return
     typer.echo(f"Error: {message}", err=True)

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from typer.testing import CliRunner
 
+from dev.databases import replace_database_name
 from lotwise.cli import app
 from tests.support.api import read_error, read_json
 from tests.support.tenant import PASSWORD
@@ -103,3 +104,11 @@ def test_list_users_shows_the_role_in_each_center(run_command, staff):
 
 def test_list_centers_shows_the_organization(run_command, tenant):
     assert f"{tenant.center_id}\t{tenant.organization_id}" in run_command("list-centers").stdout
+
+
+def test_command_on_an_unmigrated_database_names_the_migration(settings):
+    database_url = replace_database_name(settings.database_url, "postgres")
+
+    result = CliRunner(env={"DATABASE_URL": database_url}).invoke(app, "list-centers")
+
+    assert "alembic upgrade head" in result.stderr
