@@ -1,10 +1,20 @@
 import hashlib
+import json
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
+from pydantic_core import from_json
 
 from lotwise.auth.dependencies import StaffContext
 from lotwise.idempotency.service import IdempotentRequest
+
+
+def normalize_json(body: bytes) -> bytes:
+    """Remove the spacing and key order, which a client may change when it retries."""
+    try:
+        return json.dumps(from_json(body), sort_keys=True).encode()
+    except ValueError:
+        return body
 
 
 async def hash_request(request: Request) -> str:
@@ -12,7 +22,7 @@ async def hash_request(request: Request) -> str:
     if not request.headers.get("content-type", "").startswith(
         ("multipart/form-data", "application/x-www-form-urlencoded")
     ):
-        digest.update(await request.body())
+        digest.update(normalize_json(await request.body()))
         return digest.hexdigest()
 
     # The multipart boundary changes on a retry, so only the values are hashed.

@@ -30,6 +30,16 @@ def test_retry_returns_the_first_response(staff, product):
     assert post_exit_with_key(staff, product, 3).json() == first_response.json()
 
 
+def test_retry_may_order_the_fields_differently(staff, product):
+    record_entry(staff, product, 10)
+    first_response = post_exit_with_key(staff, product, 3)
+
+    body = {"quantity": 3, "product_id": product["id"]}
+    response = staff.post("/movements/exit", body, headers={"Idempotency-Key": "key-1"})
+
+    assert response.json() == first_response.json()
+
+
 def test_same_key_with_another_body_conflicts(staff, product):
     record_entry(staff, product, 10)
     post_exit_with_key(staff, product, 3)
