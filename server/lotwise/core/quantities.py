@@ -1,11 +1,13 @@
 """Exact decimal quantities, as requests accept them and responses show them."""
 
+import re
 from decimal import Decimal
 from typing import Annotated
 
 from pydantic import BeforeValidator, Field, PlainSerializer, WithJsonSchema
 
 MAX_QUANTITY = Decimal("999999999.999")
+NUMBER_PATTERN = re.compile(r"-?[0-9]*[.,]?[0-9]*")
 
 
 def format_quantity(quantity: Decimal) -> str:
@@ -13,8 +15,13 @@ def format_quantity(quantity: Decimal) -> str:
     return f"{quantity.normalize():f}" if quantity else "0"
 
 
-def replace_decimal_comma(value: object) -> object:
-    return value.replace(",", ".") if isinstance(value, str) else value
+def normalize_number_text(value: object) -> object:
+    """Accept a decimal comma, and refuse `Decimal`'s other spellings, such as "1_0" and "1e2"."""
+    if not isinstance(value, str):
+        return value
+    if not NUMBER_PATTERN.fullmatch(value):
+        raise ValueError("must be a decimal number such as 1.5")
+    return value.replace(",", ".")
 
 
 INPUT_SCHEMA = WithJsonSchema(
@@ -34,12 +41,12 @@ Quantity = Annotated[Decimal, PlainSerializer(format_quantity, return_type=str, 
 PositiveQuantity = Annotated[
     Decimal,
     Field(gt=0, le=MAX_QUANTITY, decimal_places=3),
-    BeforeValidator(replace_decimal_comma),
+    BeforeValidator(normalize_number_text),
     INPUT_SCHEMA,
 ]
 NonNegativeQuantity = Annotated[
     Decimal,
     Field(ge=0, le=MAX_QUANTITY, decimal_places=3),
-    BeforeValidator(replace_decimal_comma),
+    BeforeValidator(normalize_number_text),
     INPUT_SCHEMA,
 ]

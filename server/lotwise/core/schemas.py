@@ -1,5 +1,6 @@
 """Base classes and field types for request and response bodies."""
 
+import re
 from datetime import date
 from typing import Annotated
 
@@ -13,6 +14,7 @@ from pydantic import (
 )
 
 MAX_LINE_COUNT = 500
+DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
 
 
 class RequestModel(BaseModel):
@@ -33,9 +35,17 @@ def reject_null_character(text: str) -> str:
     return text
 
 
+def require_iso_date(value: object) -> object:
+    """Refuse the timestamps that Pydantic would read as a date in UTC."""
+    if not isinstance(value, date) and not DATE_PATTERN.fullmatch(str(value)):
+        raise ValueError("must be a date as YYYY-MM-DD")
+    return value
+
+
 # PostgreSQL cannot store or compare a NUL character, so every text input carries this check.
 Storable = AfterValidator(reject_null_character)
 NullAsEmpty = BeforeValidator(lambda value: "" if value is None else value)
+EmptyAsNull = BeforeValidator(lambda value: None if value == "" else value)
 
 Name = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200), Storable
@@ -49,4 +59,6 @@ ScannedCode = Annotated[str, StringConstraints(min_length=1, max_length=1000), S
 # A package without a lot has the empty string.
 Lot = Annotated[ShortText, NullAsEmpty]
 
-CalendarDate = Annotated[date, Field(ge=date(1990, 1, 1), le=date(2199, 12, 31))]
+CalendarDate = Annotated[
+    date, Field(ge=date(1990, 1, 1), le=date(2199, 12, 31)), BeforeValidator(require_iso_date)
+]

@@ -6,7 +6,7 @@ from starlette.convertors import PathConvertor, register_url_convertor
 
 from lotwise.auth.dependencies import ManagerContext, SignedInUser, StaffContext
 from lotwise.core.pagination import Page, Pagination
-from lotwise.core.schemas import LongText, ScannedCode
+from lotwise.core.schemas import EmptyAsNull, LongText, ScannedCode
 from lotwise.idempotency.dependencies import Idempotency
 from lotwise.products import deletion, queries, scanning, service
 from lotwise.products.schemas import (
@@ -45,7 +45,7 @@ def list_products(
     context: StaffContext,
     page: Pagination,
     search: LongText = "",
-    product_filter: Annotated[ProductFilter | None, Query(alias="filter")] = None,
+    product_filter: Annotated[ProductFilter | None, EmptyAsNull, Query(alias="filter")] = None,
     ids: Annotated[list[UUID] | None, Query(max_length=MAX_ID_COUNT)] = None,
 ) -> Page[ProductResponse]:
     return queries.list_products(

@@ -36,7 +36,7 @@ class ExpectedLot(BaseModel):
     """A row of a preview's `allocation`. Its other fields are ignored."""
 
     lot: Lot = ""
-    expiry_date: date | None = None
+    expiry_date: CalendarDate | None = None
     quantity: PositiveQuantity
 
 
@@ -57,7 +57,7 @@ class LotRequest(RequestModel):
 
     product_id: UUID
     lot: Lot = ""
-    expiry_date: date | None = None
+    expiry_date: CalendarDate | None = None
 
 
 class DiscardRequest(LotRequest):

@@ -5,7 +5,13 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from lotwise.core.quantities import PositiveQuantity, Quantity
-from lotwise.core.schemas import MAX_LINE_COUNT, RequestModel, ResponseModel, ShortText
+from lotwise.core.schemas import (
+    MAX_LINE_COUNT,
+    CalendarDate,
+    RequestModel,
+    ResponseModel,
+    ShortText,
+)
 from lotwise.models.transfer import TransferStatus
 from lotwise.products.matching import MatchKind
 
@@ -18,7 +24,7 @@ class TransferLineRequest(RequestModel):
     product_id: UUID
     quantity: PositiveQuantity
     lot: ShortText | None = None
-    expiry_date: date | None = None
+    expiry_date: CalendarDate | None = None
 
 
 class TransferRequest(RequestModel):

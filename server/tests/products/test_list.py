@@ -64,6 +64,12 @@ def test_counts_equal_the_filtered_lists(staff):
     assert counts == {"all": 5, "below_min": 1, "above_max": 1, "expiring": 1}
 
 
+def test_empty_search_and_filter_select_every_product(staff):
+    create_product(staff, name="Gauze")
+
+    assert list_names(staff, search="", filter="") == ["Gauze"]
+
+
 def test_pages_list_each_product_once_in_name_order(staff):
     for name in ["Zinc", "gauze", "Ácido", "gauze"]:
         create_product(staff, name=name)

@@ -53,11 +53,20 @@ def test_quantities_add_up_exactly(staff, product):
     assert record_entry(staff, product, 0.2)["total_quantity"] == "0.3"
 
 
-@pytest.mark.parametrize("quantity", [0, -3, "1,2,3", "0.0001", "NaN", "1e12", True, None, ""])
+@pytest.mark.parametrize(
+    "quantity", [0, -3, "1,2,3", "0.0001", "NaN", "1e12", "1_0", True, None, ""]
+)
 def test_invalid_quantity_is_refused_by_name(staff, product, quantity):
     response = post_entry(staff, product, quantity)
 
     assert (response.status_code, response.json()["params"]) == (422, {"field": "quantity"})
+
+
+@pytest.mark.parametrize("expiry_date", ["2029-02-30", "04/29", 1871942400, "2029-04-27T00:00:00Z"])
+def test_invalid_expiry_date_is_refused_by_name(staff, product, expiry_date):
+    response = post_entry(staff, product, 1, expiry_date=expiry_date)
+
+    assert (response.status_code, response.json()["params"]) == (422, {"field": "expiry_date"})
 
 
 def test_past_expiry_needs_confirmation(staff, product):
