@@ -25,6 +25,7 @@ from lotwise.stock.fefo import (
 from lotwise.stock.history import get_operation
 from lotwise.stock.lots import is_expiring
 from lotwise.stock.posting import StockChange, post_operation
+from lotwise.stock.recalled_lots import require_no_recall
 from lotwise.stock.schemas import (
     AllocatedLot,
     ExitPreviewResponse,
@@ -68,6 +69,8 @@ def allocate_exit(
     if request.lot is not None:
         lot_key = normalize_identifier(request.lot)
         batches = [batch for batch in batches if normalize_identifier(batch.lot) == lot_key]
+        if not batches:
+            require_no_recall(context, [(request.product_id, request.lot)])
     return allocate_fefo(batches, request.quantity)
 
 

@@ -14,7 +14,7 @@ from lotwise.notifications.events import queue_live_event
 from lotwise.notifications.messages import LotRecalledPush
 from lotwise.notifications.push import queue_push
 from lotwise.stock.batches import StockProduct, load_batches
-from lotwise.stock.posting import StockChange, post_operation
+from lotwise.stock.posting import StockChange, build_recalled_lot_error, post_operation
 
 # A product id and a `lot_key`.
 RecallKey = tuple[UUID, str]
@@ -32,6 +32,14 @@ def load_active_recalls(
     return {
         (recall.product_id, recall.lot_key): recall for recall in context.session.exec(statement)
     }
+
+
+def require_no_recall(context: CenterContext, lots: Collection[tuple[UUID, str]]) -> None:
+    """Refuse the first of `lots`, each a product id and a lot, that is recalled."""
+    recalls = load_active_recalls(context, {product_id for product_id, _ in lots})
+    for product_id, lot in lots:
+        if recall := recalls.get(build_recall_key(product_id, lot)):
+            raise build_recalled_lot_error(product_id, recall.lot)
 
 
 def open_recall(

@@ -12,8 +12,7 @@ from lotwise.core.statements import insert_rows, match_any_id
 from lotwise.models.base import generate_id
 from lotwise.models.stock_count import StockCountLine, StockCountProduct
 from lotwise.stock.batches import LotKey, lock_products
-from lotwise.stock.posting import build_recalled_lot_error
-from lotwise.stock.recalled_lots import build_recall_key, load_active_recalls
+from lotwise.stock.recalled_lots import require_no_recall
 from lotwise.stock_counts.queries import load_lot_quantities
 from lotwise.stock_counts.schemas import CountLinesRequest, StockCountResponse
 from lotwise.stock_counts.service import lock_open_count, publish_count
@@ -34,7 +33,10 @@ def record_lines(
     lock_open_count(context, count_id, shared=True)
     lock_products(context, product_ids)
     require_products_in_count(context, count_id, product_ids)
-    reject_recalled_lots(context, [key for key, quantity in counted_quantities.items() if quantity])
+    # Tells whoever holds the package now, since posting would refuse it later.
+    require_no_recall(
+        context, [(line.product_id, line.lot) for line in request.lines if line.counted_quantity]
+    )
     delete_lines(context, count_id, counted_quantities)
 
     recorded_quantities = load_lot_quantities(context, product_ids)
@@ -67,14 +69,6 @@ def require_products_in_count(
         raise InvalidInputError(
             "product_not_in_count", "This product is not in the count", product_id=min(missing_ids)
         )
-
-
-def reject_recalled_lots(context: CenterContext, keys: list[LotKey]) -> None:
-    """Tell whoever holds the package now, since posting would refuse it later."""
-    recalls = load_active_recalls(context, {key.product_id for key in keys})
-    for key in keys:
-        if build_recall_key(key.product_id, key.lot) in recalls:
-            raise build_recalled_lot_error(key.product_id, key.lot)
 
 
 def delete_lines(context: CenterContext, count_id: UUID, keys: Collection[LotKey]) -> None:

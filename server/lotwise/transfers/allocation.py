@@ -5,11 +5,11 @@ from dataclasses import replace
 from uuid import UUID
 
 from lotwise.auth.context import CenterContext
-from lotwise.core.errors import ConflictError, InvalidInputError
+from lotwise.core.errors import InvalidInputError
 from lotwise.core.text import normalize_identifier
 from lotwise.stock.batches import StockProduct, load_batches
 from lotwise.stock.fefo import AvailableBatch, BatchAllocation, allocate_fefo, is_expired
-from lotwise.stock.recalled_lots import build_recall_key, load_active_recalls
+from lotwise.stock.recalled_lots import require_no_recall
 from lotwise.transfers.schemas import TransferLineRequest
 
 
@@ -19,7 +19,8 @@ def allocate_lines(
     lines: Sequence[TransferLineRequest],
 ) -> list[BatchAllocation]:
     """Allocate `lines` from the in-date batches of the locked `products`."""
-    reject_recalled_lines(context, lines)
+    # A recalled lot has no stock, but "Only 0 available" would hide the reason.
+    require_no_recall(context, [(line.product_id, line.lot) for line in lines if line.lot])
     batches: dict[UUID, dict[UUID, AvailableBatch]] = {product_id: {} for product_id in products}
     for batch in load_batches(context, products):
         if not is_expired(batch.expiry_date, context.today):
@@ -52,16 +53,3 @@ def is_eligible(batch: AvailableBatch, line: TransferLineRequest) -> bool:
     if "expiry_date" in line.model_fields_set and batch.expiry_date != line.expiry_date:
         return False
     return normalize_identifier(batch.lot) == normalize_identifier(line.lot)
-
-
-def reject_recalled_lines(context: CenterContext, lines: Sequence[TransferLineRequest]) -> None:
-    """A recalled lot has no stock, but "Only 0 available" would hide the reason."""
-    recalls = load_active_recalls(context, [line.product_id for line in lines])
-    for line in lines:
-        if line.lot and (recall := recalls.get(build_recall_key(line.product_id, line.lot))):
-            raise ConflictError(
-                "lot_recalled",
-                f"Lot {recall.lot} is recalled",
-                lot=recall.lot,
-                product_id=recall.product_id,
-            )

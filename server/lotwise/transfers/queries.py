@@ -53,15 +53,17 @@ SELECT_TRANSFERS = (
 )
 
 
-def list_destinations(context: CenterContext) -> list[TransferDestinationResponse]:
+def list_destinations(
+    context: CenterContext, page: PageRequest
+) -> Page[TransferDestinationResponse]:
     """Return the organization's other centers, whether or not the user belongs to them."""
-    statement = (
-        select(col(Center.id), col(Center.name))
-        .where(col(Center.id) != context.center.id)
-        .order_by(col(Center.name))
-    )
-    rows = context.session.connection().execute(statement)
-    return [TransferDestinationResponse.model_validate(row) for row in rows]
+    sort_key = (col(Center.name), col(Center.id))
+    statement = select(*sort_key).where(col(Center.id) != context.center.id).order_by(*sort_key)
+    if cursor := page.decode_cursor(tuple[str, UUID]):
+        statement = statement.where(tuple_(*sort_key) > cursor)
+    rows = context.session.connection().execute(statement.limit(page.fetch_count))
+    centers = [TransferDestinationResponse.model_validate(row) for row in rows]
+    return page.build_page(centers, lambda center: (center.name, center.id))
 
 
 def list_transfers(
@@ -98,13 +100,13 @@ def get_transfer(context: CenterContext, transfer_id: UUID) -> TransferResponse:
     is_in_transit = summary.status == "in_transit"
     if summary.direction == "incoming" and is_in_transit:
         matches = find_matches(context.session, get_sent_products(lines).values())
-    recalled_lot_keys = load_recalled_lot_keys(context, transfer_id, matches)
+    recalled_line_ids = find_recalled_line_ids(context, transfer_id, lines, matches)
     return TransferResponse(
         **dict(summary),
         lines=[
             TransferLineResponse(
                 **line.model_dump(),
-                is_recalled=line.lot_key in recalled_lot_keys
+                is_recalled=line.id in recalled_line_ids
                 or (is_in_transit and line.recall_group_id is not None),
                 match=build_best_match(matches.get(line.product_id, [])),
             )
@@ -113,14 +115,32 @@ def get_transfer(context: CenterContext, transfer_id: UUID) -> TransferResponse:
     )
 
 
-def load_recalled_lot_keys(
-    context: CenterContext, transfer_id: UUID, matches: dict[UUID, list[ProductMatch]]
-) -> set[str]:
-    """Return the lots that this center has recalled, of the products that the transfer concerns."""
-    statement = select(col(Movement.product_id)).where(col(Movement.transfer_id) == transfer_id)
-    product_ids = set(context.session.connection().scalars(statement))
-    product_ids |= {match.product.id for group in matches.values() for match in group}
-    return {lot_key for _, lot_key in load_active_recalls(context, product_ids)}
+def find_recalled_line_ids(
+    context: CenterContext,
+    transfer_id: UUID,
+    lines: list[TransferLine],
+    matches: dict[UUID, list[ProductMatch]],
+) -> set[UUID]:
+    """Return the lines whose lot this center has recalled.
+
+    A line does not store the product that received it, so any product that did counts.
+    """
+    statement = select(col(Movement.product_id)).where(
+        col(Movement.transfer_id) == transfer_id, col(Movement.reason) == "transfer_received"
+    )
+    received_ids = set(context.session.connection().scalars(statement))
+    product_ids = {
+        line.id: {line.product_id, *received_ids}
+        | {match.product.id for match in matches.get(line.product_id, [])}
+        for line in lines
+    }
+    recalls = load_active_recalls(context, set().union(*product_ids.values()))
+    return {
+        line.id
+        for line in lines
+        for product_id, lot_key in recalls
+        if lot_key == line.lot_key and product_id in product_ids[line.id]
+    }
 
 
 def build_summary(context: CenterContext, row: Row[*tuple[Any, ...]]) -> TransferSummaryResponse:

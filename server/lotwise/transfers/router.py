@@ -30,8 +30,10 @@ def list_transfers(
 
 
 @router.get("/destinations")
-def list_transfer_destinations(context: StaffContext) -> Page[TransferDestinationResponse]:
-    return Page(items=queries.list_destinations(context), next_cursor=None)
+def list_transfer_destinations(
+    context: StaffContext, page: Pagination
+) -> Page[TransferDestinationResponse]:
+    return queries.list_destinations(context, page)
 
 
 @router.post("", status_code=201)

@@ -5,6 +5,7 @@ from lotwise.models.user import User
 from tests.support.api import (
     create_product,
     get_lot_quantities,
+    post_exit,
     read_error,
     read_json,
     record_entry,
@@ -66,6 +67,14 @@ def test_entry_of_a_recalled_lot_is_refused_in_a_center_that_never_had_it(pair):
     body = {"product_id": pair.northgate_product["id"], "quantity": 1, "lot": "l1"}
 
     assert read_error(pair.northgate.post("/movements/entry", body)) == (409, "lot_recalled")
+
+
+def test_exit_of_a_recalled_lot_names_the_recall(pair):
+    recall_lot(pair.riverside, pair.riverside_product, "L1")
+
+    response = post_exit(pair.riverside, pair.riverside_product, 1, lot="L1")
+
+    assert read_error(response) == (409, "lot_recalled")
 
 
 def test_scan_reports_a_recalled_lot(pair, staff):

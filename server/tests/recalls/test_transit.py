@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.api import get_lot_quantities, read_error, read_json, record_entry
+from tests.support.api import (
+    create_product,
+    get_lot_quantities,
+    read_error,
+    read_json,
+    record_entry,
+)
 from tests.support.centers import (
     post_cancellation,
     post_confirmation,
@@ -63,6 +69,20 @@ def test_receiver_is_warned_of_its_own_recall(tenant, pair, transfer):
     recall_lot(receiver, pair.northgate_product, "L1")
 
     assert read_json(receiver.get(f"/transfers/{transfer['id']}"))["lines"][0]["is_recalled"]
+
+
+def test_recall_does_not_mark_another_product_with_the_same_lot(pair):
+    products = [pair.riverside_product, create_product(pair.riverside, name="Gloves")]
+    for product in products:
+        record_entry(pair.riverside, product, 1, lot="L1")
+    lines = [{"product_id": product["id"], "quantity": 1} for product in products]
+    body = {"destination_center_id": str(pair.northgate.center_id), "lines": lines}
+    transfer = read_json(pair.riverside.post("/transfers", body))
+
+    recall_lot(pair.riverside, pair.riverside_product, "L1")
+
+    transfer = read_json(pair.northgate.get(f"/transfers/{transfer['id']}"))
+    assert [line["is_recalled"] for line in transfer["lines"]] == [True, False]
 
 
 def test_confirmation_reports_a_line_that_it_withdrew(pair, transfer):

@@ -83,3 +83,13 @@ def test_destinations_are_the_organizations_other_centers(pair, manager):
     assert manager.list_items("/transfers/destinations") == [
         {"id": str(pair.northgate.center_id), "name": "Northgate Medical"}
     ]
+
+
+def test_destinations_are_paginated(tenant, manager):
+    for name in ["Bayview", "Alder"]:
+        tenant.create_center(name)
+
+    cursor = read_json(manager.get("/transfers/destinations", limit=1))["next_cursor"]
+
+    (center,) = manager.list_items("/transfers/destinations", cursor=cursor)
+    assert center["name"] == "Bayview"
