@@ -15,7 +15,7 @@ from python_calamine import (
     SheetTypeEnum,
     SheetVisibleEnum,
 )
-from xlrd import XLRDError
+from xlrd.biffh import XLRDError
 
 from lotwise.spreadsheets.parsing import limits
 from lotwise.spreadsheets.parsing.cells import Cell, convert_cell
