@@ -5,9 +5,6 @@ from datetime import timedelta
 from random import Random
 from uuid import UUID
 
-from lotwise.products.schemas import ProductCreateRequest
-from lotwise.products.service import create_product
-
 from dev.demo.catalog import SUPPLIERS, CatalogRow, read_catalog
 from dev.demo.history import HISTORY_DAYS, SimulatedEntry, simulate_history
 from dev.demo.organization import Demo, get_email
@@ -16,6 +13,8 @@ from lotwise.auth.users import get_user_by_email
 from lotwise.core.clock import get_start_of_day, get_utc_now
 from lotwise.core.text import normalize_search_text
 from lotwise.models.supplier import Supplier
+from lotwise.products.schemas import ProductCreateRequest
+from lotwise.products.service import create_product
 from lotwise.stock.batches import load_batches
 from lotwise.stock.fefo import allocate_fefo
 from lotwise.stock.posting import NewBatch, StockChange, post_operation
