@@ -1,6 +1,7 @@
 import { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addProduct } from '@dev/fakeApi/records/products';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
+import { pressButtons } from '@dev/testing/pressButtons';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -79,11 +80,50 @@ it('explains a push of a center that the user does not belong to', async () => {
   expect(screen.getByText(/a center you do not have access to/)).toBeOnTheScreen();
 });
 
-it('asks before a center switch would close a form with changes', async () => {
-  const { user } = await renderApp({ api, device, route: 'ProductEditor' });
-  await user.type(screen.getByLabelText('Name'), 'Gauze');
+describe('a push of another center while a form has changes', () => {
+  async function tapOverForm() {
+    const { user } = await renderApp({ api, device, route: 'ProductEditor' });
+    await user.paste(screen.getByLabelText('Name'), 'Gauze');
+    await tapPush(createProductPush(1));
+    return user;
+  }
 
-  await tapPush(createProductPush(1));
+  it('keeps the form on Keep editing', async () => {
+    await pressButtons(await tapOverForm(), 'Keep editing');
 
-  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gauze');
+  });
+
+  it('opens its product on Leave', async () => {
+    await pressButtons(await tapOverForm(), 'Leave');
+
+    expect(await screen.findByRole('heading', { name: 'Saline' })).toBeOnTheScreen();
+  });
+});
+
+describe('a push while a sheet is open', () => {
+  async function tapOverSheet(centerIndex) {
+    const { user } = await renderApp({ api, device, route: 'Settings' });
+    await user.press(screen.getByText('Language'));
+    await tapPush(createProductPush(centerIndex));
+    return user;
+  }
+
+  it('asks before switching center', async () => {
+    await tapOverSheet(1);
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  it('hides the sheet, which would cover the opened screen', async () => {
+    await tapOverSheet(0);
+
+    expect(screen.queryByText('Español', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the sheet again after Back', async () => {
+    await pressButtons(await tapOverSheet(0), 'Back');
+
+    expect(screen.getByText('Español')).toBeOnTheScreen();
+  });
 });

@@ -1,8 +1,10 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasOpenForm } from '@/components/dialogs/openForms';
 import { showToast } from '@/components/dialogs/toast';
+import { UnsavedChangesModal } from '@/components/dialogs/UnsavedChangesModal';
 import { useCenters } from '@/hooks/session/useCenters';
 import { useDevice } from '@/services/dependencies';
 import type { PushData } from '@/services/device/types';
@@ -17,45 +19,52 @@ function openPushScreen(data: PushData) {
   navigationRef.dispatch(StackActions.push(name, params));
 }
 
-function hasOpenScreens(): boolean {
-  return (navigationRef.getRootState()?.routes.length ?? 0) > 1;
-}
-
-/** Returns false if a form with unsaved changes stayed open to ask the user. */
-function closeOpenScreens(): boolean {
-  if (hasOpenScreens()) navigationRef.dispatch(StackActions.popToTop());
-  return !hasOpenScreens();
-}
-
-/** Opens the screen of a tapped push, in its center. It stays mounted across a center switch. */
+/**
+ * Opens the screen of a tapped push, in its center. It stays mounted across a center switch, and
+ * asks before a switch that would close a form.
+ */
 export function PushTapHandler() {
   const { t } = useTranslation('alerts');
   const { push } = useDevice();
   const dispatch = useAppDispatch();
   const centers = useCenters();
   const activeCenterId = useAppSelector((state) => selectActiveCenter(state)?.id);
-  const pendingTap = useRef<PushData | null>(null);
+  const [unconfirmedTap, setUnconfirmedTap] = useState<PushData | null>(null);
+  const tapAwaitingCenter = useRef<PushData | null>(null);
+
+  function switchCenter(data: PushData) {
+    setUnconfirmedTap(null);
+    tapAwaitingCenter.current = data;
+    dispatch(centerSelected(String(data.center_id)));
+  }
 
   const handleTap = useEffectEvent((data: PushData) => {
-    const center = centers.find(({ id }) => id === data.center_id);
-    if (!center) {
+    if (!centers.some(({ id }) => id === data.center_id)) {
       showToast({ message: t('push.unknownCenter'), tone: 'info' });
-    } else if (center.id === activeCenterId) {
+    } else if (data.center_id === activeCenterId) {
       openPushScreen(data);
-    } else if (closeOpenScreens()) {
-      pendingTap.current = data;
-      dispatch(centerSelected(center.id));
+    } else if (hasOpenForm()) {
+      setUnconfirmedTap(data);
+    } else {
+      switchCenter(data);
     }
   });
 
   useEffect(() => push.subscribeToTaps(handleTap), [push]);
 
   useEffect(() => {
-    const data = pendingTap.current;
+    const data = tapAwaitingCenter.current;
     if (!data || data.center_id !== activeCenterId) return;
-    pendingTap.current = null;
+    tapAwaitingCenter.current = null;
     openPushScreen(data);
   }, [activeCenterId]);
 
-  return null;
+  return (
+    unconfirmedTap && (
+      <UnsavedChangesModal
+        onLeave={() => switchCenter(unconfirmedTap)}
+        onStay={() => setUnconfirmedTap(null)}
+      />
+    )
+  );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
+import { FocusScrollView } from '@/components/layout/FocusScrollView';
 import { useBottomInset } from '@/components/layout/useBottomInset';
 import { sizes, spacing } from '@/styles/tokens';
 
@@ -71,7 +72,7 @@ export function RecordList<Item>({
       refreshControl={refreshControl}
       onEndReached={query.error ? undefined : loadNextPage}
       windowSize={7}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={(scrollProps) => <FocusScrollView {...scrollProps} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { FocusScrollView } from '@/components/layout/FocusScrollView';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
@@ -23,10 +24,11 @@ interface BottomSheetProps {
   scrollable?: boolean;
   /** Takes the screen's height, so that a changing list does not resize the sheet. */
   fullHeight?: boolean;
+  /** Leaves the camera behind the sheet undimmed. */
+  overCamera?: boolean;
   children: ReactNode;
 }
 
-/** Render a dialog that opens over a sheet among the sheet's children, as iOS requires. */
 export function BottomSheet({
   visible = true,
   title,
@@ -35,6 +37,7 @@ export function BottomSheet({
   footer,
   scrollable = true,
   fullHeight,
+  overCamera,
   children,
 }: BottomSheetProps) {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ export function BottomSheet({
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   if (!visible) return null;
   return (
-    <Overlay justify="flex-end" onClose={onClose}>
+    <Overlay justify="flex-end" hasClearScrim={overCamera} onClose={onClose}>
       <View style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom }]}>
         <Row gap="xs" align="flex-start" style={styles.header}>
           <Stack gap="none" fill style={styles.titles}>
@@ -58,13 +61,9 @@ export function BottomSheet({
           <IconButton icon="close" color="secondary" label={t('actions.close')} onPress={onClose} />
         </Row>
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <FocusScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FocusScrollView>
         ) : (
           children
         )}

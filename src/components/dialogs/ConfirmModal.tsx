@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
+import { FocusScrollView } from '@/components/layout/FocusScrollView';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { createStyles, type Tone } from '@/styles/theme';
@@ -41,17 +41,13 @@ export function ConfirmModal({
   return (
     <Overlay justify="center" onClose={onCancel}>
       <Stack gap="xl" style={styles.dialog}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FocusScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <AppText variant="title" role="heading">
             {title}
           </AppText>
           {message ? <AppText color="secondary">{message}</AppText> : null}
           {children}
-        </ScrollView>
+        </FocusScrollView>
         <Stack gap="sm">
           <AppButton label={confirmLabel} tone={tone} loading={loading} onPress={onConfirm} />
           <AppButton

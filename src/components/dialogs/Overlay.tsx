@@ -1,50 +1,45 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
+import { ModalWindow } from './ModalWindow';
 import { ToastHost } from './toast';
 
 interface OverlayProps {
   justify: ViewStyle['justifyContent'];
+  /** Leaves what is behind the overlay undimmed. */
+  hasClearScrim?: boolean;
   /** Called for a tap on the scrim and for Android's back button. */
   onClose: () => void;
   children: ReactNode;
 }
 
-/**
- * The modal window behind sheets and dialogs. It has no native animation, because iOS refuses to
- * present a modal while another is animating out, as when a menu item opens a confirmation.
- */
-export function Overlay({ justify, onClose, children }: OverlayProps) {
+/** The scrim behind a sheet or a dialog. It keeps `children` above the keyboard. */
+export function Overlay({ justify, hasClearScrim, onClose, children }: OverlayProps) {
   const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + spacing.lg;
+  const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={onClose}
-    >
+    <ModalWindow onClose={onClose}>
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
+        style={[StyleSheet.absoluteFill, !hasClearScrim && styles.scrim]}
       />
       <KeyboardAvoidingView
         behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[styles.content, { justifyContent: justify, paddingTop }]}
+        // The keyboard may cover the padding that `children` keep for the bottom inset.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.content, { justifyContent: justify, paddingTop: insets.top + spacing.lg }]}
       >
         {children}
       </KeyboardAvoidingView>
       <ToastHost position="top" />
-    </Modal>
+    </ModalWindow>
   );
 }
 

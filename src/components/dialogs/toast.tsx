@@ -1,5 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useCallback, useId, useSyncExternalStore } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppPressable } from '@/components/buttons/AppPressable';
@@ -21,10 +22,12 @@ const TONE_ICONS = {
   info: { name: 'info', color: 'toastAction' },
 } as const;
 
+/** While the keyboard is open, the toast is at the top, where the keyboard cannot cover it. */
 export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const hostId = useId();
   const subscribe = useCallback(
     (listener: () => void) => subscribeHost(hostId, listener),
@@ -36,7 +39,7 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
   const { message, tone = 'success', action } = toast;
   const icon = TONE_ICONS[tone];
   const offset =
-    position === 'top'
+    position === 'top' || isKeyboardVisible
       ? { top: insets.top + spacing.sm }
       : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (

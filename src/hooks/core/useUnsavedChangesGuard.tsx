@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useOpenFormRegistration } from '@/components/dialogs/openForms';
 import { UnsavedChangesModal } from '@/components/dialogs/UnsavedChangesModal';
 
 /** Asks before a screen with unsaved changes is closed, by Android's back button too. */
@@ -8,6 +9,7 @@ export function useUnsavedChangesGuard(hasChanges: boolean) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeavingAllowed = useRef(false);
+  useOpenFormRegistration(hasChanges);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (isLeavingAllowed.current) navigation.dispatch(action);
