@@ -14,3 +14,7 @@ export type DraftsBySupplier = Schemas['DraftsBySupplierResponse'];
 
 /** The facts about a product that both a suggestion and an order line carry. */
 export type ProductSupply = Omit<OrderSuggestion, 'quantity' | 'draft_quantity'>;
+
+export function findPendingNote({ delivery_notes: notes }: OrderDetail) {
+  return notes.find((note) => note.status === 'pending');
+}

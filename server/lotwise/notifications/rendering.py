@@ -23,11 +23,11 @@ TEMPLATES = {
         "below_min_summary": ("Below minimum", "{product_count} products fell below their minimum"),
         "expiry_digest_one": (
             "Expiring soon",
-            "1 product has a batch that is expired or expires within {day_count} days",
+            "1 product has stock that has expired or expires within {day_count} days",
         ),
         "expiry_digest": (
             "Expiring soon",
-            "{product_count} products have batches that are expired or expire within "
+            "{product_count} products have stock that has expired or expires within "
             "{day_count} days",
         ),
         "note_ready": (
@@ -45,13 +45,13 @@ TEMPLATES = {
             "Bajo mínimo",
             "{product_name}: {total_quantity} en stock, mínimo {min_level}",
         ),
-        "below_min_summary": ("Bajo mínimo", "{product_count} productos han bajado de su mínimo"),
+        "below_min_summary": ("Bajo mínimo", "{product_count} productos se han quedado bajo mínimo"),
         "expiry_digest_one": (
-            "Caducidad próxima",
+            "Caduca pronto",
             "1 producto tiene un lote caducado o que caduca en {day_count} días o menos",
         ),
         "expiry_digest": (
-            "Caducidad próxima",
+            "Caduca pronto",
             "{product_count} productos tienen lotes caducados o que caducan en "
             "{day_count} días o menos",
         ),

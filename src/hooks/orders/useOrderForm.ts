@@ -19,12 +19,19 @@ import { orderSchema, type OrderValues, toOrderBody, toOrderValues } from './ord
 /** The step that follows a successful save. */
 export type SaveIntent = 'close' | 'send';
 
+interface SaveRequest {
+  values: OrderValues;
+  intent: SaveIntent;
+  /** The serialized fields as they were typed, to detect edits made before the response. */
+  snapshot: string;
+}
+
 /** Edits the draft `initialOrder`, or creates one if it is undefined. */
 export function useOrderForm(
   initialOrder: OrderDetail | undefined,
   onSaved: (order: OrderDetail, intent: SaveIntent) => void,
 ) {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'documents']);
   const [createOrder] = useCreateOrderMutation();
   const [updateOrder] = useUpdateOrderMutation();
   const form = useForm<OrderValues>({
@@ -37,7 +44,7 @@ export function useOrderForm(
   const [orderId, updatedAt] = useWatch({ control, name: ['orderId', 'updatedAt'] });
   const { data: order } = useGetOrderQuery(orderId || skipToken);
 
-  const write = useWrite<{ values: OrderValues; intent: SaveIntent }, OrderDetail>({
+  const write = useWrite<SaveRequest, OrderDetail>({
     send({ values }, idempotencyKey) {
       const body = toOrderBody(values);
       return values.orderId
@@ -47,7 +54,8 @@ export function useOrderForm(
           }).unwrap()
         : createOrder({ body, idempotencyKey }).unwrap();
     },
-    onSuccess(saved, { intent }) {
+    onSuccess(saved, { intent, snapshot }) {
+      if (takeSnapshot() !== snapshot) return keepLaterEdits(saved);
       reset(toOrderValues(saved));
       onSaved(saved, intent);
     },
@@ -59,17 +67,33 @@ export function useOrderForm(
     if (newerOrder && !isDirty) reset(toOrderValues(newerOrder));
   }, [newerOrder, isDirty, reset]);
 
+  function takeSnapshot(): string {
+    return JSON.stringify(toOrderBody(form.getValues()));
+  }
+
+  /** Makes `saved` the version that the form edits, and leaves the fields as they are. */
+  function keepLaterEdits(saved: OrderDetail) {
+    const savedValues = toOrderValues(saved);
+    const { supplierId, lines } = form.getValues();
+    reset(savedValues);
+    reset({ ...savedValues, supplierId, lines }, { keepDefaultValues: true });
+    showToast({ message: t('editor.hasLaterEdits', { number: saved.number }), tone: 'info' });
+  }
+
   /** The invalid field may be scrolled out of view. */
   function reportFirstError(errors: FieldErrors<OrderValues>) {
     const line = form.getValues('lines').find((_line, index) => errors.lines?.[index]);
-    const lineMessage = t('editor.invalidQuantity', { name: line?.product.product_name });
+    const lineMessage = t('documents:invalidQuantity', { name: line?.product.product_name });
     showToast({ message: errors.supplierId?.message ?? lineMessage, tone: 'error' });
   }
 
   function save(intent: SaveIntent) {
     if (order && !isDirty) return onSaved(order, intent);
     setLastIntent(intent);
-    return form.handleSubmit((values) => write.submit({ values, intent }), reportFirstError)();
+    return form.handleSubmit(
+      (values) => write.submit({ values, intent, snapshot: takeSnapshot() }),
+      reportFirstError,
+    )();
   }
 
   return {
@@ -83,8 +107,8 @@ export function useOrderForm(
     conflict:
       newerOrder && isDirty
         ? {
-            loadTheirs: () => reset(toOrderValues(newerOrder)),
-            keepMine: () => form.setValue('updatedAt', newerOrder.updated_at),
+            loadNewVersion: () => reset(toOrderValues(newerOrder)),
+            keepLocalVersion: () => form.setValue('updatedAt', newerOrder.updated_at),
           }
         : null,
   };

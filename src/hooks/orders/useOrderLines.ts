@@ -21,6 +21,16 @@ export function useOrderLines({ control, getValues, setValue }: UseFormReturn<Or
     isMarkedLine(line, supplierId) ? [index] : [],
   );
 
+  /** Fills an empty supplier field if `suggestions` prefer only one supplier. */
+  function fillSupplier(suggestions: OrderSuggestion[]) {
+    const [preferredId, ...otherIds] = new Set(
+      suggestions.flatMap((suggestion) => suggestion.preferred_supplier_id ?? []),
+    );
+    if (preferredId && otherIds.length === 0 && !getValues('supplierId')) {
+      setValue('supplierId', preferredId, { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
   /** Appends the products that have no line yet, or else shows `nothingNewMessage`. */
   function appendNewLines(suggestions: OrderSuggestion[], nothingNewMessage: string) {
     const productIds = new Set(getValues('lines').map((line) => line.product.product_id));
@@ -33,6 +43,7 @@ export function useOrderLines({ control, getValues, setValue }: UseFormReturn<Or
       showToast({ message: t('errors.order_full', { limit: MAX_LINE_COUNT }), tone: 'info' });
     }
     append(newLines.slice(0, freeLineCount), { shouldFocus: false });
+    fillSupplier(suggestions);
   }
 
   async function suggestLines() {
@@ -45,12 +56,6 @@ export function useOrderLines({ control, getValues, setValue }: UseFormReturn<Or
     const { data: suggestion, error } = await fetchProductSuggestion(productId);
     if (error || !suggestion) return showToast({ message: translateError(error), tone: 'error' });
     appendNewLines([suggestion], t('editor.alreadyAdded', { name: suggestion.product_name }));
-    if (!getValues('supplierId') && suggestion.preferred_supplier_id) {
-      setValue('supplierId', suggestion.preferred_supplier_id, {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
-    }
   }
 
   return {

@@ -21,7 +21,7 @@ export function useTransferForm(
   defaultValues: TransferValues,
   onSent: (transfer: Transfer) => void,
 ) {
-  const { t } = useTranslation('transfers');
+  const { t } = useTranslation('documents');
   const [sendTransfer] = useSendTransferMutation();
   const form = useForm<TransferValues>({ resolver: yupResolver(transferSchema), defaultValues });
   const { fields: lines, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
@@ -41,7 +41,7 @@ export function useTransferForm(
   /** The invalid field may be scrolled out of view. */
   function reportFirstError(errors: FieldErrors<TransferValues>) {
     const line = lines.find((_line, index) => errors.lines?.[index]);
-    const lineMessage = t('form.invalidQuantity', { name: line?.product.name });
+    const lineMessage = t('invalidQuantity', { name: line?.product.name });
     showToast({ message: errors.destinationCenterId?.message ?? lineMessage, tone: 'error' });
   }
 

@@ -1,5 +1,5 @@
 export const recalls = {
-  offline: 'Connection needed',
+  offline: 'Connection needed to trace or recall a lot',
   statuses: {
     recalled: 'Recalled',
     lifted: 'Lifted',

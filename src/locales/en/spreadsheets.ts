@@ -56,6 +56,7 @@ export const spreadsheets = {
     decimal_separator: 'How much is {{value}}?',
     location: 'It is in row {{row}}, column {{column}}. Your answer applies to the whole file.',
     answerNeeded: 'Choose an answer to continue',
+    dateFormat: 'D MMMM YYYY',
     answers: {
       day_first: 'The day comes first',
       month_first: 'The month comes first',
@@ -81,6 +82,7 @@ export const spreadsheets = {
   preview: {
     unsaved: 'Nothing saved yet',
     noErrors: 'No errors',
+    changes: 'What will be imported',
     invalidRows_one: '{{count}} row with errors',
     invalidRows_other: '{{count, number}} rows with errors',
     expiredLots_one: '{{count}} lot has expired. It is imported and marked as expired.',
@@ -116,7 +118,6 @@ export const spreadsheets = {
     dates: 'Dates',
     start_date: 'From',
     end_date: 'To',
-    datePlaceholder: 'DD/MM/YYYY',
     invalidDates: 'Enter two dates, the earlier one first',
     stock: {
       title: 'Stock by batch',

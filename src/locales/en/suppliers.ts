@@ -3,6 +3,7 @@ export const suppliers = {
   sharedHint: 'Shared by all your centers',
   search: 'Name, tax ID or email',
   add: 'Add supplier',
+  addEmail: 'Add email address',
   new: 'New supplier',
   edit: 'Edit supplier',
   editNamed: 'Edit {{name}}',

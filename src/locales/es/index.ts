@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { common } from './common';
 import { deliveryNotes } from './deliveryNotes';
+import { documents } from './documents';
 import { forecasts } from './forecasts';
 import { home } from './home';
 import { movements } from './movements';
@@ -19,6 +20,7 @@ export const es = {
   common,
   alerts,
   deliveryNotes,
+  documents,
   forecasts,
   home,
   movements,

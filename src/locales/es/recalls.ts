@@ -1,7 +1,7 @@
 import type { recalls as english } from '../en/recalls';
 
 export const recalls: typeof english = {
-  offline: 'Se necesita conexión',
+  offline: 'Se necesita conexión para seguir o retirar un lote',
   statuses: {
     recalled: 'Retirado',
     lifted: 'Anulada',
@@ -30,7 +30,7 @@ export const recalls: typeof english = {
   form: {
     title: 'Retirar el lote {{lot}}',
     consequence:
-      'El lote sale del stock y se rechaza en escaneos, entregas y traspasos. Se avisa a los responsables.',
+      'El lote saldrá del stock y ya no se podrá escanear, recibir ni traspasar. Se avisará a los responsables.',
     covered: 'Se retirará',
     proposed: '¿Es el mismo producto? Márcalo',
     comment: 'Motivo',
@@ -39,25 +39,25 @@ export const recalls: typeof english = {
     done: 'Lote {{lot}} retirado',
   },
   uncovered: {
-    title: 'Sin cubrir',
+    title: 'Queda fuera',
     not_member: 'No tienes acceso a este centro. Consulta a su responsable.',
     not_manager: 'No gestionas este centro. Avisa a su responsable.',
     no_match: 'No tiene ningún producto que coincida.',
-    proposed_match: 'Puede ser el mismo producto, pero no se incluyó.',
+    proposed_match: 'Puede ser el mismo producto, pero no se ha incluido.',
     not_recalled: 'El lote no está retirado aquí.',
   },
   detail: {
     title: 'Retirada',
     warning: 'No uses este lote',
     instruction: 'Quita sus envases de la estantería y apártalos.',
-    liftedMessage: 'Esta retirada se anuló y su stock se ha repuesto.',
+    liftedMessage: 'Esta retirada se ha anulado y el lote ha vuelto al stock.',
     recalledBy: 'Retirado por {{name}}',
     liftedBy: 'Anulada por {{name}}',
     trace: 'Seguir este lote',
     traceHint: 'Quién lo usó y cuándo',
     withdrawn: 'Cantidad retirada',
     stillRecalled: 'Sigue retirado',
-    notVisible: 'Sin cubrir, o no visible para ti',
+    notVisible: 'Queda fuera o no puedes verlo',
     extend: 'Ampliar',
   },
   lifting: {
@@ -65,12 +65,13 @@ export const recalls: typeof english = {
     question: '¿Anular la retirada del lote {{lot}}?',
     consequence:
       'Lo retirado vuelve al stock de los centros que gestionas, y el lote se puede usar de nuevo.',
-    confirm: 'Reponer stock',
+    confirm: 'Devolver al stock',
     done: 'El lote {{lot}} vuelve a estar disponible',
   },
   errors: {
     lot_already_recalled: 'El lote {{lot}} ya está retirado.',
-    recall_already_lifted: 'Esta retirada ya se anuló.',
-    recall_product_deleted: 'El producto se eliminó, así que no se puede reponer su stock.',
+    recall_already_lifted: 'Esta retirada ya se ha anulado.',
+    recall_product_deleted:
+      'El producto se ha eliminado, así que el lote no puede volver al stock.',
   },
 };

@@ -1,21 +1,21 @@
 import type { spreadsheets as english } from '../en/spreadsheets';
 
 export const spreadsheets: typeof english = {
-  offline: 'Necesitas conexión para importar o exportar',
+  offline: 'Se necesita conexión para importar o exportar',
   import: {
     title: 'Importar productos',
     step: 'Paso {{stepNumber}} de {{stepCount}}',
     continue: 'Continuar',
   },
   file: {
-    title: 'Trae tu hoja de cálculo tal cual',
+    title: 'Sube tu hoja de cálculo tal cual',
     formats: 'Excel o CSV, hasta 10 MB y 50.000 filas.',
     choose: 'Elegir archivo',
     template: 'Plantilla',
     tips: {
       columns: {
         title: 'Solo el nombre es obligatorio',
-        message: 'También se leen códigos, unidades, niveles y proveedores.',
+        message: 'También se leen códigos, unidades, mínimos y proveedores.',
       },
       lots: {
         title: 'Una fila por lote',
@@ -36,7 +36,7 @@ export const spreadsheets: typeof english = {
   fields: {
     ignored: 'No importar',
     name: 'Nombre del producto',
-    sku: 'SKU',
+    sku: 'Referencia',
     unit: 'Unidad',
     min_level: 'Mínimo',
     max_level: 'Máximo',
@@ -59,6 +59,7 @@ export const spreadsheets: typeof english = {
     location:
       'Está en la fila {{row}}, columna {{column}}. Tu respuesta vale para todo el archivo.',
     answerNeeded: 'Elige una respuesta para continuar',
+    dateFormat: 'D [de] MMMM [de] YYYY',
     answers: {
       day_first: 'El día va primero',
       month_first: 'El mes va primero',
@@ -84,6 +85,7 @@ export const spreadsheets: typeof english = {
   preview: {
     unsaved: 'Aún sin guardar',
     noErrors: 'Sin errores',
+    changes: 'Qué se va a importar',
     invalidRows_one: '{{count}} fila con errores',
     invalidRows_other: '{{count, number}} filas con errores',
     expiredLots_one: '{{count}} lote ha caducado. Se importa marcado como caducado.',
@@ -118,7 +120,6 @@ export const spreadsheets: typeof english = {
     dates: 'Fechas',
     start_date: 'Desde',
     end_date: 'Hasta',
-    datePlaceholder: 'DD/MM/AAAA',
     invalidDates: 'Escribe dos fechas, primero la más antigua',
     stock: {
       title: 'Stock por lote',
@@ -141,7 +142,7 @@ export const spreadsheets: typeof english = {
     formula_error: 'La celda contiene el error de fórmula {{value}}.',
     text_too_long: 'El texto supera los {{limit}} caracteres.',
     damaged_code:
-      'La hoja de cálculo convirtió este código en «{{value}}». Da formato de texto a la columna y vuelve a escribirlo.',
+      'La hoja de cálculo ha convertido este código en «{{value}}». Da formato de texto a la columna y vuelve a escribirlo.',
     invalid_barcode: '«{{value}}» no es un código de barras válido.',
     invalid_number: '«{{value}}» no es un número.',
     negative_number: '{{value}} es negativo.',
@@ -159,7 +160,8 @@ export const spreadsheets: typeof english = {
     conflicting_value: '«{{value}}» no coincide con la fila {{row}}, que es el mismo producto.',
     barcode_in_use: 'El código {{value}} pertenece a «{{product}}».',
     too_many_barcodes: 'Un producto puede tener {{limit}} códigos de barras como máximo.',
-    ambiguous_name: 'Varios productos se llaman «{{value}}». Añade el SKU o el código de barras.',
+    ambiguous_name:
+      'Varios productos se llaman «{{value}}». Añade la referencia o el código de barras.',
     unit_locked: 'El producto ya tiene movimientos, así que su unidad no puede cambiar.',
     lot_recalled: 'El lote {{value}} está retirado.',
   },

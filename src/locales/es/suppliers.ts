@@ -2,9 +2,10 @@ import type { suppliers as english } from '../en/suppliers';
 
 export const suppliers: typeof english = {
   title: 'Proveedores',
-  sharedHint: 'Comunes a todos tus centros',
+  sharedHint: 'Para todos tus centros',
   search: 'Nombre, NIF o correo',
   add: 'Añadir proveedor',
+  addEmail: 'Añadir correo',
   new: 'Nuevo proveedor',
   edit: 'Editar proveedor',
   editNamed: 'Editar {{name}}',

@@ -1,4 +1,3 @@
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
@@ -6,9 +5,9 @@ import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { ControlledQuantityStepper } from '@/components/form/ControlledQuantityStepper';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { Notice } from '@/components/ui/Notice';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useAddToOrderForm } from '@/hooks/orders/useAddToOrderForm';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
-import { SupplierSelect } from '@/screens/suppliers/SupplierSelect';
+import { ControlledSupplierSelect } from '@/screens/suppliers/ControlledSupplierSelect';
 import { useGetProductSuggestionQuery } from '@/services/entities/orders';
 import { joinDetails } from '@/utils/text';
 
@@ -21,7 +20,7 @@ interface AddToOrderSheetProps {
 
 export function AddToOrderSheet({ product, onClose }: AddToOrderSheetProps) {
   const { t } = useTranslation('orders');
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason(t('offline'));
   const query = useGetProductSuggestionQuery(product.id, { refetchOnMountOrArgChange: true });
   const suggestion = query.data;
   const { control, submit, isSubmitting } = useAddToOrderForm(product.id, suggestion, onClose);
@@ -41,7 +40,7 @@ export function AddToOrderSheet({ product, onClose }: AddToOrderSheetProps) {
             loading: isSubmitting,
             onPress: submit,
           }}
-          disabledReason={isOnline ? null : t('offline')}
+          disabledReason={offlineReason}
         />
       }
     >
@@ -54,17 +53,7 @@ export function AddToOrderSheet({ product, onClose }: AddToOrderSheetProps) {
             step={suggestion.pack_size ?? undefined}
           />
           {orderedText ? <Notice tone="info" icon="local-shipping" message={orderedText} /> : null}
-          <Controller
-            control={control}
-            name="supplier_id"
-            render={({ field, fieldState }) => (
-              <SupplierSelect
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
+          <ControlledSupplierSelect control={control} name="supplier_id" />
         </>
       ) : (
         <QueryPlaceholder query={query} rowCount={2} />

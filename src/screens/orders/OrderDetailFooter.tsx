@@ -2,21 +2,29 @@ import { useTranslation } from 'react-i18next';
 
 import type { AppButtonProps } from '@/components/buttons/AppButton';
 import { FormFooter } from '@/components/layout/FormFooter';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useShareOrderPdf } from '@/hooks/orders/useShareOrderPdf';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useRole } from '@/hooks/session/useRole';
-import type { OrderDetail } from '@/models/orders';
+import { findPendingNote, type OrderDetail } from '@/models/orders';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function OrderDetailFooter({ order }: { order: OrderDetail }) {
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
   const { canManage } = useRole();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason(t('offline'));
   const { sharePdf, isSharing } = useShareOrderPdf(order);
   const params = { orderId: order.id };
+  const pendingNote = findPendingNote(order);
 
   function getNextAction(): AppButtonProps | null {
+    if (pendingNote) {
+      return {
+        label: t('checkDelivery'),
+        icon: 'fact-check',
+        onPress: () => navigation.navigate('NoteVerification', { noteId: pendingNote.id }),
+      };
+    }
     if (order.is_open) {
       return {
         label: t('recordDelivery'),
@@ -37,7 +45,7 @@ export function OrderDetailFooter({ order }: { order: OrderDetail }) {
   const nextAction = getNextAction();
   const shareAction = {
     label: t('sharePdf'),
-    disabled: !isOnline,
+    disabled: offlineReason !== null,
     loading: isSharing,
     onPress: sharePdf,
   };
@@ -45,7 +53,7 @@ export function OrderDetailFooter({ order }: { order: OrderDetail }) {
     <FormFooter
       primary={nextAction ?? { ...shareAction, variant: 'tinted', icon: 'picture-as-pdf' }}
       secondary={nextAction ? shareAction : undefined}
-      disabledReason={isOnline ? null : t('offline')}
+      disabledReason={offlineReason}
     />
   );
 }

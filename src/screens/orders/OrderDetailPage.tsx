@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTimeZone } from '@/components/ComponentContext';
-import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
 import { RowGroup } from '@/components/data/RowGroup';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Notice } from '@/components/ui/Notice';
+import { useRole } from '@/hooks/session/useRole';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { DocumentPlaceholder, isNotFound } from '@/screens/documents/DocumentPlaceholder';
 import { SupplierCard } from '@/screens/suppliers/SupplierCard';
-import { toApiError } from '@/services/core/apiError';
 import { useGetOrderQuery } from '@/services/entities/orders';
 
 import { OrderDetailFooter } from './OrderDetailFooter';
@@ -20,19 +20,15 @@ import { formatLineCount, formatOrderDate } from './orderTexts';
 import { ReceivedLineRow } from './ReceivedLineRow';
 
 export function OrderDetailPage({ orderId }: { orderId: string }) {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'documents']);
   const navigation = useAppNavigation();
+  const { canManage } = useRole();
   const timeZone = useTimeZone();
   const query = useGetOrderQuery(orderId);
   const order = query.currentData;
 
-  if (!order || toApiError(query.error).status === 404) {
-    return (
-      <PageLayout title={t('unnamed')} scrollable>
-        <QueryPlaceholder query={query} />
-      </PageLayout>
-    );
-  }
+  if (!order || isNotFound(query))
+    return <DocumentPlaceholder title={t('unnamed')} query={query} />;
 
   return (
     <PageLayout
@@ -57,11 +53,16 @@ export function OrderDetailPage({ orderId }: { orderId: string }) {
           email: order.supplier_email,
           phone: order.supplier_phone,
         }}
+        onPress={
+          canManage
+            ? () => navigation.navigate('SupplierEditor', { supplierId: order.supplier_id })
+            : undefined
+        }
       />
       {order.status === 'sent' && <OrderEmailNotice order={order} />}
       {order.closed_at && <Notice tone="neutral" icon="lock" message={t('close.notice')} />}
       <OrderNotesSection notes={order.delivery_notes} />
-      <SectionHeading title={t('products')} detail={formatLineCount(order)} />
+      <SectionHeading title={t('documents:products')} detail={formatLineCount(order)} />
       {order.lines.length > 0 && (
         <RowGroup>
           {order.lines.map((line) => (

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '@dev/fakeApi/FakeApi';
+import { addDeliveryNote } from '@dev/fakeApi/records/deliveryNotes';
 import { addOrder, recordReceivedQuantities, updateOrder } from '@dev/fakeApi/records/orders';
 import { addProduct } from '@dev/fakeApi/records/products';
 import { addSupplier } from '@dev/fakeApi/records/suppliers';
@@ -48,10 +49,17 @@ it('cancels a sent order after confirmation', async () => {
   expect(screen.getByText('Cancelled')).toBeOnTheScreen();
 });
 
+it('shows a failed email', async () => {
+  updateOrder(order, { email_status: 'failed', email_recipient: 'orders@norte.example' });
+
+  await renderDetail();
+
+  expect(screen.getByText('Email failed')).toBeOnTheScreen();
+});
+
 it('resends a failed email', async () => {
   updateOrder(order, { email_status: 'failed', email_recipient: 'orders@norte.example' });
   const { user } = await renderDetail();
-  expect(screen.getByText('Email failed')).toBeOnTheScreen();
 
   await pressButtons(user, 'Resend');
 
@@ -69,10 +77,16 @@ it('shares the PDF', async () => {
   );
 });
 
-it('offers staff neither Resend nor Cancel', async () => {
+it('offers staff no Resend', async () => {
   updateOrder(order, { email_status: 'failed' });
-  const { user } = await renderDetail('staff');
+
+  await renderDetail('staff');
+
   expect(screen.queryByRole('button', { name: 'Resend' })).toBeNull();
+});
+
+it('offers staff no Cancel', async () => {
+  const { user } = await renderDetail('staff');
 
   await pressButtons(user, 'More actions');
 
@@ -86,4 +100,56 @@ it('lets an admin delete a cancelled order', async () => {
   await pressButtons(user, 'More actions', 'Delete order', 'Delete order');
 
   expect(api.state.orders).toEqual([]);
+});
+
+it('offers the way back from a deleted order', async () => {
+  api.state.orders.length = 0;
+
+  await renderDetail();
+
+  expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+});
+
+describe('with a pending note', () => {
+  beforeEach(() => {
+    addDeliveryNote(api.state, {
+      supplier_id: order.supplier_id,
+      order_id: order.id,
+      note_number: 'A-7',
+      lines: [],
+    });
+  });
+
+  it('opens that note as its main action', async () => {
+    const { user } = await renderDetail();
+
+    await pressButtons(user, 'Check delivery');
+
+    expect(screen.getByText('Delivery note A-7')).toBeOnTheScreen();
+  });
+
+  it('can record a second delivery', async () => {
+    const { user } = await renderDetail();
+
+    await pressButtons(user, 'More actions', 'Record another delivery');
+
+    expect(await screen.findByLabelText('Quantity of Gauze')).toHaveDisplayValue('10');
+  });
+
+  it('disables Cancel', async () => {
+    const { user } = await renderDetail();
+
+    await pressButtons(user, 'More actions');
+
+    expect(screen.getByRole('button', { name: 'Cancel order' })).toBeDisabled();
+  });
+
+  it('disables Close remainder', async () => {
+    receiveGauze('6');
+    const { user } = await renderDetail();
+
+    await pressButtons(user, 'More actions');
+
+    expect(screen.getByRole('button', { name: 'Close remainder' })).toBeDisabled();
+  });
 });

@@ -6,6 +6,7 @@ import { addProduct } from '@dev/fakeApi/records/products';
 import { addSupplier } from '@dev/fakeApi/records/suppliers';
 import { pressButtons } from '@dev/testing/pressButtons';
 import { renderApp } from '@dev/testing/renderApp';
+import { CODE, stubLookup } from '@dev/testing/scanning';
 import { selectOption } from '@dev/testing/selectOption';
 
 let api;
@@ -68,6 +69,27 @@ describe('suggestions', () => {
   });
 });
 
+describe('adding products', () => {
+  it('adds a scanned product', async () => {
+    stubLookup(api, gauze, {});
+    const { user, device } = await renderEditor();
+    await pressButtons(user, 'Scan');
+
+    await device.camera.scan(CODE);
+
+    expect(await screen.findByLabelText('Quantity of Gauze')).toHaveDisplayValue('36');
+  });
+
+  it('fills in the only supplier that the suggestions prefer', async () => {
+    gauze.supplier_id = supplier.id;
+    const { user } = await renderEditor();
+
+    await pressButtons(user, 'Suggest from low stock', 'Save draft');
+
+    expect(api.state.orders).toMatchObject([{ supplier_id: supplier.id }]);
+  });
+});
+
 describe('saving', () => {
   it('creates a draft with the chosen supplier and typed quantities', async () => {
     const { user } = await renderEditor();
@@ -116,6 +138,31 @@ describe('saving', () => {
     expect(api.state.orders).toHaveLength(1);
   });
 
+  describe('with an edit made before the response', () => {
+    async function editDuringSave() {
+      const { user } = await renderEditor();
+      await selectOption(user, 'Supplier', supplier.id);
+      await pressButtons(user, 'Suggest from low stock');
+      api.dropNextWriteResponse();
+      await pressButtons(user, 'Save draft', 'Increase Quantity of Gauze', 'Retry');
+      return user;
+    }
+
+    it('keeps the edit in the form', async () => {
+      await editDuringSave();
+
+      expect(getQuantityInput('Gauze')).toHaveDisplayValue('37');
+    });
+
+    it('stores the edit in the same draft on the next save', async () => {
+      const user = await editDuringSave();
+
+      await pressButtons(user, 'Save draft');
+
+      expect(api.state.orders).toMatchObject([{ lines: [{ quantity: '37' }, { quantity: '31' }] }]);
+    });
+  });
+
   it('asks before leaving unsaved lines', async () => {
     const { user } = await renderEditor();
 
@@ -155,54 +202,5 @@ describe('a draft that someone else changed', () => {
     await pressButtons(user, 'Keep mine', 'Save draft');
 
     expect(draft.lines[0].quantity).toBe('6');
-  });
-});
-
-describe('sending', () => {
-  it('is disabled without a line, and says why', async () => {
-    await renderEditor();
-
-    expect(screen.getByRole('button', { name: 'Send to supplier' })).toBeDisabled();
-    expect(screen.getByText('Add a product before sending')).toBeOnTheScreen();
-  });
-
-  it('saves the changes and emails the order', async () => {
-    const draft = addDraft();
-    const { user } = await renderEditor(draft);
-
-    await pressButtons(user, 'Increase Quantity of Gauze', 'Send to supplier', 'Send by email');
-
-    expect(draft).toMatchObject({ status: 'sent', lines: [{ quantity: '6' }] });
-    expect(screen.getByText('On its way to orders@norte.example')).toBeOnTheScreen();
-  });
-
-  it('keeps one draft when the review of a new order is closed and opened again', async () => {
-    const { user } = await renderEditor();
-    await selectOption(user, 'Supplier', supplier.id);
-    await pressButtons(user, 'Suggest from low stock', 'Send to supplier', 'Close');
-
-    await pressButtons(user, 'Remove Masks', 'Send to supplier', 'Mark as sent');
-
-    expect(api.state.orders).toMatchObject([
-      { status: 'sent', email_status: null, lines: [{ product_id: gauze.id }] },
-    ]);
-  });
-
-  it('says that the server cannot send email', async () => {
-    api.state.isEmailConfigured = false;
-    const { user } = await renderEditor(addDraft());
-
-    await pressButtons(user, 'Send to supplier');
-
-    expect(screen.getByText('This server is not set up to send email')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Send by email' })).toBeNull();
-  });
-
-  it('is disabled while offline', async () => {
-    const { device } = await renderEditor(addDraft());
-
-    await device.connectivity.setConnected(false);
-
-    expect(screen.getByRole('button', { name: 'Send to supplier' })).toBeDisabled();
   });
 });

@@ -12,7 +12,7 @@ export function OrderEditorScreen({ route }: ScreenProps<'OrderEditor'>) {
   const orderId = route.params?.orderId;
   const { canManage } = useRole();
   const { currentData: order } = useGetOrderQuery(orderId ?? skipToken);
-  if (orderId && !(canManage && order?.status === 'draft'))
-    return <OrderDetailPage orderId={orderId} />;
+  const isEditable = canManage && order?.status === 'draft';
+  if (orderId && !isEditable) return <OrderDetailPage orderId={orderId} />;
   return <OrderForm key={orderId} initialOrder={order} />;
 }

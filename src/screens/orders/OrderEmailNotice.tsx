@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppButton } from '@/components/buttons/AppButton';
 import { Notice } from '@/components/ui/Notice';
 import { useWrite } from '@/hooks/core/useWrite';
 import { useRole } from '@/hooks/session/useRole';
 import type { OrderDetail } from '@/models/orders';
+import { NoticeAction } from '@/screens/documents/NoticeAction';
+import { AddSupplierEmailAction } from '@/screens/suppliers/AddSupplierEmailAction';
 import { useResendOrderEmailMutation } from '@/services/entities/orders';
-import { spacing } from '@/styles/tokens';
 
-import { getEmailObstacle } from './orderTexts';
+import { getNoEmailReason } from './orderTexts';
 
 const APPEARANCES = {
   none: { tone: 'neutral', icon: 'unsubscribe' },
@@ -27,29 +26,27 @@ export function OrderEmailNotice({ order }: { order: OrderDetail }) {
   });
 
   const status = order.email_status ?? 'none';
-  const obstacle = getEmailObstacle(order);
+  const noEmailReason = getNoEmailReason(order);
   const message = t(`email.${status}Message`, { email: order.email_recipient });
   return (
     <Notice
       {...APPEARANCES[status]}
       title={t(`email.${status}Title`)}
-      message={status === 'none' && obstacle ? obstacle : message}
+      message={status === 'none' && noEmailReason ? noEmailReason : message}
     >
-      {canManage && !obstacle && status !== 'queued' && (
-        <AppButton
-          variant="text"
+      {canManage && !noEmailReason && status !== 'queued' && (
+        <NoticeAction
           tone={APPEARANCES[status].tone}
           icon="send"
           label={t(status === 'none' ? 'send.byEmail' : 'email.resend')}
           loading={resend.isPending}
-          style={styles.action}
+
           onPress={resend.submit}
         />
+      )}
+      {canManage && order.is_email_configured && !order.supplier_email && (
+        <AddSupplierEmailAction supplierId={order.supplier_id} tone={APPEARANCES[status].tone} />
       )}
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
-});

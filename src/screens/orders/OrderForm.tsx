@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/dialogs/toast';
-import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
 import { type SaveIntent, useOrderForm } from '@/hooks/orders/useOrderForm';
 import { useOrderLines } from '@/hooks/orders/useOrderLines';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { OrderDetail } from '@/models/orders';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { OrderConflictNotice } from './OrderConflictNotice';
+import { OrderConflictFooter } from './OrderConflictFooter';
+import { OrderEditorFooter } from './OrderEditorFooter';
 import { OrderLineList } from './OrderLineList';
 import { OrderMenu } from './OrderMenu';
 import { OrderStatusPill } from './OrderStatusPill';
@@ -22,7 +21,6 @@ export function OrderForm({ initialOrder }: { initialOrder: OrderDetail | undefi
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
   const center = useActiveCenter();
-  const isOnline = useIsOnline();
   const { form, order, isDirty, save, savingIntent, conflict } = useOrderForm(
     initialOrder,
     continueAfterSave,
@@ -42,11 +40,6 @@ export function OrderForm({ initialOrder }: { initialOrder: OrderDetail | undefi
     closeEditor();
   }
 
-  function getDisabledReason() {
-    if (!isOnline) return t('offline');
-    return orderLines.lines.length === 0 ? t('errors.order_empty') : null;
-  }
-
   return (
     <PageLayout
       title={order ? t('named', { number: order.number }) : t('new')}
@@ -60,24 +53,15 @@ export function OrderForm({ initialOrder }: { initialOrder: OrderDetail | undefi
         )
       }
       footer={
-        <>
-          {conflict && <OrderConflictNotice {...conflict} />}
-          <FormFooter
-            secondary={{
-              label: t('editor.saveDraft'),
-              disabled: !isOnline,
-              loading: savingIntent === 'close',
-              onPress: () => save('close'),
-            }}
-            primary={{
-              label: t('editor.send'),
-              icon: 'send',
-              loading: savingIntent === 'send',
-              onPress: () => save('send'),
-            }}
-            disabledReason={getDisabledReason()}
+        conflict ? (
+          <OrderConflictFooter {...conflict} />
+        ) : (
+          <OrderEditorFooter
+            hasLines={orderLines.lines.length > 0}
+            savingIntent={savingIntent}
+            onSave={save}
           />
-        </>
+        )
       }
     >
       <OrderLineList control={form.control} orderLines={orderLines} />

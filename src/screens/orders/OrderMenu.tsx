@@ -5,7 +5,8 @@ import { ConfirmModal } from '@/components/dialogs/ConfirmModal';
 import { type OrderEnding, useOrderEnding } from '@/hooks/orders/useOrderEnding';
 import { useShareOrderPdf } from '@/hooks/orders/useShareOrderPdf';
 import { useRole } from '@/hooks/session/useRole';
-import type { OrderDetail } from '@/models/orders';
+import { findPendingNote, type OrderDetail } from '@/models/orders';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface OrderMenuProps {
   order: OrderDetail;
@@ -15,6 +16,7 @@ interface OrderMenuProps {
 
 export function OrderMenu({ order, hasUnsavedChanges, onEnded }: OrderMenuProps) {
   const { t } = useTranslation('orders');
+  const navigation = useAppNavigation();
   const { canManage, isAdmin } = useRole();
   const { sharePdf } = useShareOrderPdf(order);
   const { requestedEnding, setRequestedEnding, confirmEnding, isEnding } = useOrderEnding(
@@ -22,7 +24,7 @@ export function OrderMenu({ order, hasUnsavedChanges, onEnded }: OrderMenuProps)
     onEnded,
   );
   const { number, status } = order;
-  const pendingNote = order.delivery_notes.find((note) => note.status === 'pending');
+  const pendingNote = findPendingNote(order);
 
   const buildEndingAction = (ending: OrderEnding) => ({
     label: t(`${ending}.action`),
@@ -43,6 +45,12 @@ export function OrderMenu({ order, hasUnsavedChanges, onEnded }: OrderMenuProps)
             disabledReason: hasUnsavedChanges ? t('editor.saveFirst') : null,
             onPress: sharePdf,
           },
+          pendingNote &&
+            order.is_open && {
+              label: t('recordAnotherDelivery'),
+              icon: 'receipt-long',
+              onPress: () => navigation.navigate('NewDeliveryNote', { orderId: order.id }),
+            },
           canManage &&
             (status === 'draft' || status === 'sent') && {
               ...buildEndingAction('cancel'),

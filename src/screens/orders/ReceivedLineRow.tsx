@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ListRow } from '@/components/data/ListRow';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { QuantityText } from '@/components/ui/QuantityText';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { Order, OrderLine } from '@/models/orders';
 import { spacing } from '@/styles/tokens';
 import { formatQuantity, getQuantityRatio, isPositiveQuantity } from '@/utils/quantities';
+import { formatUnit } from '@/utils/units';
 
 export function ReceivedLineRow({ line, order }: { line: OrderLine; order: Order }) {
   const { t } = useTranslation('orders');
@@ -17,15 +18,14 @@ export function ReceivedLineRow({ line, order }: { line: OrderLine; order: Order
   const isComplete = !isPositiveQuantity(line.outstanding_quantity);
   const quantity = formatQuantity(line.outstanding_quantity);
   return (
-    <Stack accessible gap="sm" style={styles.row}>
-      <Row>
-        <AppText variant="label" fill>
-          {line.product_name}
-        </AppText>
-        <QuantityText quantity={line.quantity} unit={line.unit} />
-      </Row>
+    <Stack accessible gap="none">
+      <ListRow
+        title={line.product_name}
+        value={formatQuantity(line.quantity)}
+        valueCaption={formatUnit(line.unit, line.quantity)}
+      />
       {hasReceipts && (
-        <>
+        <Stack gap="sm" style={styles.progress}>
           <ProgressBar
             ratio={getQuantityRatio(line.received_quantity, line.quantity)}
             tone={isComplete ? 'success' : 'primary'}
@@ -49,12 +49,12 @@ export function ReceivedLineRow({ line, order }: { line: OrderLine; order: Order
               <StatusPill icon="block" tone="neutral" label={t('line.closed', { quantity })} />
             )}
           </Row>
-        </>
+        </Stack>
       )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
+  progress: { paddingBottom: spacing.md },
 });

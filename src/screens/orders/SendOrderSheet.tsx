@@ -7,13 +7,15 @@ import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { showToast } from '@/components/dialogs/toast';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { Notice } from '@/components/ui/Notice';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useWrite } from '@/hooks/core/useWrite';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { OrderDetail, OrderSend } from '@/models/orders';
+import { AddSupplierEmailAction } from '@/screens/suppliers/AddSupplierEmailAction';
 import { useGetOrderQuery, useSendOrderMutation } from '@/services/entities/orders';
-import { formatQuantityWithUnit } from '@/utils/units';
+import { formatQuantity } from '@/utils/quantities';
+import { formatUnit } from '@/utils/units';
 
-import { getEmailObstacle } from './orderTexts';
+import { getNoEmailReason } from './orderTexts';
 
 interface SendOrderSheetProps {
   orderId: string;
@@ -24,7 +26,7 @@ interface SendOrderSheetProps {
 /** Shows what will be sent, and to whom. The server refuses a draft that has changed since. */
 export function SendOrderSheet({ orderId, onClose, onSent }: SendOrderSheetProps) {
   const { t } = useTranslation('orders');
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason(t('offline'));
   const query = useGetOrderQuery(orderId, { refetchOnMountOrArgChange: true });
   const [sendOrder, { originalArgs }] = useSendOrderMutation();
   const write = useWrite<OrderSend, OrderDetail>({
@@ -45,7 +47,7 @@ export function SendOrderSheet({ orderId, onClose, onSent }: SendOrderSheetProps
     );
   }
 
-  const emailObstacle = getEmailObstacle(order);
+  const noEmailReason = getNoEmailReason(order);
   const buildAction = (withEmail: boolean) => ({
     label: t(withEmail ? 'send.byEmail' : 'send.markOnly'),
     loading: write.isPending && originalArgs?.body.send_email === withEmail,
@@ -59,14 +61,18 @@ export function SendOrderSheet({ orderId, onClose, onSent }: SendOrderSheetProps
       onClose={onClose}
       footer={
         <FormFooter
-          primary={{ ...buildAction(!emailObstacle), icon: emailObstacle ? 'check' : 'send' }}
-          secondary={emailObstacle ? undefined : buildAction(false)}
-          disabledReason={isOnline ? null : t('offline')}
+          primary={{ ...buildAction(!noEmailReason), icon: noEmailReason ? 'check' : 'send' }}
+          secondary={noEmailReason ? undefined : buildAction(false)}
+          disabledReason={offlineReason}
         />
       }
     >
-      {emailObstacle ? (
-        <Notice tone="warning" title={emailObstacle} message={t('send.shareHint')} />
+      {noEmailReason ? (
+        <Notice tone="warning" title={noEmailReason} message={t('send.shareHint')}>
+          {order.is_email_configured && (
+            <AddSupplierEmailAction supplierId={order.supplier_id} tone="warning" />
+          )}
+        </Notice>
       ) : (
         <Notice
           icon="mail-outline"
@@ -78,7 +84,8 @@ export function SendOrderSheet({ orderId, onClose, onSent }: SendOrderSheetProps
           <ListRow
             key={line.id}
             title={line.product_name}
-            value={formatQuantityWithUnit(line.quantity, line.unit)}
+            value={formatQuantity(line.quantity)}
+            valueCaption={formatUnit(line.unit, line.quantity)}
           />
         ))}
       </RowGroup>

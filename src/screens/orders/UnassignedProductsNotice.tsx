@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '@/components/buttons/AppButton';
 import { Notice } from '@/components/ui/Notice';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { NoticeAction } from '@/screens/documents/NoticeAction';
 
 /** Names what "Draft orders by supplier" had to leave out. */
 export function UnassignedProductsNotice({ count }: { count: number }) {
@@ -10,8 +10,7 @@ export function UnassignedProductsNotice({ count }: { count: number }) {
   const navigation = useAppNavigation();
   return (
     <Notice tone="warning" message={t('bySupplier.unassigned', { count })}>
-      <AppButton
-        variant="text"
+      <NoticeAction
         tone="warning"
         label={t('bySupplier.showAlerts')}
         onPress={() => navigation.navigate('Alerts')}

@@ -5,6 +5,13 @@ import { formatCalendarDate, toCalendarDate } from '@/utils/dates';
 import { formatQuantity, isPositiveQuantity } from '@/utils/quantities';
 import { joinDetails } from '@/utils/text';
 
+const PREVIEW_LINE_COUNT = 4;
+
+/** The names of the first products, enough to fill one line. */
+export function formatProductNames({ lines }: Order): string {
+  return joinDetails(...lines.slice(0, PREVIEW_LINE_COUNT).map((line) => line.product_name));
+}
+
 /** "Sent 7 Jan 2027", or "Created 7 Jan 2027" for an order that was never sent. */
 export function formatOrderDate(
   { sent_at: sentAt, created_at: createdAt }: Order,
@@ -17,7 +24,7 @@ export function formatOrderDate(
 /** "3 lines", or "1 of 3 lines received" once goods have arrived. */
 export function formatLineCount({ status, lines }: Order): string {
   const count = lines.length;
-  if (status !== 'partially_received') return t('orders:lineCount', { count });
+  if (status !== 'partially_received') return t('documents:lineCount', { count });
   const receivedCount = lines.filter(
     (line) => !isPositiveQuantity(line.outstanding_quantity),
   ).length;
@@ -33,7 +40,7 @@ export function formatSupply({ total_quantity, max_level }: ProductSupply): stri
 }
 
 /** Returns why the order cannot be emailed, or null if it can. */
-export function getEmailObstacle(order: OrderDetail): string | null {
+export function getNoEmailReason(order: OrderDetail): string | null {
   if (!order.is_email_configured) return t('orders:errors.email_not_configured');
   return order.supplier_email ? null : t('orders:errors.supplier_email_missing');
 }

@@ -6,9 +6,9 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { SearchField } from '@/components/form/SearchField';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useLotSearch } from '@/hooks/recalls/useLotSearch';
 import { useCenters } from '@/hooks/session/useCenters';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { ScreenProps } from '@/navigation/types';
 import { ScannerModal } from '@/screens/scan/ScannerModal';
 import { useGetLotTraceQuery } from '@/services/entities/recalls';
@@ -22,7 +22,7 @@ const MAX_LOT_LENGTH = 100;
 export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
   const { t } = useTranslation('recalls');
   const centers = useCenters();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason(t('offline'));
   const { lot, text, setText, readScannedLot } = useLotSearch(route.params?.lot);
   const traceQuery = useGetLotTraceQuery(lot || skipToken, { refetchOnMountOrArgChange: true });
   const [isScanning, setIsScanning] = useState(false);
@@ -37,7 +37,7 @@ export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
   const footer = hasResults ? (
     <TraceFooter lot={lot} products={products} preferredProductId={route.params?.productId} />
   ) : (
-    <FormFooter primary={scanAction} disabledReason={isOnline ? null : t('offline')} />
+    <FormFooter primary={scanAction} disabledReason={offlineReason} />
   );
 
   return (
@@ -46,7 +46,7 @@ export function LotTraceScreen({ route }: ScreenProps<'LotTrace'>) {
       subtitle={
         centers.length === 1 ? centers[0]?.name : t('trace.allCenters', { count: centers.length })
       }
-      actions={hasResults && isOnline && <IconButton color="primary" {...scanAction} />}
+      actions={hasResults && !offlineReason && <IconButton color="primary" {...scanAction} />}
       toolbar={
         <SearchField
           placeholder={t('trace.placeholder')}

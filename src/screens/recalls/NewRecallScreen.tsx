@@ -7,9 +7,9 @@ import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Notice } from '@/components/ui/Notice';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
 import { useRecallForm } from '@/hooks/recalls/useRecallForm';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { Recall } from '@/models/recalls';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -22,7 +22,7 @@ const MAX_COMMENT_LENGTH = 1000;
 export function NewRecallScreen({ navigation, route }: ScreenProps<'NewRecall'>) {
   const { centerId, productName, lot } = route.params;
   const { t } = useTranslation('recalls');
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const form = useRecallForm(route.params, openRecall);
   const guard = useUnsavedChangesGuard(form.isDirty);
   const coverage = form.preview.data;
@@ -43,7 +43,7 @@ export function NewRecallScreen({ navigation, route }: ScreenProps<'NewRecall'>)
         loading: form.isPending,
         onPress: form.submit,
       }}
-      disabledReason={isOnline ? emptyReason : t('errors.offline')}
+      disabledReason={offlineReason ?? emptyReason}
     />
   );
 

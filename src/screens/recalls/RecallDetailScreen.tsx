@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
 import { PageLayout } from '@/components/layout/PageLayout';
-import { Row } from '@/components/layout/Row';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Notice } from '@/components/ui/Notice';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useCenters } from '@/hooks/session/useCenters';
 import type { ScreenProps } from '@/navigation/types';
+import { DocumentPlaceholder } from '@/screens/documents/DocumentPlaceholder';
+import { HeaderStatus } from '@/screens/documents/HeaderStatus';
 import { useGetRecallQuery } from '@/services/entities/recalls';
-import { spacing } from '@/styles/tokens';
 import { formatLot } from '@/utils/text';
 
 import { RecallFooter } from './RecallFooter';
@@ -27,13 +25,7 @@ export function RecallDetailScreen({ route }: ScreenProps<'RecallDetail'>) {
   const query = useGetRecallQuery({ recallId, centerId }, { refetchOnMountOrArgChange: true });
   const recall = query.currentData;
 
-  if (!recall) {
-    return (
-      <PageLayout scrollable title={t('detail.title')}>
-        <QueryPlaceholder query={query} rowCount={3} />
-      </PageLayout>
-    );
-  }
+  if (!recall) return <DocumentPlaceholder title={t('detail.title')} query={query} />;
 
   const isLifted = recall.lifted_at !== null;
   // Someone else may have recalled the lot in a center that this user cannot read.
@@ -44,9 +36,9 @@ export function RecallDetailScreen({ route }: ScreenProps<'RecallDetail'>) {
       title={formatLot(recall.lot)}
       subtitle={recall.product_name}
       actions={
-        <Row style={styles.status}>
+        <HeaderStatus>
           <RecallStatusPill isLifted={isLifted} />
-        </Row>
+        </HeaderStatus>
       }
       footer={canManage && !isLifted && <RecallFooter recall={recall} centerId={centerId} />}
       onRefresh={query.refetch}
@@ -68,7 +60,7 @@ export function RecallDetailScreen({ route }: ScreenProps<'RecallDetail'>) {
           <TargetRows targets={recall.covered} />
         </>
       )}
-      {!isLifted && (
+      {canManage && !isLifted && (
         <UncoveredSection
           title={t(hasHiddenCenters ? 'detail.notVisible' : 'uncovered.title')}
           entries={recall.uncovered}
@@ -77,7 +69,3 @@ export function RecallDetailScreen({ route }: ScreenProps<'RecallDetail'>) {
     </PageLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { marginRight: spacing.md },
-});

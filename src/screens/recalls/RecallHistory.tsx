@@ -30,7 +30,7 @@ export function RecallHistory({ recall }: { recall: Recall }) {
         />
       )}
       <ListRow
-        icon="travel-explore"
+        icon="manage-search"
         title={t('detail.trace')}
         subtitle={t('detail.traceHint')}
         onPress={() => navigation.push('LotTrace', { lot: recall.lot })}

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTimeZone } from '@/components/ComponentContext';
-import { ListRow } from '@/components/data/ListRow';
 import { RecordList } from '@/components/data/RecordList';
-import { RowGroup } from '@/components/data/RowGroup';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Stack } from '@/components/layout/Stack';
 import { Notice } from '@/components/ui/Notice';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { DocumentCard } from '@/screens/documents/DocumentCard';
 import { flattenPages } from '@/services/core/pagination';
 import { useGetRecallsInfiniteQuery } from '@/services/entities/recalls';
 import { formatTimestamp } from '@/utils/dates';
@@ -27,7 +26,7 @@ export function RecallList() {
 
   const header = (
     <Stack>
-      <Notice icon="travel-explore" title={t('trace.introTitle')} message={t('trace.intro')} />
+      <Notice icon="manage-search" title={t('trace.introTitle')} message={t('trace.intro')} />
       <SectionHeading title={t('trace.recallsIn', { center: center.name })} />
     </Stack>
   );
@@ -37,19 +36,14 @@ export function RecallList() {
       query={query}
       header={recalls?.length ? header : null}
       renderItem={({ item: recall }) => (
-        <RowGroup>
-          <ListRow
-            title={recall.product_name}
-            subtitle={joinDetails(
-              formatLot(recall.lot),
-              formatTimestamp(recall.created_at, timeZone),
-            )}
-            pills={<RecallStatusPill isLifted={recall.lifted_at !== null} />}
-            onPress={() => navigation.navigate('RecallDetail', { recallId: recall.id })}
-          />
-        </RowGroup>
+        <DocumentCard
+          title={recall.product_name}
+          statusPill={<RecallStatusPill isLifted={recall.lifted_at !== null} />}
+          details={joinDetails(formatLot(recall.lot), formatTimestamp(recall.created_at, timeZone))}
+          onPress={() => navigation.navigate('RecallDetail', { recallId: recall.id })}
+        />
       )}
-      empty={{ icon: 'travel-explore', title: t('trace.introTitle'), message: t('trace.intro') }}
+      empty={{ icon: 'manage-search', title: t('trace.introTitle'), message: t('trace.intro') }}
     />
   );
 }

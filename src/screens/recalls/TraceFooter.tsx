@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/dialogs/ActionSheet';
 import { FormFooter } from '@/components/layout/FormFooter';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useTraceExport } from '@/hooks/recalls/useTraceExport';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { TracedProduct } from '@/models/recalls';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { joinDetails } from '@/utils/text';
@@ -20,7 +20,7 @@ export function TraceFooter({ lot, products, preferredProductId }: TraceFooterPr
   const { t } = useTranslation('recalls');
   const navigation = useAppNavigation();
   const center = useActiveCenter();
-  const isOnline = useIsOnline();
+  const disabledReason = useOfflineReason(t('offline'));
   const { exportTrace, isExporting } = useTraceExport(lot);
   const [isChoosing, setIsChoosing] = useState(false);
   const recallableProducts = products.filter((product) => product.can_recall);
@@ -46,10 +46,10 @@ export function TraceFooter({ lot, products, preferredProductId }: TraceFooterPr
   const exportAction = {
     label: t('trace.export'),
     loading: isExporting,
-    disabled: !isOnline,
+    disabled: disabledReason !== null,
     onPress: exportTrace,
   };
-  const disabledReason = isOnline ? null : t('offline');
+
   if (recallableProducts.length === 0) {
     return (
       <FormFooter

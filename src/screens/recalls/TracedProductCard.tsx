@@ -28,16 +28,18 @@ export function TracedProductCard({ product }: { product: TracedProduct }) {
         recallId ? () => navigation.navigate('RecallDetail', { recallId, centerId }) : undefined
       }
     >
-      <Row align="flex-start">
-        <Stack gap="none" fill>
-          <AppText variant="bodyStrong">{product.center_name}</AppText>
-          <AppText variant="small">{product.product_name}</AppText>
-          <AppText variant="caption" color="secondary">
-            {formatExpiryDate(product.expiry_date, today)}
+      <Stack gap="none">
+        <Row align="flex-start">
+          <AppText variant="bodyStrong" fill>
+            {product.center_name}
           </AppText>
-        </Stack>
-        <QuantityText quantity={product.remaining_quantity} unit={product.unit} />
-      </Row>
+          <QuantityText quantity={product.remaining_quantity} unit={product.unit} />
+        </Row>
+        <AppText variant="small">{product.product_name}</AppText>
+        <AppText variant="caption" color="secondary">
+          {formatExpiryDate(product.expiry_date, today)}
+        </AppText>
+      </Stack>
       <Row wrap>
         <AppText variant="caption" color="secondary" fill>
           {t('trace.totals', { received: product.received_quantity, used: product.used_quantity })}

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/components/ComponentContext';
 import { ExpiryInput } from '@/components/form/ExpiryInput';
 import { FilterChips } from '@/components/form/FilterChips';
+import { Row } from '@/components/layout/Row';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Stack } from '@/components/layout/Stack';
 import type { DateRange } from '@/hooks/spreadsheets/useExportSharing';
@@ -25,12 +27,12 @@ interface DateRangeFieldsProps {
 }
 
 export function DateRangeFields({ value, onChange }: DateRangeFieldsProps) {
-  const { t } = useTranslation('spreadsheets');
+  const { t } = useTranslation(['spreadsheets', 'documents']);
   const today = useToday();
   const dayCount = value.end_date === today ? getDaysUntil(today, value.start_date) + 1 : 0;
 
   return (
-    <Stack>
+    <Stack gap="xs">
       <SectionHeading title={t('export.dates')} />
       <FilterChips
         wrap
@@ -41,15 +43,22 @@ export function DateRangeFields({ value, onChange }: DateRangeFieldsProps) {
         value={dayCount}
         onChange={(count) => onChange(buildDateRange(today, count))}
       />
-      {(['start_date', 'end_date'] as const).map((name) => (
-        <ExpiryInput
-          key={name}
-          label={t(`export.${name}`)}
-          placeholder={t('export.datePlaceholder')}
-          value={value[name]}
-          onChange={(date) => onChange({ ...value, [name]: date })}
-        />
-      ))}
+      <Row gap="md" align="flex-start" wrap>
+        {(['start_date', 'end_date'] as const).map((name) => (
+          <ExpiryInput
+            key={name}
+            label={t(`export.${name}`)}
+            placeholder={t('documents:datePlaceholder')}
+            containerStyle={styles.date}
+            value={value[name]}
+            onChange={(date) => onChange({ ...value, [name]: date })}
+          />
+        ))}
+      </Row>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 1, flexBasis: 156 },
+});

@@ -9,6 +9,7 @@ import type { ImportReport } from '@/models/spreadsheets';
 import { ConnectedFooter } from './ConnectedFooter';
 import { ImportList } from './ImportList';
 import { ImportPage } from './ImportPage';
+import { PreviewChanges } from './PreviewChanges';
 import { PreviewSummary } from './PreviewSummary';
 import { RowErrorCard } from './RowErrorCard';
 
@@ -57,6 +58,7 @@ export function PreviewStep({ flow, draft, report }: PreviewStepProps) {
         data={report.errors}
         ListHeaderComponent={<PreviewSummary report={report} onPickFile={flow.pickFile} />}
         renderItem={({ item }) => <RowErrorCard error={item} />}
+        ListFooterComponent={<PreviewChanges report={report} />}
       />
     </ImportPage>
   );

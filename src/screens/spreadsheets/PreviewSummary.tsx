@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
 import { SummaryStrip } from '@/components/ui/SummaryStrip';
 import type { ImportReport } from '@/models/spreadsheets';
-
-import { ReportCounts } from './ReportCounts';
 
 interface PreviewSummaryProps {
   report: ImportReport;
@@ -28,16 +25,6 @@ export function PreviewSummary({ report, onPickFile }: PreviewSummaryProps) {
         icon={hasErrors ? 'error-outline' : 'check'}
         tone={hasErrors ? 'danger' : 'success'}
       />
-      <ReportCounts report={report} />
-      {report.expired_lot_count > 0 && (
-        <Notice
-          tone="warning"
-          message={t('preview.expiredLots', { count: report.expired_lot_count })}
-        />
-      )}
-      {report.ignored_lot_count > 0 && (
-        <Notice message={t('preview.ignoredLots', { count: report.ignored_lot_count })} />
-      )}
       {hasErrors && (
         <SectionHeading
           title={t('preview.errors')}

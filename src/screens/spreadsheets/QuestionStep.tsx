@@ -6,6 +6,7 @@ import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { AppText } from '@/components/ui/AppText';
 import type { ImportDraft, ImportQuestion } from '@/hooks/spreadsheets/importDraft';
 import type { ImportFlow } from '@/hooks/spreadsheets/useImportFlow';
+import { i18n } from '@/locales/i18n';
 import { formatCalendarDate } from '@/utils/dates';
 import { formatQuantity } from '@/utils/quantities';
 
@@ -15,7 +16,8 @@ import { ImportPage } from './ImportPage';
 const QUESTIONS = {
   date_order: {
     answers: ['day_first', 'month_first'],
-    formatReading: (date: string) => formatCalendarDate(date, 'D MMMM YYYY'),
+    formatReading: (date: string) =>
+      formatCalendarDate(date, i18n.t('spreadsheets:question.dateFormat')),
   },
   decimal_separator: { answers: ['point', 'comma'], formatReading: formatQuantity },
 } as const;

@@ -6,7 +6,7 @@ import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { Supplier } from '@/models/suppliers';
-import { spacing } from '@/styles/tokens';
+import { sizes, spacing } from '@/styles/tokens';
 import { joinDetails } from '@/utils/text';
 
 import { SupplierContactButtons } from './SupplierContactButtons';
@@ -49,5 +49,5 @@ export function SupplierCard({ supplier, onPress }: SupplierCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-  button: { flex: 1, flexDirection: 'row', minHeight: 48 },
+  button: { flex: 1, flexDirection: 'row', minHeight: sizes.touchTarget },
 });

@@ -4,10 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ControlledInput } from '@/components/form/ControlledInput';
 import type { SupplierValues } from '@/hooks/suppliers/useSupplierForm';
 
-export function SupplierFields({ form }: { form: UseFormReturn<SupplierValues> }) {
+interface SupplierFieldsProps {
+  form: UseFormReturn<SupplierValues>;
+  focusedField?: 'name' | 'email';
+}
+
+export function SupplierFields({ form, focusedField }: SupplierFieldsProps) {
   const { t } = useTranslation('suppliers');
   const { control, setFocus } = form;
-  const chainTo = (name: keyof SupplierValues) =>
+  const buildNextFieldProps = (name: keyof SupplierValues) =>
     ({
       returnKeyType: 'next',
       submitBehavior: 'submit',
@@ -20,7 +25,8 @@ export function SupplierFields({ form }: { form: UseFormReturn<SupplierValues> }
         name="name"
         label={t('fields.name')}
         autoCapitalize="words"
-        {...chainTo('tax_id')}
+        autoFocus={focusedField === 'name'}
+        {...buildNextFieldProps('tax_id')}
       />
       <ControlledInput
         control={control}
@@ -29,7 +35,7 @@ export function SupplierFields({ form }: { form: UseFormReturn<SupplierValues> }
         placeholder={t('inputs.optional')}
         autoCapitalize="characters"
         autoCorrect={false}
-        {...chainTo('email')}
+        {...buildNextFieldProps('email')}
       />
       <ControlledInput
         control={control}
@@ -39,9 +45,10 @@ export function SupplierFields({ form }: { form: UseFormReturn<SupplierValues> }
         icon="mail-outline"
         placeholder={t('inputs.optional')}
         keyboardType="email-address"
+        autoFocus={focusedField === 'email'}
         autoCapitalize="none"
         autoCorrect={false}
-        {...chainTo('phone')}
+        {...buildNextFieldProps('phone')}
       />
       <ControlledInput
         control={control}

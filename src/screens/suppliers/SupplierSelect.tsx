@@ -8,7 +8,7 @@ import { Stack } from '@/components/layout/Stack';
 import { useRole } from '@/hooks/session/useRole';
 import { useGetSuppliersQuery } from '@/services/entities/suppliers';
 
-import { NewSupplierSheet } from './NewSupplierSheet';
+import { SupplierSheet } from './SupplierSheet';
 
 interface SupplierSelectProps {
   /** A supplier id, or "" for none. */
@@ -62,9 +62,10 @@ export function SupplierSelect({ label, optional, error, ...selectProps }: Suppl
         />
       )}
       {isAdding && (
-        <NewSupplierSheet
+        <SupplierSheet
+          focusedField="name"
           onClose={() => setIsAdding(false)}
-          onCreated={(supplier) => {
+          onSaved={(supplier) => {
             setIsAdding(false);
             selectProps.onChange(supplier.id);
           }}

@@ -36,7 +36,7 @@ interface LotChoiceSheetProps {
 }
 
 export function LotChoiceSheet({ product, lots, value, onChange, onClose }: LotChoiceSheetProps) {
-  function choose(choice: LotChoice | null) {
+  function selectLot(choice: LotChoice | null) {
     onChange(choice);
     onClose();
   }
@@ -48,7 +48,7 @@ export function LotChoiceSheet({ product, lots, value, onChange, onClose }: LotC
           label={t('transfers:form.earliestExpiry')}
           description={formatAvailability(lots, null, product.unit)}
           checked={value === null}
-          onPress={() => choose(null)}
+          onPress={() => selectLot(null)}
         />
         {lots.map((lot) => {
           const choice = { lot: lot.lot, expiry_date: lot.expiry_date };
@@ -58,7 +58,7 @@ export function LotChoiceSheet({ product, lots, value, onChange, onClose }: LotC
               label={formatLot(lot.lot)}
               description={formatAvailability(lots, choice, product.unit)}
               checked={value !== null && isChosenLot(lot, value)}
-              onPress={() => choose(choice)}
+              onPress={() => selectLot(choice)}
             />
           );
         })}

@@ -114,7 +114,7 @@ it('requires a destination if there are several', async () => {
   await sendTransfer(user);
 
   expect(getSentBodies()).toEqual([]);
-  expect(screen.getAllByText('Choose a center')[0]).toBeVisible();
+  expect(screen.getAllByText('Choose a center first')[0]).toBeVisible();
 });
 
 it('disables sending without a line', async () => {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/components/ComponentContext';
@@ -6,13 +5,14 @@ import { ListRow } from '@/components/data/ListRow';
 import { RowGroup } from '@/components/data/RowGroup';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
-import { QuantityText } from '@/components/ui/QuantityText';
-import { StatusPill } from '@/components/ui/StatusPill';
 import type { TransferReceipt } from '@/hooks/transfers/useTransferReceipt';
 import type { TransferLine } from '@/models/transfers';
+import { RecallStatusPill } from '@/screens/recalls/RecallStatusPill';
 import { spacing } from '@/styles/tokens';
 import { formatExpiryDate } from '@/utils/dates';
+import { formatQuantity } from '@/utils/quantities';
 import { formatLot } from '@/utils/text';
+import { formatUnit } from '@/utils/units';
 
 import { ProductChoices } from './ProductChoices';
 import { ReceivedQuantityInput } from './ReceivedQuantityInput';
@@ -25,7 +25,6 @@ interface SentProductCardProps {
 }
 
 export function SentProductCard({ lines, receipt }: SentProductCardProps) {
-  const { t } = useTranslation('transfers');
   const today = useToday();
   const [firstLine] = lines;
   if (!firstLine) return null;
@@ -43,12 +42,9 @@ export function SentProductCard({ lines, receipt }: SentProductCardProps) {
           key={line.id}
           title={formatLot(line.lot)}
           subtitle={formatExpiryDate(line.expiry_date, today)}
-          pills={
-            line.is_recalled && (
-              <StatusPill icon="block" tone="danger" label={t('detail.recalled')} />
-            )
-          }
-          trailing={<QuantityText quantity={line.quantity} unit={line.unit} />}
+          pills={line.is_recalled && <RecallStatusPill />}
+          value={formatQuantity(line.quantity)}
+          valueCaption={formatUnit(line.unit, line.quantity)}
         />
       ))}
       {receipt && <ProductChoices line={firstLine} receipt={receipt} />}

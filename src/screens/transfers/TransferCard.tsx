@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTimeZone } from '@/components/ComponentContext';
-import { Row } from '@/components/layout/Row';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import type { TransferSummary } from '@/models/transfers';
+import { DocumentCard } from '@/screens/documents/DocumentCard';
 import { formatTimestamp } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -18,27 +16,18 @@ interface TransferCardProps {
 export function TransferCard({ transfer, onPress }: TransferCardProps) {
   const { t } = useTranslation('transfers');
   const sentAt = formatTimestamp(transfer.created_at, useTimeZone());
-
+  const productCount = t('productCount', { count: transfer.product_names.length });
   return (
-    <Card gap="xs" onPress={onPress}>
-      <Row align="flex-start">
-        <AppText variant="bodyStrong" fill numberOfLines={2}>
-          {transfer.direction === 'incoming'
-            ? t('from', { center: transfer.source_center_name })
-            : t('to', { center: transfer.destination_center_name })}
-        </AppText>
-        <TransferStatusPill transfer={transfer} />
-      </Row>
-      <AppText variant="small" numberOfLines={1}>
-        {joinDetails(...transfer.product_names)}
-      </AppText>
-      <AppText variant="caption" color="secondary">
-        {joinDetails(
-          transfer.number,
-          sentAt,
-          t('productCount', { count: transfer.product_names.length }),
-        )}
-      </AppText>
-    </Card>
+    <DocumentCard
+      title={
+        transfer.direction === 'incoming'
+          ? t('from', { center: transfer.source_center_name })
+          : t('to', { center: transfer.destination_center_name })
+      }
+      statusPill={<TransferStatusPill transfer={transfer} />}
+      contents={joinDetails(...transfer.product_names)}
+      details={joinDetails(transfer.number, sentAt, productCount)}
+      onPress={onPress}
+    />
   );
 }

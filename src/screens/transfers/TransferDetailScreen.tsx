@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
-import { PageLayout } from '@/components/layout/PageLayout';
 import type { ScreenProps } from '@/navigation/types';
+import { DocumentPlaceholder } from '@/screens/documents/DocumentPlaceholder';
 import { useGetTransferQuery } from '@/services/entities/transfers';
 
 import { TransferPage } from './TransferPage';
@@ -13,11 +12,6 @@ export function TransferDetailScreen({ route }: ScreenProps<'TransferDetail'>) {
   const query = useGetTransferQuery(route.params.transferId, { refetchOnMountOrArgChange: true });
   const transfer = query.currentData;
 
-  if (transfer)
-    return <TransferPage key={transfer.id} transfer={transfer} onRefresh={query.refetch} />;
-  return (
-    <PageLayout scrollable title={t('detail.title')}>
-      <QueryPlaceholder query={query} rowCount={3} />
-    </PageLayout>
-  );
+  if (!transfer) return <DocumentPlaceholder title={t('detail.title')} query={query} />;
+  return <TransferPage key={transfer.id} transfer={transfer} onRefresh={query.refetch} />;
 }

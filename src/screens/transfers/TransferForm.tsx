@@ -5,17 +5,17 @@ import { showToast } from '@/components/dialogs/toast';
 import { SelectInput } from '@/components/form/SelectInput';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
-import { SectionHeading } from '@/components/layout/SectionHeading';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { TransferValues } from '@/hooks/transfers/transferValues';
 import { useTransferForm } from '@/hooks/transfers/useTransferForm';
 import type { Transfer, TransferDestination } from '@/models/transfers';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { LinesHeading } from '@/screens/documents/LinesHeading';
 
-import { AddLineButtons } from './AddLineButtons';
-import { TransferLineEditor } from './TransferLineEditor';
+import { AddTransferLineButtons } from './AddTransferLineButtons';
+import { TransferLineCard } from './TransferLineCard';
 
 interface TransferFormProps {
   destinations: TransferDestination[];
@@ -26,7 +26,7 @@ export function TransferForm({ destinations, defaultValues }: TransferFormProps)
   const { t } = useTranslation('transfers');
   const navigation = useAppNavigation();
   const center = useActiveCenter();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const form = useTransferForm(defaultValues, openTransfer);
   const guard = useUnsavedChangesGuard(form.isDirty);
 
@@ -50,7 +50,7 @@ export function TransferForm({ destinations, defaultValues }: TransferFormProps)
             loading: form.isSending,
             onPress: form.send,
           }}
-          disabledReason={isOnline ? emptyReason : t('errors.offline')}
+          disabledReason={offlineReason ?? emptyReason}
         />
       }
     >
@@ -60,6 +60,7 @@ export function TransferForm({ destinations, defaultValues }: TransferFormProps)
         render={({ field, fieldState }) => (
           <SelectInput
             label={t('form.destination')}
+            placeholder={t('form.destinationPlaceholder')}
             options={destinations.map(({ id, name }) => ({ value: id, label: name }))}
             value={field.value}
             error={fieldState.error?.message}
@@ -67,9 +68,9 @@ export function TransferForm({ destinations, defaultValues }: TransferFormProps)
           />
         )}
       />
-      <SectionHeading title={t('products')} />
+      <LinesHeading lineCount={form.lines.length} />
       {form.lines.map((line, index) => (
-        <TransferLineEditor
+        <TransferLineCard
           key={line.id}
           control={form.control}
           index={index}
@@ -77,7 +78,7 @@ export function TransferForm({ destinations, defaultValues }: TransferFormProps)
           onRemove={() => form.removeLine(index)}
         />
       ))}
-      <AddLineButtons onAdd={form.addLine} />
+      <AddTransferLineButtons onAdd={form.addLine} />
       {guard.modal}
     </PageLayout>
   );

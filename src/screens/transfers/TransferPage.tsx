@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { PageLayout } from '@/components/layout/PageLayout';
-import { Row } from '@/components/layout/Row';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Notice } from '@/components/ui/Notice';
 import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
@@ -10,7 +8,7 @@ import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useRole } from '@/hooks/session/useRole';
 import { useTransferReceipt } from '@/hooks/transfers/useTransferReceipt';
 import type { Transfer } from '@/models/transfers';
-import { spacing } from '@/styles/tokens';
+import { HeaderStatus } from '@/screens/documents/HeaderStatus';
 
 import { CancelTransferFooter } from './CancelTransferFooter';
 import { ConfirmArrivalFooter } from './ConfirmArrivalFooter';
@@ -24,7 +22,7 @@ interface TransferPageProps {
 }
 
 export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
-  const { t } = useTranslation('transfers');
+  const { t } = useTranslation(['transfers', 'documents']);
   const center = useActiveCenter();
   const { canManage } = useRole();
   const receipt = useTransferReceipt(transfer);
@@ -33,7 +31,13 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
   const isIncoming = transfer.direction === 'incoming';
   const isReceiving = canManage && isInTransit && isIncoming;
   const guard = useUnsavedChangesGuard(isReceiving && receipt.hasChoices);
-  const productIds = [...new Set(transfer.lines.map((line) => line.product_id))];
+  // The products that need the receiver's choice come first.
+  const inexactLines = isReceiving
+    ? transfer.lines.filter(({ match }) => match?.kind !== 'exact')
+    : [];
+  const productIds = [
+    ...new Set([...inexactLines, ...transfer.lines].map((line) => line.product_id)),
+  ];
   const footer = isIncoming ? (
     <ConfirmArrivalFooter transfer={transfer} receipt={receipt} />
   ) : (
@@ -43,12 +47,12 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
   return (
     <PageLayout
       scrollable
-      title={transfer.number}
+      title={t('named', { number: transfer.number })}
       subtitle={center.name}
       actions={
-        <Row style={styles.status}>
+        <HeaderStatus>
           <TransferStatusPill transfer={transfer} />
-        </Row>
+        </HeaderStatus>
       }
       footer={canManage && isInTransit && footer}
       onRefresh={onRefresh}
@@ -59,7 +63,7 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
       {isInTransit && isIncoming && !canManage && <Notice message={t('detail.managerConfirms')} />}
       <TransferProgress transfer={transfer} />
       <SectionHeading
-        title={t('products')}
+        title={t('documents:products')}
         detail={t('productCount', { count: productIds.length })}
       />
       {productIds.map((productId) => (
@@ -73,7 +77,3 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
     </PageLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { marginRight: spacing.md },
-});

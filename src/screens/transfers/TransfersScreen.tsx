@@ -44,7 +44,7 @@ export function TransfersScreen({ navigation }: ScreenProps<'Transfers'>) {
         <FilterChips
           options={FILTER_NAMES.map((value) => ({
             value,
-            label: value === 'all' ? t('lists.all') : t(`states.${value}`),
+            label: t(`filters.${value}`),
           }))}
           value={filterName}
           onChange={setFilterName}
@@ -61,7 +61,7 @@ export function TransfersScreen({ navigation }: ScreenProps<'Transfers'>) {
           />
         )}
         empty={{
-          icon: 'swap-horiz',
+          icon: 'sync-alt',
           title: t('empty.title'),
           message: t(canManage ? 'empty.message' : 'empty.staffMessage'),
           action: canManage ? { ...newAction, icon: 'add' } : undefined,
