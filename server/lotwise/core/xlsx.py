@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from io import BytesIO
-from typing import Literal
+from typing import Any, Literal
 from urllib.parse import quote
 
 from fastapi import Response
@@ -37,6 +37,14 @@ class XlsxResponse(Response):
     def __init__(self, content: bytes, *, file_name: str, status_code: int = 200) -> None:
         disposition = f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"
         super().__init__(content, status_code, {"Content-Disposition": disposition})
+
+
+# For a route's decorator. With `response_class=XlsxResponse`, the OpenAPI file would describe the
+# route's errors as workbooks too.
+XLSX_ROUTE_OPTIONS: dict[str, Any] = {
+    "response_class": Response,
+    "responses": {200: {"content": {XlsxResponse.media_type: {}}}},
+}
 
 
 def write_workbook(

@@ -29,9 +29,7 @@ router = APIRouter(prefix="/orders", tags=["orders"])
 router.include_router(reordering_router.router)
 router.include_router(status_router.router)
 
-
-class PdfResponse(Response):
-    media_type = "application/pdf"
+PDF_MEDIA_TYPE = "application/pdf"
 
 
 @router.get("")
@@ -59,11 +57,14 @@ def get_order(order_id: UUID, context: StaffContext, settings: AppSettings) -> O
     return queries.get_order(context, settings, order_id)
 
 
-@router.get("/{order_id}/pdf", response_class=PdfResponse)
-def download_order_pdf(order_id: UUID, context: StaffContext) -> PdfResponse:
+@router.get(
+    "/{order_id}/pdf", response_class=Response, responses={200: {"content": {PDF_MEDIA_TYPE: {}}}}
+)
+def download_order_pdf(order_id: UUID, context: StaffContext) -> Response:
     document = load_order_document(context.session, order_id=order_id, user_id=context.user.id)
-    return PdfResponse(
+    return Response(
         render_order_pdf(document),
+        media_type=PDF_MEDIA_TYPE,
         headers={"Content-Disposition": f'attachment; filename="{document.file_name}"'},
     )
 

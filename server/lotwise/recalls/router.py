@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from lotwise.auth.dependencies import ManagerContext, StaffContext
 from lotwise.core.pagination import Page, Pagination
-from lotwise.core.xlsx import XlsxResponse
+from lotwise.core.xlsx import XLSX_ROUTE_OPTIONS, XlsxResponse
 from lotwise.idempotency.dependencies import Idempotency
 from lotwise.models.user import Language
 from lotwise.recalls import lifting, opening, queries, trace, trace_export
@@ -36,7 +36,7 @@ def list_traced_movements(
     return trace.list_traced_movements(context, lot, page)
 
 
-@router.get("/lot-trace/export", response_class=XlsxResponse)
+@router.get("/lot-trace/export", **XLSX_ROUTE_OPTIONS)
 def export_lot_trace(
     lot: LotQuery, context: StaffContext, language: Language | None = None
 ) -> XlsxResponse:

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query, UploadFile
 
 from lotwise.auth.dependencies import ManagerContext, StaffContext
 from lotwise.core.schemas import CalendarDate
-from lotwise.core.xlsx import XlsxResponse
+from lotwise.core.xlsx import XLSX_ROUTE_OPTIONS, XlsxResponse
 from lotwise.idempotency.dependencies import Idempotency
 from lotwise.models.user import Language
 from lotwise.spreadsheets import layout, movement_export, service, stock_export
@@ -42,13 +42,13 @@ def import_products(
     )
 
 
-@router.get("/exports/stock", response_class=XlsxResponse)
+@router.get("/exports/stock", **XLSX_ROUTE_OPTIONS)
 def export_stock(context: StaffContext, language: Language | None = None) -> XlsxResponse:
     content = stock_export.export_stock(context.session, language or context.user.language)
     return XlsxResponse(content, file_name=f"stock-{context.today}.xlsx")
 
 
-@router.get("/exports/movements", response_class=XlsxResponse)
+@router.get("/exports/movements", **XLSX_ROUTE_OPTIONS)
 def export_movements(
     context: StaffContext,
     start_date: CalendarDate,
@@ -64,7 +64,7 @@ def export_movements(
     return XlsxResponse(content, file_name=f"movements-{start_date}-{end_date}.xlsx")
 
 
-@router.get("/exports/template", response_class=XlsxResponse)
+@router.get("/exports/template", **XLSX_ROUTE_OPTIONS)
 def export_template(context: StaffContext, language: Language | None = None) -> XlsxResponse:
     content = stock_export.export_template(language or context.user.language)
     return XlsxResponse(content, file_name="template.xlsx")
