@@ -5,11 +5,14 @@ the policies, and serves only accounts, background jobs, the CLI and migrations.
 """
 
 import logging
+import select
 from collections.abc import Callable, Mapping
 from typing import Any
 from uuid import UUID
 
+import psycopg
 from sqlalchemy import URL, Connection, Engine, event, make_url, text
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.orm import SessionTransaction
 from sqlmodel import Session, create_engine
 
@@ -38,16 +41,30 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def reject_closed_connection(connection: psycopg.Connection, *_: object) -> None:
+    """Make the pool reconnect, without the round trip of `pool_pre_ping`.
+
+    The socket of an idle connection is readable only if the server or a keepalive has closed it.
+    """
+    poller = select.poll()
+    poller.register(connection, select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("the server closed the idle connection")
+
+
 def create_pooled_engine(database_url: str, *, pool_size: int, options: str = "") -> Engine:
-    return create_engine(
+    engine = create_engine(
         build_engine_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=10,
-        pool_pre_ping=True,
+        # The connection used last has the most statements prepared.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={**NETWORK_TIMEOUTS, "options": f"{SERVER_OPTIONS} {options}"},
     )
+    event.listen(engine, "checkout", reject_closed_connection)
+    return engine
 
 
 class Database:
@@ -78,9 +95,10 @@ class Database:
 def set_session_scope(session: Session, *, user_id: UUID, center_id: UUID) -> None:
     """Set the user and center that the policies check, from this statement on."""
     session.flush()
-    session.info["scope"] = {"user_id": str(user_id), "center_id": str(center_id)}
-    if session.in_transaction():
-        session.connection().execute(SET_SCOPE, session.info["scope"])
+    scope = {"user_id": str(user_id), "center_id": str(center_id)}
+    if session.in_transaction() and scope != session.info.get("scope"):
+        session.connection().execute(SET_SCOPE, scope)
+    session.info["scope"] = scope
 
 
 def commit_session(session: Session) -> None:

@@ -6,7 +6,18 @@ from typing import Any
 from uuid import UUID
 
 from psycopg import Error as PsycopgError
-from sqlalchemy import ARRAY, ColumnElement, Insert, Uuid, any_, bindparam, func, insert, literal
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Executable,
+    Insert,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    insert,
+    literal,
+)
 from sqlalchemy import select as select_columns
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, SQLModel, col
@@ -33,6 +44,16 @@ def insert_rows(session: Session, model: type[SQLModel], rows: Sequence[Mapping[
     session.connection().execute(
         build_bulk_insert(str(model.__tablename__), column_names), parameters
     )
+
+
+def fetch_rows(
+    session: Session, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> list[dict[str, Any]]:
+    """Return dictionaries, which are cheaper to build and read than ORM objects or `RowMapping`."""
+    session.flush()
+    result = session.connection().execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def match_any_id(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:

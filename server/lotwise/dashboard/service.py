@@ -15,7 +15,13 @@ from lotwise.auth.context import CenterContext
 from lotwise.dashboard.schemas import DashboardResponse
 from lotwise.models.alert import IS_OPEN_BELOW_MIN_ALERT, Alert
 from lotwise.models.delivery_note import DeliveryNote
-from lotwise.models.order import IS_OPEN_ORDER, IS_ORDER_OF_LINE, OrderLine, PurchaseOrder
+from lotwise.models.order import (
+    IS_OPEN_ORDER,
+    IS_ORDER_OF_LINE,
+    IS_OUTSTANDING_LINE,
+    OrderLine,
+    PurchaseOrder,
+)
 from lotwise.models.product import Product
 from lotwise.models.stock import Batch
 
@@ -24,7 +30,7 @@ URGENT_ALERT_COUNT = 4
 PRODUCT_IDS_ON_ORDER = (
     select(col(OrderLine.product_id))
     .join(PurchaseOrder, IS_ORDER_OF_LINE)
-    .where(IS_OPEN_ORDER, col(OrderLine.quantity) > OrderLine.received_quantity)
+    .where(IS_OPEN_ORDER, IS_OUTSTANDING_LINE)
 )
 EXPIRING_LOTS = (
     select(col(Batch.product_id), col(Batch.lot), col(Batch.expiry_date))

@@ -33,24 +33,33 @@ WINDOW_START = bindparam("window_start", type_=DateTime(timezone=True))
 IS_RECENT_EXIT = (col(Movement.type) == literal_column("'exit'")) & (
     col(Movement.created_at) >= WINDOW_START
 )
-SELECT_EXITS = select(
-    col(Product.id),
+EXIT_QUANTITY = (
     select(-func.coalesce(func.sum(Movement.quantity), 0))
     .where(IS_MOVEMENT_OF_PRODUCT, IS_RECENT_EXIT)
-    .scalar_subquery(),
+    .scalar_subquery()
+)
+# With a join or EXISTS, the planner may start from the exits, which far outnumber the reversals.
+REVERSES_RECENT_EXIT = (
+    select(IS_RECENT_EXIT)
+    .where(col(Movement.id) == Reversal.reversed_movement_id)
+    .scalar_subquery()
+)
+REVERSED_QUANTITY = (
+    select(func.coalesce(func.sum(Reversal.quantity), 0))
+    .where(
+        col(Reversal.center_id) == Product.center_id,
+        col(Reversal.product_id) == Product.id,
+        col(Reversal.reversed_movement_id).is_not(None),
+        col(Reversal.created_at) >= WINDOW_START,
+        REVERSES_RECENT_EXIT,
+    )
+    .scalar_subquery()
+)
+SELECT_USAGE = select(
+    col(Product.id),
+    EXIT_QUANTITY - REVERSED_QUANTITY,
     select(func.min(Movement.created_at)).where(IS_MOVEMENT_OF_PRODUCT).scalar_subquery(),
 ).where(col(Product.id) == ANY_PRODUCT_ID)
-SELECT_REVERSALS = (
-    select(col(Reversal.product_id), func.sum(Reversal.quantity))
-    .join(Movement, col(Movement.id) == Reversal.reversed_movement_id)
-    .where(
-        col(Reversal.reversed_movement_id).is_not(None),
-        col(Reversal.product_id) == ANY_PRODUCT_ID,
-        col(Reversal.created_at) >= WINDOW_START,
-        IS_RECENT_EXIT,
-    )
-    .group_by(col(Reversal.product_id))
-)
 SELECT_LOTS = (
     select(col(Batch.product_id), col(Batch.lot), col(Batch.expiry_date), func.sum(Batch.quantity))
     .where(IS_IN_STOCK)
@@ -82,14 +91,10 @@ def load_usage(context: CenterContext, product_ids: Collection[UUID]) -> dict[UU
         "product_ids": list(product_ids),
         "window_start": context.now - timedelta(days=USAGE_WINDOW_DAYS),
     }
-    reversed_quantities = dict(connection.execute(SELECT_REVERSALS, parameters).all())
     usage = {}
-    for product_id, exit_quantity, first_moved_at in connection.execute(SELECT_EXITS, parameters):
+    for product_id, used_quantity, first_moved_at in connection.execute(SELECT_USAGE, parameters):
         history_days = (context.now - first_moved_at).days if first_moved_at else 0
-        usage[product_id] = Usage(
-            used_quantity=exit_quantity - reversed_quantities.get(product_id, 0),
-            day_count=min(history_days, USAGE_WINDOW_DAYS),
-        )
+        usage[product_id] = Usage(used_quantity, day_count=min(history_days, USAGE_WINDOW_DAYS))
     return usage
 
 

@@ -2,8 +2,8 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Index, text
-from sqlmodel import Field, SQLModel, col
+from sqlalchemy import Index, any_, text
+from sqlmodel import Field, SQLModel, col, func, select
 
 from lotwise.models.base import (
     CenterRecord,
@@ -11,6 +11,7 @@ from lotwise.models.base import (
     build_choice_check,
     define_choice_field,
 )
+from lotwise.models.product import Product
 
 AlertKind = Literal["below_min", "expiring"]
 
@@ -48,3 +49,9 @@ class ExpiryCheck(SQLModel, table=True):
 
 
 IS_OPEN_BELOW_MIN_ALERT = (col(Alert.kind) == "below_min") & col(Alert.resolved_at).is_(None)
+
+# Every stock write keeps the alerts current, and reading them saves summing every product's stock.
+# As an array, the ids are looked up one by one whatever the planner expects of a LIMIT.
+HAS_BELOW_MIN_ALERT = col(Product.id) == any_(
+    func.array(select(Alert.product_id).where(IS_OPEN_BELOW_MIN_ALERT).scalar_subquery())
+)

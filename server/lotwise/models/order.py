@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ColumnElement, Index, UniqueConstraint, text
 from sqlmodel import Field, and_, col, func, select
 
 from lotwise.models.base import (
@@ -54,6 +54,12 @@ class OrderLine(CenterRecord, table=True):
         build_center_reference("product_id", "products"),
         UniqueConstraint("center_id", "order_id", "product_id"),
         Index(None, "center_id", "product_id"),
+        Index(
+            "ix_order_lines_outstanding",
+            "center_id",
+            "product_id",
+            postgresql_where=text("received_quantity < quantity"),
+        ),
         CheckConstraint("quantity > 0 AND received_quantity >= 0", name="quantities"),
     )
 
@@ -75,6 +81,8 @@ IS_ORDER_LINE_OF_PRODUCT = (col(OrderLine.center_id) == Product.center_id) & (
     col(OrderLine.product_id) == Product.id
 )
 
+# The condition of a partial index, with which a product's past orders cost nothing.
+IS_OUTSTANDING_LINE = col(OrderLine.received_quantity) < OrderLine.quantity
 # An excess on one line never offsets another line.
 OUTSTANDING_QUANTITY = func.greatest(col(OrderLine.quantity) - OrderLine.received_quantity, 0)
 
@@ -84,7 +92,7 @@ def build_outstanding_total(order_condition: ColumnElement[bool]) -> ColumnEleme
     return (
         select(func.coalesce(func.sum(OUTSTANDING_QUANTITY), 0))
         .join_from(OrderLine, PurchaseOrder, IS_ORDER_OF_LINE)
-        .where(IS_ORDER_LINE_OF_PRODUCT, order_condition)
+        .where(IS_ORDER_LINE_OF_PRODUCT, IS_OUTSTANDING_LINE, order_condition)
         .correlate(Product)
         .scalar_subquery()
     )

@@ -86,6 +86,8 @@ class Movement(CenterRecord, table=True):
         ),
         Index(None, "center_id", "created_at", "id"),
         Index(None, "center_id", "product_id", "created_at", "id"),
+        Index(None, "center_id", "user_id", "created_at"),
+        Index(None, "center_id", "type", "created_at"),
         Index(None, "center_id", "batch_id"),
         Index(
             "ix_movements_exits",
@@ -94,6 +96,13 @@ class Movement(CenterRecord, table=True):
             "created_at",
             postgresql_include=["quantity"],
             postgresql_where=text("type = 'exit'"),
+        ),
+        Index(
+            "ix_movements_reversals",
+            "center_id",
+            "product_id",
+            "created_at",
+            postgresql_where=text("reversed_movement_id IS NOT NULL"),
         ),
         build_optional_index("reversed_movement_id", unique=True),
         build_optional_index("delivery_note_id"),

@@ -6,14 +6,14 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, Select, exists, select, tuple_
+from sqlalchemy import ColumnElement, Select, exists, select, tuple_
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
 from lotwise.core.settings import Settings
-from lotwise.core.statements import match_any_id
+from lotwise.core.statements import fetch_rows, match_any_id
 from lotwise.models.delivery_note import DeliveryNote
 from lotwise.models.order import (
     IS_OPEN_ORDER,
@@ -63,11 +63,11 @@ def list_orders(
     )
     if cursor := page.decode_cursor(tuple[datetime, UUID]):
         statement = statement.where(tuple_(*sort_key) < cursor)
-    orders = fetch_rows(context, statement)
+    orders = fetch_rows(context.session, statement)
 
     lines_by_order_id = defaultdict(list)
     is_listed = match_any_id(OrderLine.order_id, [order["id"] for order in orders])
-    for line in fetch_rows(context, SELECT_LINES.where(is_listed)):
+    for line in fetch_rows(context.session, SELECT_LINES.where(is_listed)):
         lines_by_order_id[line["order_id"]].append(line)
     return page.build_page(
         [
@@ -79,7 +79,7 @@ def list_orders(
 
 
 def get_order(context: CenterContext, settings: Settings, order_id: UUID) -> OrderDetailResponse:
-    orders = fetch_rows(context, SELECT_ORDERS.where(col(PurchaseOrder.id) == order_id))
+    orders = fetch_rows(context.session, SELECT_ORDERS.where(col(PurchaseOrder.id) == order_id))
     if not orders:
         raise NotFoundError("order", order_id)
     lines = SELECT_LINES.add_columns(*SUPPLY_COLUMNS).where(col(OrderLine.order_id) == order_id)
@@ -92,8 +92,8 @@ def get_order(context: CenterContext, settings: Settings, order_id: UUID) -> Ord
         {
             **orders[0],
             "is_email_configured": is_email_configured(settings),
-            "lines": fetch_rows(context, lines),
-            "delivery_notes": fetch_rows(context, notes),
+            "lines": fetch_rows(context.session, lines),
+            "delivery_notes": fetch_rows(context.session, notes),
         }
     )
 
@@ -107,9 +107,3 @@ def build_conditions(filters: OrderFilters) -> Iterator[ColumnElement[bool]]:
         yield col(PurchaseOrder.supplier_id) == filters.supplier_id
     if filters.product_id:
         yield exists().where(IS_ORDER_OF_LINE, col(OrderLine.product_id) == filters.product_id)
-
-
-def fetch_rows(context: CenterContext, statement: Executable) -> list[dict[str, Any]]:
-    """Return plain rows, which are cheaper to build than ORM objects."""
-    context.session.flush()
-    return [dict(row) for row in context.session.connection().execute(statement).mappings()]

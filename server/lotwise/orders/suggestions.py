@@ -10,8 +10,9 @@ from sqlmodel import col
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.statements import fetch_rows
 from lotwise.core.text import normalize_search_text
-from lotwise.models.alert import IS_OPEN_BELOW_MIN_ALERT, Alert
+from lotwise.models.alert import HAS_BELOW_MIN_ALERT
 from lotwise.models.order import DRAFT_QUANTITY, ON_ORDER_QUANTITY
 from lotwise.models.product import Product
 from lotwise.models.stock import TOTAL_QUANTITY
@@ -38,16 +39,7 @@ SELECT_SUGGESTIONS = select(
     func.coalesce(col(Product.max_level) - TOTAL_QUANTITY, 0).label("quantity"),
 ).where(col(Product.archived_at).is_(None))
 
-# Every stock write keeps the alerts current, and reading them saves summing every product's stock.
-SELECT_LOW_STOCK = (
-    SELECT_SUGGESTIONS.join_from(
-        Product,
-        Alert,
-        (col(Alert.center_id) == Product.center_id) & (col(Alert.product_id) == Product.id),
-    )
-    .where(IS_OPEN_BELOW_MIN_ALERT)
-    .order_by(*SORT_KEY)
-)
+SELECT_LOW_STOCK = SELECT_SUGGESTIONS.where(HAS_BELOW_MIN_ALERT).order_by(*SORT_KEY)
 
 
 def list_suggestions(context: CenterContext, page: PageRequest) -> Page[SuggestionResponse]:
@@ -84,5 +76,6 @@ def get_reorder_quantity(suggestion: SuggestionResponse) -> Decimal:
 
 
 def fetch_suggestions(context: CenterContext, statement: Executable) -> list[SuggestionResponse]:
-    rows = context.session.connection().execute(statement).mappings()
-    return [SuggestionResponse.model_validate(dict(row)) for row in rows]
+    return [
+        SuggestionResponse.model_validate(row) for row in fetch_rows(context.session, statement)
+    ]

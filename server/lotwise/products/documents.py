@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
 from sqlmodel import col
 
 from lotwise.models.delivery_note import DeliveryNote, DeliveryNoteLine
-from lotwise.models.order import IS_OPEN_ORDER, OrderLine, PurchaseOrder
+from lotwise.models.order import IS_OPEN_ORDER, IS_OUTSTANDING_LINE, OrderLine, PurchaseOrder
 from lotwise.models.product import Product
 from lotwise.models.stock_count import StockCount, StockCountProduct
 from lotwise.models.transfer import Transfer, TransferLine
@@ -34,9 +34,7 @@ def select_first(references: Select[Any], *conditions: ColumnElement[bool]) -> S
 ORDERS = select_reference(PurchaseOrder, PurchaseOrder.number, OrderLine, OrderLine.order_id)
 
 UNFINISHED_ORDER = select_first(ORDERS, IS_OPEN_ORDER | (col(PurchaseOrder.status) == "draft"))
-OUTSTANDING_ORDER = select_first(
-    ORDERS, IS_OPEN_ORDER, col(OrderLine.received_quantity) < OrderLine.quantity
-)
+OUTSTANDING_ORDER = select_first(ORDERS, IS_OPEN_ORDER, IS_OUTSTANDING_LINE)
 PENDING_NOTE = select_first(
     select_reference(
         DeliveryNote, DeliveryNote.note_number, DeliveryNoteLine, DeliveryNoteLine.note_id

@@ -12,6 +12,8 @@ from lotwise.auth.context import CenterContext
 from lotwise.barcodes import list_lookup_codes
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.statements import fetch_rows
+from lotwise.models.alert import HAS_BELOW_MIN_ALERT
 from lotwise.models.product import Product, ProductBarcode
 from lotwise.products.columns import (
     FILTER_CONDITIONS,
@@ -53,7 +55,9 @@ def build_list_statement(
     product_filter: ProductFilter | None, *, has_search: bool, has_ids: bool, has_cursor: bool
 ) -> Select[Any]:
     statement = SELECT_PRODUCTS.order_by(*SORT_KEY).limit(bindparam("fetch_count"))
-    if product_filter:
+    if product_filter == "below_min":
+        statement = statement.where(HAS_BELOW_MIN_ALERT)
+    elif product_filter:
         statement = statement.where(FILTER_CONDITIONS[product_filter])
     if has_search:
         statement = statement.where(MATCHES_SEARCH)
@@ -87,8 +91,8 @@ def list_products(
         "last_id": last_id,
         "fetch_count": page.fetch_count,
     }
-    rows = context.session.connection().execute(statement, parameters).mappings()
-    products = [ProductResponse(**row) for row in rows]
+    rows = fetch_rows(context.session, statement, parameters)
+    products = [ProductResponse.model_validate(row) for row in rows]
     return page.build_page(products, lambda product: (build_sort_name(product.name), product.id))
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, cast, func, select
+from sqlalchemy import bindparam, select
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
@@ -14,6 +14,7 @@ from lotwise.barcodes import (
     parse_barcode,
 )
 from lotwise.core.errors import ApiError, InvalidInputError, NotFoundError
+from lotwise.core.statements import fetch_rows
 from lotwise.core.text import normalize_identifier
 from lotwise.models.product import Product, ProductBarcode
 from lotwise.models.recall import Recall
@@ -26,7 +27,6 @@ from lotwise.products.columns import (
 from lotwise.products.documents import OUTSTANDING_ORDER, PENDING_NOTE
 from lotwise.products.schemas import OpenDocumentsResponse, ScannedProductResponse, ScanResponse
 
-LOOKUP_CODES = bindparam("codes", type_=ARRAY(Text))
 OPEN_DOCUMENTS = (PENDING_NOTE.label("pending_note"), OUTSTANDING_ORDER.label("open_order"))
 
 ACTIVE_RECALL_ID = (
@@ -46,8 +46,8 @@ SELECT_SCANNED_PRODUCT = (
         col(ProductBarcode.unit_count), ACTIVE_RECALL_ID.label("recall_id"), *OPEN_DOCUMENTS
     )
     .join(ProductBarcode, IS_BARCODE_OF_PRODUCT)
-    .where(col(ProductBarcode.code) == any_(LOOKUP_CODES))
-    .order_by(func.array_position(LOOKUP_CODES, cast(ProductBarcode.code, Text)))
+    # With an array of codes, PostgreSQL would plan this statement again for every scan.
+    .where(col(ProductBarcode.code) == bindparam("code"))
 )
 
 SELECT_OPEN_DOCUMENTS = (
@@ -87,18 +87,19 @@ def get_scanned_product(
 
     parameters = {
         **build_date_parameters(context),
-        "codes": lookup_codes,
         "lot_key": normalize_identifier(scan.lot) if scan.lot else None,
     }
-    result = context.session.connection().execute(SELECT_SCANNED_PRODUCT, parameters)
-    row = result.mappings().first()
-    if row is None:
-        raise build_lookup_error(code)
-    return ScannedProductResponse(
-        **row,
-        scan=ScanResponse.model_validate(scan),
-        entry_quantity=scan.get_entry_quantity(row["unit_count"]),
-    )
+    for lookup_code in lookup_codes:
+        rows = fetch_rows(
+            context.session, SELECT_SCANNED_PRODUCT, {**parameters, "code": lookup_code}
+        )
+        if rows:
+            return ScannedProductResponse(
+                **rows[0],
+                scan=ScanResponse.model_validate(scan),
+                entry_quantity=scan.get_entry_quantity(rows[0]["unit_count"]),
+            )
+    raise build_lookup_error(code)
 
 
 def get_open_documents(context: CenterContext, product_id: UUID) -> OpenDocumentsResponse:

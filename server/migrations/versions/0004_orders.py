@@ -98,6 +98,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_order_lines_center_id_product_id"), "order_lines", ["center_id", "product_id"]
     )
+    op.create_index(
+        "ix_order_lines_outstanding",
+        "order_lines",
+        ["center_id", "product_id"],
+        postgresql_where=sa.text("received_quantity < quantity"),
+    )
 
     create_center_policy("purchase_orders")
     create_center_policy("order_lines")

@@ -156,6 +156,22 @@ def upgrade() -> None:
         postgresql_include=["quantity"],
         postgresql_where=sa.text("type = 'exit'"),
     )
+    op.create_index(
+        "ix_movements_reversals",
+        "movements",
+        ["center_id", "product_id", "created_at"],
+        postgresql_where=sa.text("reversed_movement_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_movements_center_id_user_id_created_at"),
+        "movements",
+        ["center_id", "user_id", "created_at"],
+    )
+    op.create_index(
+        op.f("ix_movements_center_id_type_created_at"),
+        "movements",
+        ["center_id", "type", "created_at"],
+    )
 
     create_center_policy("batches", "SELECT, INSERT, UPDATE")
     create_center_policy("movements", "SELECT, INSERT")
