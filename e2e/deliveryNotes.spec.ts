@@ -138,7 +138,7 @@ test('downloads an attached PDF unchanged', async ({ api, app, page, signInAs })
   await api.post('/delivery-notes', { supplier_id: supplier.id, note_number: 'A-1' });
   const content = Buffer.from('%PDF-1.7 albarán');
   await signInAs('staff');
-  await app.openTab('Deliveries');
+  await app.openTab('Delivery notes');
   await app.tap(/A-1/);
   await app.tap('Attachments');
 
@@ -159,7 +159,7 @@ test('scrolls to the first unchecked line of a long note', async ({ api, app, si
   }));
   await api.post('/delivery-notes', { supplier_id: supplier.id, note_number: 'A-1', lines });
   await signInAs('staff');
-  await app.openTab('Deliveries');
+  await app.openTab('Delivery notes');
 
   await app.tap(/A-1/);
 

@@ -16,7 +16,6 @@ test('creates a product with a scanned barcode, then edits its levels', async ({
   await expect(app.getField('Barcode')).toHaveValue('08412345678905');
   await app.tap('Save');
 
-  await app.tap(/^Composite A2/);
   await app.tap('Edit');
   await app.getField('Minimum').fill('1,5');
   await app.getField('Maximum').fill('30');

@@ -27,7 +27,7 @@ interface Fixtures {
 async function overrideProfileLanguage(page: Page, apiUrl: string, language: string) {
   await page.route(new RegExp(`^${apiUrl}/(auth/login|profile)$`), async (route) => {
     const response = await route.fetch();
-    const body = (await response.text()).replace('"language":"en"', `"language":"${language}"`);
+    const body = (await response.text()).replace(/"language":"\w+"/, `"language":"${language}"`);
     await route.fulfill({ response, body });
   });
 }

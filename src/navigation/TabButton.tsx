@@ -5,7 +5,7 @@ import { AppPressable } from '@/components/buttons/AppPressable';
 import { showToast } from '@/components/dialogs/toast';
 import { AppIcon, type IconName } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { createStyles } from '@/styles/theme';
 import { fontWeights, radii, shadows, sizes, spacing } from '@/styles/tokens';
 
@@ -29,12 +29,14 @@ interface TabButtonProps {
 export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation('session');
   const styles = useStyles();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const isScan = name === 'ScanTab';
-  const isDisabled = isScan && !isOnline;
+  const disabledReason = isScan ? offlineReason : null;
+  const isDisabled = disabledReason !== null;
   const color = isSelected ? 'primary' : 'secondary';
   const label = t(`tabs.${name}`);
-  const explainDisabled = () => showToast({ message: t('errors.offline'), tone: 'info' });
+  const explainDisabled = () =>
+    disabledReason && showToast({ message: disabledReason, tone: 'info' });
 
   return (
     // A disabled button passes its touch to this view, which says why.
@@ -47,7 +49,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         role="tab"
         aria-label={label}
         aria-selected={isSelected}
-        accessibilityHint={isDisabled ? t('errors.offline') : undefined}
+        accessibilityHint={disabledReason ?? undefined}
         disabled={isDisabled}
         onPress={onPress}
         style={styles.button}
@@ -64,7 +66,8 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
           color={color}
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
-          style={isSelected && styles.selectedLabel}
+          align="center"
+          style={[styles.label, isSelected && styles.selectedLabel]}
         >
           {label}
         </AppText>
@@ -96,5 +99,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     boxShadow: shadows.floating,
   },
   disabledCircle: { backgroundColor: colors.inputBorder },
+  // Wider than its slot, which "Delivery notes" exceeds on a small phone.
+  label: { minWidth: 88, pointerEvents: 'none' },
   selectedLabel: { fontWeight: fontWeights.bold },
 }));

@@ -36,7 +36,7 @@ function listStock<Row extends Omit<FakeBatch, 'id'>>(
 ) {
   const { query } = context;
   const rows = listProducts(context)
-    .filter(({ id }) => id === (query.get('product_id') ?? id))
+    .filter(({ id }) => !query.has('product_id') || query.getAll('product_id').includes(id))
     .flatMap(listRows)
     .filter((row) => !query.has('filter') || getExpiryFlags(context, row.expiry_date).is_expiring);
   return paginate(rows.sort(compareFefo), query);

@@ -23,11 +23,11 @@ def is_expiring(context: CenterContext, expiry_date: date | None) -> bool:
 
 
 def build_conditions(
-    context: CenterContext, product_id: UUID | None, batch_filter: BatchFilter | None
+    context: CenterContext, product_ids: list[UUID], batch_filter: BatchFilter | None
 ) -> list[ColumnElement[bool]]:
     conditions = [IS_IN_STOCK]
-    if product_id:
-        conditions.append(col(Batch.product_id) == product_id)
+    if product_ids:
+        conditions.append(col(Batch.product_id).in_(product_ids))
     if batch_filter == "expiring":
         conditions.append(col(Batch.expiry_date) <= context.expiry_warning_date)
     return conditions
@@ -35,12 +35,12 @@ def build_conditions(
 
 def list_batches(
     context: CenterContext,
-    product_id: UUID | None,
+    product_ids: list[UUID],
     batch_filter: BatchFilter | None,
     page: PageRequest,
 ) -> Page[BatchResponse]:
     sort_key = (EXPIRY_SORT_KEY, col(Batch.received_at), col(Batch.id))
-    statement = select(Batch).where(*build_conditions(context, product_id, batch_filter))
+    statement = select(Batch).where(*build_conditions(context, product_ids, batch_filter))
     if cursor := page.decode_cursor(tuple[date, AwareDatetime, UUID]):
         statement = statement.where(tuple_(*sort_key) > cursor)
 
@@ -54,7 +54,7 @@ def list_batches(
 
 def list_lots(
     context: CenterContext,
-    product_id: UUID | None,
+    product_ids: list[UUID],
     batch_filter: BatchFilter | None,
     page: PageRequest,
 ) -> Page[LotResponse]:
@@ -71,7 +71,7 @@ def list_lots(
             received_at.label("received_at"),
         )
         .join(Batch, IS_BATCH_OF_PRODUCT)
-        .where(*build_conditions(context, product_id, batch_filter))
+        .where(*build_conditions(context, product_ids, batch_filter))
         .group_by(col(Product.id), col(Batch.lot), col(Batch.expiry_date))
     )
     if cursor := page.decode_cursor(tuple[date, AwareDatetime, UUID, str]):

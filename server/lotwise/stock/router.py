@@ -26,6 +26,7 @@ from lotwise.stock.schemas import (
 router = APIRouter(tags=["stock"])
 
 BatchFilterQuery = Annotated[BatchFilter | None, Query(alias="filter")]
+ProductIdsQuery = Annotated[list[UUID] | None, Query(alias="product_id", max_length=100)]
 
 
 @router.get("/batches")
@@ -35,17 +36,18 @@ def list_batches(
     product_id: UUID | None = None,
     batch_filter: BatchFilterQuery = None,
 ) -> Page[BatchResponse]:
-    return lots.list_batches(context, product_id, batch_filter, page)
+    return lots.list_batches(context, [product_id] if product_id else [], batch_filter, page)
 
 
 @router.get("/lots")
 def list_lots(
     context: StaffContext,
     page: Pagination,
-    product_id: UUID | None = None,
+    product_ids: ProductIdsQuery = None,
     batch_filter: BatchFilterQuery = None,
 ) -> Page[LotResponse]:
-    return lots.list_lots(context, product_id, batch_filter, page)
+    """Repeat `product_id` for the lots of several products."""
+    return lots.list_lots(context, product_ids or [], batch_filter, page)
 
 
 @router.get("/movements")

@@ -38,6 +38,16 @@ def test_movements_filter_by_the_local_date_of_the_center(clock, staff, product)
     assert list_quantities(staff, start_date="2027-01-13", end_date="2027-01-13") == ["2"]
 
 
+def test_lots_filter_by_several_products(staff):
+    products = [create_product(staff, name=name) for name in ["Gauze", "Gloves", "Masks"]]
+    for product in products:
+        record_entry(staff, product, 1)
+
+    lots = staff.list_items("/lots", product_id=[product["id"] for product in products[:2]])
+
+    assert {lot["product_name"] for lot in lots} == {"Gauze", "Gloves"}
+
+
 def test_expiring_filter_uses_the_warning_window_of_the_user(staff, product):
     record_entry(staff, product, 1, lot="last day", expiry_date="2027-01-21")
     record_entry(staff, product, 1, lot="day after", expiry_date="2027-01-22")

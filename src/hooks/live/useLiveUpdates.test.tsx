@@ -43,14 +43,19 @@ it("shows another user's exit in the open Stock list", async () => {
   expect(screen.getByText('9 units')).toBeOnTheScreen();
 });
 
-it('requests only the changed product and the Home counts', async () => {
+it('requests only the changed product, its lots, the alerts and the Home counts', async () => {
   api.requests.length = 0;
 
   await sendStockChange();
 
-  const urls = api.requests.map(({ path, query }) => [path, query.get('ids')]);
+  const urls = api.requests.map(({ path, query }) => [
+    path,
+    query.get('ids') ?? query.get('product_id'),
+  ]);
   expect(urls.sort()).toEqual([
+    ['/alerts', null],
     ['/dashboard', null],
+    ['/lots', product.id],
     ['/products', product.id],
   ]);
 });

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/components/ComponentContext';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useWrite } from '@/hooks/core/useWrite';
-import type { Product } from '@/models/products';
-import type { DiscardReason, DiscardRequest, LotStock } from '@/models/stock';
+import type { DiscardReason, DiscardRequest, LotTarget } from '@/models/stock';
 import { useDiscardStockMutation } from '@/services/entities/stock';
 import { compareQuantities, formatQuantity, parseQuantity } from '@/utils/quantities';
 import { formatQuantityWithUnit } from '@/utils/units';
@@ -12,17 +12,13 @@ import { getQuantityError } from '@/utils/validation';
 
 import { useUndo } from './useUndo';
 
-export interface DiscardTarget {
-  product: Pick<Product, 'id' | 'name' | 'unit'>;
-  lot: LotStock;
-}
-
 /** An expired lot starts fully selected with its reason, so that discarding it takes one tap. */
-export function useDiscardForm({ product, lot }: DiscardTarget, onDiscarded: () => void) {
+export function useDiscardForm({ product, lot }: LotTarget, onDiscarded: () => void) {
   const { t } = useTranslation('movements');
   const { showUndoToast } = useUndo();
   const [discardStock] = useDiscardStockMutation();
   const today = useToday();
+  const offlineReason = useOfflineReason();
   const isExpired = lot.expiry_date !== null && lot.expiry_date < today;
   const startsWithWholeLot = isExpired || compareQuantities(lot.quantity, '1') < 0;
   const [quantityText, setQuantityText] = useState(startsWithWholeLot ? lot.quantity : '1');
@@ -63,7 +59,7 @@ export function useDiscardForm({ product, lot }: DiscardTarget, onDiscarded: () 
     quantity,
     reason,
     setReason,
-    disabledReason: quantityError ?? (reason ? null : t('discard.chooseReason')),
+    disabledReason: offlineReason ?? quantityError ?? (reason ? null : t('discard.chooseReason')),
     discard,
     isPending: write.isPending,
   };

@@ -5,22 +5,22 @@ import { object } from 'yup';
 
 import { showToast } from '@/components/dialogs/toast';
 import { useWrite } from '@/hooks/core/useWrite';
-import type { Lot, LotCorrectionRequest } from '@/models/stock';
+import type { LotCorrectionRequest, LotStock } from '@/models/stock';
 import { useCorrectLotMutation } from '@/services/entities/stock';
 import { expiryRule, optionalTextRule, quantityRule } from '@/utils/validation';
 
 const correctionSchema = object({
   lot: optionalTextRule(100),
-  expiryDate: expiryRule(),
+  expiry_date: expiryRule(),
   quantity: quantityRule(),
 });
 
-export function useLotCorrectionForm(lot: Lot, onCorrected: () => void) {
+export function useLotCorrectionForm(productId: string, lot: LotStock, onCorrected: () => void) {
   const { t } = useTranslation('movements');
   const [correctLot] = useCorrectLotMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(correctionSchema),
-    defaultValues: { lot: lot.lot, expiryDate: lot.expiry_date ?? '', quantity: lot.quantity },
+    defaultValues: { lot: lot.lot, expiry_date: lot.expiry_date ?? '', quantity: lot.quantity },
   });
 
   const write = useWrite({
@@ -34,15 +34,15 @@ export function useLotCorrectionForm(lot: Lot, onCorrected: () => void) {
 
   const save = handleSubmit((values) =>
     write.submit({
-      product_id: lot.product_id,
+      product_id: productId,
       lot: lot.lot,
       expiry_date: lot.expiry_date,
       new_lot: values.lot,
-      new_expiry_date: values.expiryDate || null,
+      new_expiry_date: values.expiry_date || null,
       quantity: values.quantity,
     }),
   );
 
-  const isChanged = Boolean(formState.dirtyFields.lot || formState.dirtyFields.expiryDate);
+  const isChanged = Boolean(formState.dirtyFields.lot || formState.dirtyFields.expiry_date);
   return { control, save, isPending: write.isPending, isChanged };
 }

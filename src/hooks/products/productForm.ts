@@ -4,7 +4,7 @@ import { array, object, string, type InferType } from 'yup';
 import type { Product, ProductCreate, ProductUpdate } from '@/models/products';
 import {
   compareQuantities,
-  formatQuantity,
+  formatQuantityInput,
   isPositiveQuantity,
   parseQuantity,
 } from '@/utils/quantities';
@@ -45,18 +45,18 @@ export function createBarcodeRow(code = '') {
 export function toFormValues(product: Product | undefined): ProductFormValues {
   const barcodes = product?.barcodes.map(({ code, unit_count }) => ({
     code,
-    unit_count: formatQuantity(unit_count),
+    unit_count: formatQuantityInput(unit_count),
   }));
   return {
     name: product?.name ?? '',
     sku: product?.sku ?? '',
     barcodes: barcodes?.length ? barcodes : [createBarcodeRow()],
     unit: product?.unit ?? 'unit',
-    min_level: product?.max_level ? formatQuantity(product.min_level) : '',
-    max_level: formatQuantity(product?.max_level ?? ''),
+    min_level: product?.max_level ? formatQuantityInput(product.min_level) : '',
+    max_level: formatQuantityInput(product?.max_level ?? ''),
     supplier_id: product?.supplier_id ?? '',
     supplier_sku: product?.supplier_sku ?? '',
-    pack_size: formatQuantity(product?.pack_size ?? ''),
+    pack_size: formatQuantityInput(product?.pack_size ?? ''),
   };
 }
 

@@ -5,7 +5,7 @@ import { useForm, type FieldPath } from 'react-hook-form';
 import { showToast } from '@/components/dialogs/toast';
 import { useWrite } from '@/hooks/core/useWrite';
 import { translateError } from '@/locales/translateError';
-import type { Product } from '@/models/products';
+import type { Product, ProductPrefill } from '@/models/products';
 import type { ApiError } from '@/services/core/apiError';
 import {
   useCreateProductMutation,
@@ -25,8 +25,8 @@ import {
 interface ProductFormOptions {
   /** The latest known version of the edited product; undefined to create one. */
   product: Product | undefined;
-  /** Prefills a new product. */
-  barcode: string | undefined;
+
+  prefill: ProductPrefill;
   onSaved: (product: Product) => void;
 }
 
@@ -47,7 +47,11 @@ function getErrorField(
   return row && `barcodes.${barcodes.indexOf(row)}.code`;
 }
 
-export function useProductForm({ product, barcode, onSaved }: ProductFormOptions) {
+export function useProductForm({
+  product,
+  prefill: { name, barcode },
+  onSaved,
+}: ProductFormOptions) {
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
   const [fetchProduct] = useLazyGetProductQuery();
@@ -60,6 +64,7 @@ export function useProductForm({ product, barcode, onSaved }: ProductFormOptions
     resolver: yupResolver(productSchema),
     defaultValues: {
       ...toFormValues(product),
+      ...(name && { name }),
       ...(barcode && { barcodes: [createBarcodeRow(barcode)] }),
     },
   });

@@ -13,15 +13,14 @@ import { formatQuantity } from '@/utils/quantities';
 import { formatQuantityWithUnit } from '@/utils/units';
 import { expiryRule, optionalTextRule, quantityRule } from '@/utils/validation';
 
+import { useLotLabel } from './useLotLabel';
 import { useStockWrite } from './useStockWrite';
 
 const entrySchema = object({
   quantity: quantityRule(),
   lot: optionalTextRule(100),
-  expiry: expiryRule(),
+  expiry_date: expiryRule(),
 });
-
-export type EntryForm = ReturnType<typeof useEntryForm>;
 
 export function useEntryForm(
   product: Product,
@@ -33,23 +32,28 @@ export function useEntryForm(
   const [recordEntry] = useRecordEntryMutation();
   const [pastExpiryEntry, setPastExpiryEntry] = useState<EntryRequest | null>(null);
 
-  const scan = result?.product.scan;
-  const scannedQuantity = result?.product.entry_quantity ?? '1';
+  const { label, readLabel } = useLotLabel(product.id);
+  const scan = label?.scan ?? result?.product.scan;
+
   const { control, formState, handleSubmit, resetField, setError } = useForm({
     resolver: yupResolver(entrySchema),
     defaultValues: {
-      quantity: scannedQuantity,
+      quantity: result?.product.entry_quantity ?? '1',
       lot: scan?.lot ?? '',
-      expiry: scan?.expiry_date ?? '',
+      expiry_date: scan?.expiry_date ?? '',
     },
   });
 
-  // The second barcode of a split label fills only the fields that it carries.
+  // A further barcode fills only the fields that it carries.
   useEffect(() => {
     if (scan?.lot) resetField('lot', { defaultValue: scan.lot });
-    if (scan?.expiry_date) resetField('expiry', { defaultValue: scan.expiry_date });
-    if (scan?.quantity) resetField('quantity', { defaultValue: scannedQuantity });
-  }, [scan, scannedQuantity, resetField]);
+    if (scan?.expiry_date) resetField('expiry_date', { defaultValue: scan.expiry_date });
+  }, [scan, resetField]);
+
+  useEffect(() => {
+    if (result?.product.scan.quantity)
+      resetField('quantity', { defaultValue: result.product.entry_quantity });
+  }, [result, resetField]);
 
   const write = useStockWrite({
     send: (body: EntryRequest, idempotencyKey) => recordEntry({ body, idempotencyKey }).unwrap(),
@@ -71,15 +75,17 @@ export function useEntryForm(
 
   return {
     control,
+    scan,
+    readLabel,
     write,
-    hasTypedText: Boolean(formState.dirtyFields.lot || formState.dirtyFields.expiry),
-    submit: handleSubmit(({ quantity, lot, expiry }) =>
+    hasTypedText: Boolean(formState.dirtyFields.lot || formState.dirtyFields.expiry_date),
+    submit: handleSubmit(({ quantity, lot, expiry_date }) =>
       write.submit({
         product_id: product.id,
         quantity,
         lot,
-        expiry_date: expiry || null,
-        scanned_code: result?.code,
+        expiry_date: expiry_date || null,
+        scanned_code: label?.code ?? result?.code,
         serial_number: scan?.serial_number,
       }),
     ),

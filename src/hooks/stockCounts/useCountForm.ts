@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/dialogs/toast';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useWrite } from '@/hooks/core/useWrite';
 import type { CountLine, CountProduct } from '@/models/stockCounts';
 import { useRecordCountLinesMutation } from '@/services/entities/stockCounts';
@@ -17,6 +18,7 @@ export function useCountForm(countId: string, product: CountProduct, onSaved: ()
   const { t } = useTranslation('stockCounts');
   const [initialRows] = useState(() => createRows(product));
   const [rows, setRows] = useState(initialRows);
+  const offlineReason = useOfflineReason();
   const [recordLines] = useRecordCountLinesMutation();
   const save = useWrite({
     send: (lines: CountLine[], idempotencyKey) =>
@@ -46,7 +48,8 @@ export function useCountForm(countId: string, product: CountProduct, onSaved: ()
     setQuantityText,
     addLot: (lot: LotIdentity) => setRows([...rows, createFoundRow(lot, '1')]),
     isDirty: rows !== initialRows,
-    disabledReason: rows.map((row) => getCountError(row.quantityText)).find(Boolean),
+    disabledReason:
+      offlineReason ?? rows.map((row) => getCountError(row.quantityText)).find(Boolean),
     isPending: save.isPending,
     saveCount,
   };

@@ -1,5 +1,6 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
+import { useDebouncedValue } from '@/hooks/core/useDebouncedValue';
 import type { CountFilter, StockCount } from '@/models/stockCounts';
 import { flattenPages } from '@/services/core/pagination';
 import { useGetCountProductsInfiniteQuery } from '@/services/entities/stockCounts';
@@ -8,7 +9,7 @@ import { useGetCountProductsInfiniteQuery } from '@/services/entities/stockCount
 export function useCountProducts(count: StockCount) {
   const [chosenFilter, setFilter] = useState<CountFilter | null>(null);
   const [search, setSearch] = useState('');
-  const searchTerm = useDeferredValue(search.trim());
+  const searchTerm = useDebouncedValue(search.trim());
 
   const isComplete = count.counted_product_count === count.product_count;
   const filter = chosenFilter ?? (isComplete || count.status !== 'open' ? 'counted' : 'uncounted');

@@ -2,12 +2,12 @@ export const alerts = {
   title: 'Alerts',
   kinds: {
     below_min: 'Below minimum',
-    expiring: 'Expiring',
+    expiring: 'Expiring soon',
   },
   urgencies: {
     expired: 'Expired',
     out_of_stock: 'Out of stock',
-    below_min: 'Running low',
+    below_min: 'Below minimum',
     expiring_one: 'Expiring within {{count}} day',
     expiring_other: 'Expiring within {{count}} days',
   },

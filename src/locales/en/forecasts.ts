@@ -2,9 +2,9 @@ export const forecasts = {
   chart: {
     title: 'Stock, last 90 days',
     used: '{{used, quantity}} used',
-    minLegend: '- - - Min {{level, quantity}}',
+    minLegend: 'Min {{level, quantity}}',
     today: 'Today',
-    empty: 'No history to show yet.',
+
     summary: 'Stock over the last 90 days, from {{first}} to {{last}}. {{used, quantity}} used.',
   },
   duration: {
@@ -17,7 +17,7 @@ export const forecasts = {
   levels: {
     title: 'Suggested: min {{min, quantity}}, max {{max, quantity}}',
     explanation:
-      'You used {{used}} in {{usageDays}} days. These cover {{minDays}} and {{maxDays}} days.',
+      'You used {{used}} in {{usageDays}} days. At that rate the minimum lasts {{minDays}} days and the maximum {{maxDays}}.',
     apply: 'Use these levels',
   },
   atRisk: {

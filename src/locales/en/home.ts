@@ -21,6 +21,12 @@ export const home = {
     title: 'Needs attention',
     allAlerts: 'All alerts',
   },
+  inProgress: {
+    title: 'In progress',
+    transfer: 'Transfer from {{center}}',
+    transferHint_one: '{{count}} product on its way here',
+    transferHint_other: '{{count}} products on their way here',
+  },
   firstSteps: {
     title: 'Get started',
     import: 'Import your spreadsheet',

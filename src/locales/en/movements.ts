@@ -2,6 +2,7 @@ export const movements = {
   list: {
     title: 'Movements',
     export: 'Export',
+    viewProduct: 'View product',
     emptyTitle: 'No movements yet',
     emptyMessage: 'Every entry, exit and correction in this center will be listed here.',
     recordEntry: 'Record entry',
@@ -49,10 +50,10 @@ export const movements = {
     note: 'note {{number}}',
   },
   openDocument: {
-    deliveryNote: 'Open the delivery note',
-    stockCount: 'Open the stock count',
-    recall: 'Open the recall',
-    transfer: 'Open the transfer',
+    NoteVerification: 'Open the delivery note',
+    StockCount: 'Open the stock count',
+    RecallDetail: 'Open the recall',
+    TransferDetail: 'Open the transfer',
   },
   undo: {
     done: 'Undone · {{quantity}} in stock',

@@ -20,7 +20,7 @@ export const session = {
   centers: {
     title: 'Choose a center',
     change: '{{name}}, change center',
-    active: 'Active',
+    active: 'current center',
     noneTitle: 'No center yet',
     noneMessage:
       'Your account does not belong to any center. Ask your organization to add you to one.',
@@ -36,7 +36,7 @@ export const session = {
     StockTab: 'Stock',
     ScanTab: 'Scan',
     OrdersTab: 'Orders',
-    DeliveryNotesTab: 'Deliveries',
+    DeliveryNotesTab: 'Delivery notes',
     MoreTab: 'More',
   },
   header: {

@@ -16,6 +16,11 @@ export const stockCounts = {
     counted: 'Nothing counted yet',
     differences: 'No differences',
   },
+  emptyHints: {
+    uncounted: 'Review the differences before the count is posted.',
+    counted: 'Scan a package, or tap a product under Not counted.',
+    differences: 'Everything counted so far matches the records.',
+  },
   list: {
     title: 'Stock counts',
     emptyTitle: 'No counts yet',
@@ -29,6 +34,7 @@ export const stockCounts = {
     centerMessage:
       'Several people can count at once, stop, and go on later. Entries and exits keep working, and no stock changes until a manager posts the count.',
     start: 'Start count',
+    openExisting: 'Open it',
     startProducts_one: 'Count {{count}} product',
     startProducts_other: 'Count {{count}} products',
     chooseProducts: 'Choose the products to count',
@@ -49,7 +55,8 @@ export const stockCounts = {
     skip: 'Skip',
     count: 'Count',
     addLot: 'Add another lot',
-    unlistedLot: '{{lot}} is not in stock with this expiry. Add it below.',
+    unlistedLot: '{{lot}} is not in stock with this expiry.',
+    addScannedLot: 'Add this lot',
     recount: 'Stock went out after this was counted. Count it again.',
     save: 'Save count',
     saved: 'Counted {{name}}',

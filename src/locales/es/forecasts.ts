@@ -4,21 +4,22 @@ export const forecasts: typeof english = {
   chart: {
     title: 'Stock, últimos 90 días',
     used: 'Consumo: {{used, quantity}}',
-    minLegend: '- - - Mín. {{level, quantity}}',
+    minLegend: 'Mín. {{level, quantity}}',
     today: 'Hoy',
-    empty: 'Todavía no hay historial.',
+
     summary: 'Stock de los últimos 90 días, de {{first}} a {{last}}. Consumo: {{used, quantity}}.',
   },
   duration: {
-    days_one: 'Alcanza para {{count}} día',
-    days_other: 'Alcanza para unos {{count}} días',
-    weeks: 'Alcanza para unas {{count}} semanas',
-    months: 'Alcanza para unos {{count}} meses',
-    overYear: 'Alcanza para más de un año',
+    days_one: 'Dura {{count}} día',
+    days_other: 'Dura unos {{count}} días',
+    weeks: 'Dura unas {{count}} semanas',
+    months: 'Dura unos {{count}} meses',
+    overYear: 'Dura más de un año',
   },
   levels: {
     title: 'Sugerencia: mín. {{min, quantity}}, máx. {{max, quantity}}',
-    explanation: 'Has usado {{used}} en {{usageDays}} días. Cubren {{minDays}} y {{maxDays}} días.',
+    explanation:
+      'Has usado {{used}} en {{usageDays}} días. A ese ritmo, el mínimo dura {{minDays}} días y el máximo, {{maxDays}}.',
     apply: 'Usar estos niveles',
   },
   atRisk: {

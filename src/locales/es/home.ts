@@ -5,12 +5,12 @@ export const home: typeof english = {
   tiles: {
     belowMin: 'Bajo mínimo',
     nothingLow: 'Nada que reponer',
-    noneOnOrder: 'Ninguno pedido aún',
-    onOrder_one: '{{count}} ya pedido',
-    onOrder_other: '{{count}} ya pedidos',
+    noneOnOrder: 'Nada en camino aún',
+    onOrder_one: '{{count}} ya en camino',
+    onOrder_other: '{{count}} ya en camino',
     expiring: 'Lotes por caducar',
     window_one: 'En {{count}} día o menos',
-    window_other: 'En {{count}} días o menos',
+    window_other: 'Próximos {{count}} días',
     openOrders: 'Pedidos abiertos',
     noOpenOrders: 'Nada en camino',
     oldestSent_one: 'Enviado {{relativeDate}}',
@@ -22,6 +22,12 @@ export const home: typeof english = {
   attention: {
     title: 'Requiere atención',
     allAlerts: 'Ver alertas',
+  },
+  inProgress: {
+    title: 'En curso',
+    transfer: 'Traspaso desde {{center}}',
+    transferHint_one: '{{count}} producto en camino',
+    transferHint_other: '{{count}} productos en camino',
   },
   firstSteps: {
     title: 'Primeros pasos',

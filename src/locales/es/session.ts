@@ -9,7 +9,7 @@ export const session: typeof english = {
     hidePassword: 'Ocultar contraseña',
     submit: 'Iniciar sesión',
     accessNote: 'Pide acceso a tu organización',
-    sessionExpired: 'Tu sesión ha terminado. Inicia sesión de nuevo.',
+    sessionExpired: 'Tu sesión ha caducado. Inicia sesión de nuevo.',
   },
   signOut: {
     action: 'Cerrar sesión',
@@ -22,7 +22,7 @@ export const session: typeof english = {
   centers: {
     title: 'Elige un centro',
     change: '{{name}}, cambiar de centro',
-    active: 'Activo',
+    active: 'centro actual',
     noneTitle: 'Aún no tienes centro',
     noneMessage:
       'Tu cuenta no pertenece a ningún centro. Pide a tu organización que te añada a uno.',
@@ -55,7 +55,7 @@ export const session: typeof english = {
     },
     DeliveryNotes: {
       title: 'Albaranes',
-      description: 'Revisa lo recibido antes de que entre en stock',
+      description: 'Verifica lo que ha llegado',
     },
     Orders: { title: 'Pedidos', description: 'Consulta lo que está en camino' },
     Suppliers: { title: 'Proveedores', description: 'A quién compras y cómo contactar' },
@@ -63,7 +63,7 @@ export const session: typeof english = {
     Movements: { title: 'Movimientos', description: 'Todas las entradas, salidas y ajustes' },
     Transfers: { title: 'Traspasos', description: 'Stock que se mueve entre centros' },
     LotTrace: { title: 'Trazabilidad de lotes', description: 'Averigua adónde ha ido un lote' },
-    ImportProducts: { title: 'Importar productos', description: 'Trae tu archivo Excel o CSV' },
+    ImportProducts: { title: 'Importar productos', description: 'Desde un archivo Excel o CSV' },
     ExportRecords: { title: 'Exportar', description: 'Stock y movimientos en archivos Excel' },
     Centers: { title: 'Centros', description: 'Nombres, direcciones y zonas horarias' },
     Settings: { title: 'Ajustes', description: 'Perfil, idioma, notificaciones y contraseña' },

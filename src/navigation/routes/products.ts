@@ -1,13 +1,14 @@
-import type { ProductFilter } from '@/models/products';
+import type { ProductFilter, ProductPrefill } from '@/models/products';
 import { ProductDetailScreen } from '@/screens/products/ProductDetailScreen';
 import { ProductEditorScreen } from '@/screens/products/ProductEditorScreen';
+import { StockScreen } from '@/screens/products/StockScreen';
 
 import type { ScreenMap } from '../types';
 
 export type ProductRoutes = {
   ProductDetail: { productId: string };
-  /** Without `productId`, creates a product; `barcode` prefills it. */
-  ProductEditor: { productId?: string; barcode?: string } | undefined;
+  /** Without `productId`, creates a product. */
+  ProductEditor: ({ productId?: string } & ProductPrefill) | undefined;
 };
 
 export const productScreens: ScreenMap<ProductRoutes> = {

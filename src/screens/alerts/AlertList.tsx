@@ -1,15 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '@/components/data/RecordList';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Stack } from '@/components/layout/Stack';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
 import { useProfile } from '@/hooks/session/useProfile';
 import type { Alert, AlertKind } from '@/models/alerts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { DiscardSheet } from '@/screens/movements/DiscardSheet';
-import { flattenPages } from '@/services/core/pagination';
-import { useGetAlertsInfiniteQuery } from '@/services/entities/alerts';
 
 import { AlertCard } from './AlertCard';
 
@@ -25,8 +24,7 @@ export function AlertList({ kind, header, footer }: AlertListProps) {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
   const dayCount = useProfile().expiry_warning_days;
-  const query = useGetAlertsInfiniteQuery({ kind });
-  const alerts = query.currentData && flattenPages(query.currentData);
+  const { query, alerts } = useAlerts(kind);
   const [discardedAlert, setDiscardedAlert] = useState<Alert | null>(null);
 
   return (

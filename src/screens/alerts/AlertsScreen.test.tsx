@@ -1,6 +1,6 @@
 import { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addProduct } from '@dev/fakeApi/records/products';
-import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, navigateTo, renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigationRef';
@@ -41,7 +41,7 @@ it('groups the alerts by urgency', async () => {
     'Alerts',
     'Expired',
     'Out of stock',
-    'Running low',
+    'Below minimum',
     'Expiring within 30 days',
   ]);
 });
@@ -126,3 +126,16 @@ it('lists only batches behind the expiring tile', async () => {
 
   expect(getHeadings()).toEqual(['Batches expiring', 'Expiring within 30 days']);
 });
+
+it.each(['Alerts', 'ExpiringBatches'])(
+  'fills %s offline without an earlier visit',
+  async (route) => {
+    addLot('2027-01-29');
+    const { device } = await renderApp({ api });
+    await device.connectivity.setConnected(false);
+
+    await navigateTo(route);
+
+    expect(screen.getByText('Lot K2207 expires in 18 days · 2 tubes')).toBeOnTheScreen();
+  },
+);

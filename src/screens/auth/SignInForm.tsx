@@ -55,5 +55,5 @@ export function SignInForm() {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xxl, borderRadius: radii.lg },
+  card: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xl, borderRadius: radii.lg },
 });

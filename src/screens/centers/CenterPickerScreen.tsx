@@ -4,10 +4,10 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { EmptyState } from '@/components/data/EmptyState';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { AppIcon } from '@/components/ui/AppIcon';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { useCenterPicker } from '@/hooks/centers/useCenterPicker';
 import { useProfile } from '@/hooks/session/useProfile';
 import { useSignOut } from '@/hooks/session/useSignOut';
+import { joinDetails } from '@/utils/text';
 
 import { CenterCard } from './CenterCard';
 
@@ -39,11 +39,14 @@ export function CenterPickerScreen() {
         <CenterCard
           key={center.id}
           center={center}
-          detail={t(`roles.${center.role}`)}
+          detail={joinDetails(
+            t(`roles.${center.role}`),
+            center.id === activeCenterId && t('centers.active'),
+          )}
           isSelected={center.id === activeCenterId}
           trailing={
             center.id === activeCenterId ? (
-              <StatusPill tone="primary" icon="check" label={t('centers.active')} />
+              <AppIcon name="check-circle" color="primary" />
             ) : (
               <AppIcon name="chevron-right" color="secondary" />
             )

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { Stack } from '@/components/layout/Stack';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { SectionPlaceholder } from '@/screens/products/detail/SectionPlaceholder';
+import { SectionPlaceholder } from '@/screens/shared/SectionPlaceholder';
 import { flattenPages } from '@/services/core/pagination';
 import { useGetAtRiskLotsInfiniteQuery } from '@/services/entities/forecasts';
 
@@ -29,7 +29,7 @@ export function AtRiskSection() {
       {lots ? (
         lots.slice(0, PREVIEW_COUNT).map((lot) => <AtRiskCard key={getAtRiskKey(lot)} lot={lot} />)
       ) : (
-        <SectionPlaceholder query={query} emptyMessage={t('atRisk.emptyTitle')} />
+        <SectionPlaceholder query={query} />
       )}
     </Stack>
   );

@@ -10,19 +10,25 @@ const PLOT_HEIGHT = 60;
 // The library reserves the lowest quarter of a chart for labels, even when it draws none.
 const CHART_HEIGHT = (PLOT_HEIGHT * 4) / 3;
 
+// The library only joins points. Repeating each one turns the slopes into steps.
+const POINTS_PER_DAY = 6;
+
 interface StockChartProps {
   quantities: Quantity[];
   minLevel: Quantity;
 }
 
-/** A white line for a gradient card, with the minimum as a dashed line. */
+/** A white step line for a gradient card, with the minimum as a dashed line. */
 export function StockChart({ quantities, minLevel }: StockChartProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
-  const stockLine = { data: quantities.map(Number), strokeWidth: 2.5 };
+  const points = quantities.flatMap((quantity) =>
+    Array<number>(POINTS_PER_DAY).fill(Number(quantity)),
+  );
+  const stockLine = { data: points, strokeWidth: 2 };
   const minLine = {
-    data: quantities.map(() => Number(minLevel)),
+    data: points.map(() => Number(minLevel)),
     strokeWidth: 1,
     strokeDashArray: [4, 4],
   };

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import type { Product } from '@/models/products';
-import { SectionPlaceholder } from '@/screens/products/detail/SectionPlaceholder';
+import { SectionPlaceholder } from '@/screens/shared/SectionPlaceholder';
 import { useGetProductForecastQuery } from '@/services/entities/forecasts';
 import { useTheme } from '@/styles/theme';
 import { radii, spacing } from '@/styles/tokens';
@@ -24,7 +25,7 @@ export function StockChartCard({ product }: { product: Product }) {
 
   if (!product.has_movements) return null;
   const firstPoint = forecast?.stock_history[0];
-  if (!firstPoint) return <SectionPlaceholder query={query} emptyMessage={t('chart.empty')} />;
+  if (!firstPoint) return <SectionPlaceholder query={query} />;
 
   const summary = t('chart.summary', {
     first: formatQuantityWithUnit(firstPoint.quantity, product.unit),
@@ -57,9 +58,12 @@ export function StockChartCard({ product }: { product: Product }) {
           {formatCalendarDate(firstPoint.day, 'D MMM')}
         </AppText>
         {isPositiveQuantity(product.min_level) && (
-          <AppText variant="caption" color="onSolid">
-            {t('chart.minLegend', { level: product.min_level })}
-          </AppText>
+          <Row gap="xs">
+            <AppIcon name="more-horiz" size={16} color="onSolid" />
+            <AppText variant="caption" color="onSolid">
+              {t('chart.minLegend', { level: product.min_level })}
+            </AppText>
+          </Row>
         )}
         <AppText variant="caption" color="onSolid">
           {t('chart.today')}

@@ -65,7 +65,9 @@ it('explains the suggested levels without applying them', async () => {
   await renderProduct('ProductEditor');
 
   expect(
-    screen.getByText('You used 22 syringes in 90 days. These cover 14 and 45 days.'),
+    screen.getByText(
+      'You used 22 syringes in 90 days. At that rate the minimum lasts 14 days and the maximum 45.',
+    ),
   ).toBeVisible();
   expect(screen.getByLabelText('Minimum')).toHaveDisplayValue('10');
 });

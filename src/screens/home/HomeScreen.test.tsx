@@ -1,6 +1,7 @@
 import { FakeApi } from '@dev/fakeApi/FakeApi';
 import { FakeApiError } from '@dev/fakeApi/errors';
 import { addProduct } from '@dev/fakeApi/records/products';
+import { buildTransfer } from '@dev/fakeApi/records/transfers';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -68,7 +69,7 @@ it('counts both kinds of alert in the header', async () => {
 
   await renderApp({ api });
 
-  expect(screen.getByRole('button', { name: /9 alerts|Alerts.*9/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Alerts, 9 items' })).toBeOnTheScreen();
 });
 
 it("shows the center's date, not the phone's", async () => {
@@ -121,7 +122,7 @@ it('loads again with Retry after an error', async () => {
   expect(await screen.findByText('2 already on order')).toBeOnTheScreen();
 });
 
-it('keeps its data but disables the shortcuts while offline', async () => {
+it('keeps its data while offline', async () => {
   addLowProduct();
   const { device } = await renderApp({ api });
 
@@ -129,5 +130,31 @@ it('keeps its data but disables the shortcuts while offline', async () => {
   await advanceTime();
 
   expect(screen.getByText('Masks')).toBeOnTheScreen();
+});
+
+it('disables the shortcuts while offline', async () => {
+  const { device } = await renderApp({ api });
+
+  await device.connectivity.setConnected(false);
+
   expect(screen.getByRole('button', { name: 'Record exit' })).toBeDisabled();
+});
+
+it('opens a transfer that is on its way here', async () => {
+  const transfer = buildTransfer({ direction: 'incoming', source_center_name: 'Northgate' });
+  api.stub('get', '/transfers', { items: [transfer], next_cursor: null });
+  const { user } = await renderApp({ api });
+
+  await user.press(screen.getByText('Transfer from Northgate'));
+
+  expect(navigationRef.getCurrentRoute().params).toEqual({ transferId: transfer.id });
+});
+
+it('lists only the open stock counts', async () => {
+  const items = ['open', 'posted'].map((status) => ({ id: status, number: status, status }));
+  api.stub('get', '/stock-counts', { items, next_cursor: null });
+
+  await renderApp({ api });
+
+  expect(screen.getByText(/^Count /)).toHaveTextContent('Count open');
 });

@@ -3,8 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
 import { usePullToRefresh } from '@/components/data/usePullToRefresh';
 import { OfflineBanner } from '@/components/layout/OfflineBanner';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { PushPrompt } from '@/screens/alerts/PushPrompt';
+import { api } from '@/services/core/api';
 import { useGetDashboardQuery } from '@/services/entities/alerts';
+import { useAppDispatch } from '@/store/hooks';
 import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
@@ -13,13 +16,19 @@ import { FirstSteps } from './FirstSteps';
 import { HomeHeader } from './HomeHeader';
 import { ScanShortcuts } from './ScanShortcuts';
 import { UrgentAlerts } from './UrgentAlerts';
+import { WorkInProgress } from './WorkInProgress';
 
 export function HomeScreen() {
   const styles = useStyles();
+  const isOnline = useIsOnline();
+  const dispatch = useAppDispatch();
   const query = useGetDashboardQuery();
   const dashboard = query.data;
   const hasFailed = query.isError && !dashboard;
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(() => {
+    dispatch(api.util.invalidateTags(['Transfer', 'StockCount']));
+    return query.refetch();
+  });
 
   return (
     <View style={styles.page}>
@@ -28,11 +37,12 @@ export function HomeScreen() {
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         {!hasFailed && (
           <>
-            <View style={styles.headerExtension} />
+            {isOnline && <View style={styles.headerExtension} />}
             <CountTiles dashboard={dashboard} />
           </>
         )}
         {!dashboard && <QueryPlaceholder query={query} rowCount={2} />}
+        {dashboard && <WorkInProgress />}
         {dashboard && !dashboard.has_products && <FirstSteps />}
         {dashboard?.has_products && (
           <>
@@ -54,7 +64,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  // Continues the header's color behind the first row of tiles.
+  // Continues the header's color behind the first row of tiles, unless the banner lies between.
   headerExtension: {
     position: 'absolute',
     top: 0,

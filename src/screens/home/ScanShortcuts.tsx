@@ -4,7 +4,7 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
@@ -18,13 +18,13 @@ export function ScanShortcuts() {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
   return (
     <Stack gap="sm" style={styles.container}>
-      {!isOnline && (
+      {offlineReason && (
         <AppText variant="caption" color="secondary" align="center">
-          {t('errors.offline')}
+          {offlineReason}
         </AppText>
       )}
       <Row gap="md" align="stretch">
@@ -35,7 +35,7 @@ export function ScanShortcuts() {
             icon={icon}
             tone={tone}
             label={t(`shortcuts.${mode}`)}
-            disabled={!isOnline}
+            disabled={offlineReason !== null}
             onPress={() => navigation.navigate('Tabs', { screen: 'ScanTab', params: { mode } })}
             style={styles.button}
           />

@@ -2,7 +2,7 @@ import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
 it.each([
-  ['staff', 'Deliveries', 'Orders'],
+  ['staff', 'Delivery notes', 'Orders'],
   ['manager', 'Orders', 'Delivery notes'],
 ])('gives %s the %s tab, and %s in the menu', async (role, tabName, entryName) => {
   await renderApp({ role, route: 'MoreTab' });

@@ -9,8 +9,8 @@ import { QuantityStepper } from '@/components/form/QuantityStepper';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
-import { useDiscardForm, type DiscardTarget } from '@/hooks/movements/useDiscardForm';
-import type { DiscardReason } from '@/models/stock';
+import { useDiscardForm } from '@/hooks/movements/useDiscardForm';
+import type { DiscardReason, LotTarget } from '@/models/stock';
 import { formatExpiryDate } from '@/utils/dates';
 import { formatQuantity } from '@/utils/quantities';
 import { formatLot } from '@/utils/text';
@@ -19,7 +19,7 @@ import { formatQuantityWithUnit } from '@/utils/units';
 const REASONS: DiscardReason[] = ['expired', 'damaged', 'waste', 'supplier_return'];
 
 /** Mount it while it is open. `onClose` is also called after a successful discard. */
-export function DiscardSheet({ product, lot, onClose }: DiscardTarget & { onClose: () => void }) {
+export function DiscardSheet({ product, lot, onClose }: LotTarget & { onClose: () => void }) {
   const { t } = useTranslation('movements');
   const today = useToday();
   const form = useDiscardForm({ product, lot }, onClose);

@@ -1,33 +1,21 @@
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/buttons/AppButton';
 import type { Movement } from '@/models/stock';
-import type { RootNavigation } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-function findDocument(
-  {
+function findDocument(movement: Movement) {
+  const {
     delivery_note_id: noteId,
     stock_count_id: countId,
     transfer_id: transferId,
     recall_id: recallId,
-  }: Movement,
-  navigation: RootNavigation,
-) {
-  if (noteId)
-    return {
-      kind: 'deliveryNote',
-      open: () => navigation.push('NoteVerification', { noteId }),
-    } as const;
-  if (countId)
-    return { kind: 'stockCount', open: () => navigation.push('StockCount', { countId }) } as const;
-  if (recallId)
-    return { kind: 'recall', open: () => navigation.push('RecallDetail', { recallId }) } as const;
-  if (transferId)
-    return {
-      kind: 'transfer',
-      open: () => navigation.push('TransferDetail', { transferId }),
-    } as const;
+  } = movement;
+  if (noteId) return { route: 'NoteVerification', params: { noteId } } as const;
+  if (countId) return { route: 'StockCount', params: { countId } } as const;
+  if (recallId) return { route: 'RecallDetail', params: { recallId } } as const;
+  if (transferId) return { route: 'TransferDetail', params: { transferId } } as const;
   return null;
 }
 
@@ -40,17 +28,18 @@ interface DocumentButtonProps {
 /** Leads to the document that posted `movement`. Renders nothing if there is none. */
 export function DocumentButton({ movement, onOpen }: DocumentButtonProps) {
   const { t } = useTranslation('movements');
-  const document = findDocument(movement, useAppNavigation());
+  const navigation = useAppNavigation();
+  const document = findDocument(movement);
   if (!document) return null;
   return (
     <AppButton
       variant="text"
       icon="chevron-right"
       iconPosition="end"
-      label={t(`openDocument.${document.kind}`)}
+      label={t(`openDocument.${document.route}`)}
       onPress={() => {
         onOpen();
-        document.open();
+        navigation.dispatch(StackActions.push(document.route, document.params));
       }}
     />
   );

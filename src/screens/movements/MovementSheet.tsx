@@ -6,8 +6,8 @@ import { ValueRow } from '@/components/data/ValueRow';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { AppText } from '@/components/ui/AppText';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useUndo } from '@/hooks/movements/useUndo';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { Movement } from '@/models/stock';
 import { formatCalendarDate, formatTimestamp } from '@/utils/dates';
 import { formatSignedQuantity } from '@/utils/quantities';
@@ -26,13 +26,13 @@ interface MovementSheetProps {
 export function MovementSheet({ movement, onClose, onOpenProduct }: MovementSheetProps) {
   const { t } = useTranslation('movements');
   const { undo, isPending } = useUndo({ onUndone: onClose });
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const timeZone = useTimeZone();
 
   function getDisabledReason() {
     if (movement.is_reversed) return t('errors.already_reversed');
     if (!movement.can_undo) return t('undo.unavailable');
-    return isOnline ? null : t('errors.offline');
+    return offlineReason;
   }
 
   const fields = [
@@ -58,7 +58,7 @@ export function MovementSheet({ movement, onClose, onOpenProduct }: MovementShee
           disabledReason={getDisabledReason()}
           secondary={
             onOpenProduct && {
-              label: t('fields.product'),
+              label: t('list.viewProduct'),
               onPress: () => onOpenProduct(movement.product_id),
             }
           }

@@ -58,9 +58,18 @@ describe('a new product', () => {
     await openEditor();
     await fillFields({ Name: 'Saline', Minimum: '1,5', Maximum: '4' });
 
-    await pressButtons(user, 'Save');
+    await pressButtons(user, 'Save', 'Back');
 
     expect(screen.getByRole('button', { name: /^Saline/ })).toHaveTextContent(/Min 1.5 · Max 4/);
+  });
+
+  it('opens with an entry as its main action', async () => {
+    await openEditor();
+    await fillFields({ Name: 'Saline' });
+
+    await pressButtons(user, 'Save');
+
+    expect(await screen.findByRole('button', { name: 'Record entry' })).toBeEnabled();
   });
 
   it('is created by staff without levels', async () => {
@@ -74,7 +83,7 @@ describe('a new product', () => {
 
   it('saves several barcodes with their unit counts', async () => {
     await openEditor({ barcode: 'SINGLE-1' });
-    await pressButtons(user, 'Add another barcode');
+    await pressButtons(user, 'Add another');
     await fillFields({ Name: 'Saline', 'Barcode 2': 'BOX-1' });
     await user.paste(screen.getAllByLabelText('Contains')[1], '20');
 

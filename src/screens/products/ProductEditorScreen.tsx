@@ -14,10 +14,10 @@ function ExistingProductEditor({ productId }: { productId: string }) {
 }
 
 export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>) {
-  const { productId, barcode } = route.params ?? {};
+  const { productId, ...prefill } = route.params ?? {};
   return productId ? (
     <ExistingProductEditor productId={productId} />
   ) : (
-    <ProductForm barcode={barcode} />
+    <ProductForm prefill={prefill} />
   );
 }

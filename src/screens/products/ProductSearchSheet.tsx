@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppButton } from '@/components/buttons/AppButton';
 import { ListRow } from '@/components/data/ListRow';
 import { RecordList } from '@/components/data/RecordList';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
@@ -17,6 +18,8 @@ interface ProductSearchSheetProps {
   title?: string;
   /** The sheet stays open until its parent hides it. */
   onSelect: (product: Product) => void;
+  /** Offers to create a product when the search finds none, and receives the searched text. */
+  onCreate?: (name: string) => void;
   onClose: () => void;
 }
 
@@ -35,12 +38,15 @@ const MatchRow = memo(function MatchRow({
   );
 });
 
-function ProductSearch({ onSelect }: Pick<ProductSearchSheetProps, 'onSelect'>) {
+function ProductSearch({
+  onSelect,
+  onCreate,
+}: Pick<ProductSearchSheetProps, 'onSelect' | 'onCreate'>) {
   const { t } = useTranslation('products');
   const { query, search, setSearch, matches } = useProductSearch();
   return (
     <>
-      <View style={styles.search}>
+      <View style={styles.inset}>
         <SearchField
           autoFocus
           value={search}
@@ -60,12 +66,22 @@ function ProductSearch({ onSelect }: Pick<ProductSearchSheetProps, 'onSelect'>) 
         isFiltered={Boolean(query.data?.length)}
         contentContainerStyle={styles.list}
       />
+      {onCreate && matches?.length === 0 && (
+        <View style={styles.inset}>
+          <AppButton icon="add" label={t('list.add')} onPress={() => onCreate(search.trim())} />
+        </View>
+      )}
     </>
   );
 }
 
 /** Picks one product of the active center by name, SKU or barcode. Works offline. */
-export function ProductSearchSheet({ visible, title, onSelect, onClose }: ProductSearchSheetProps) {
+export function ProductSearchSheet({
+  visible,
+  title,
+  onClose,
+  ...searchProps
+}: ProductSearchSheetProps) {
   const { t } = useTranslation('products');
   return (
     <BottomSheet
@@ -75,12 +91,12 @@ export function ProductSearchSheet({ visible, title, onSelect, onClose }: Produc
       fullHeight
       onClose={onClose}
     >
-      <ProductSearch onSelect={onSelect} />
+      <ProductSearch {...searchProps} />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg },
+  inset: { paddingHorizontal: spacing.lg },
   list: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -147,6 +147,15 @@ describe('search and filters', () => {
     expect(listNames()).toEqual(['Articaína 4% cartridge']);
   });
 
+  it("drops a Home tile's filter after a change of tab", async () => {
+    const { user } = await openStock({ params: { filter: 'below_min' } });
+
+    await user.press(screen.getByRole('tab', { name: 'Home' }));
+    await user.press(screen.getByRole('tab', { name: 'Stock' }));
+
+    expect(listNames()).toHaveLength(3);
+  });
+
   it('searches the cached list while the server is unreachable', async () => {
     const { user } = await openStock();
     api.isReachable = false;

@@ -27,18 +27,21 @@ export function StockScreen({ navigation, route }: TabScreenProps<'StockTab'>) {
   const items = useMemo(() => matches && filterProducts(matches, filter), [matches, filter]);
   const hasProducts = Boolean(query.data?.length);
 
-  // A search survives opening a product but not a change of tab, or it would narrow a Home tile's list.
-  useEffect(
-    () =>
-      navigation.addListener('blur', () => {
-        const { routes, index } = navigation.getState();
-        if (routes[index]?.name !== 'StockTab') setSearch('');
-      }),
-    [navigation, setSearch],
+  // The search and the filter survive opening a product, but not a change of tab.
+  useEffect(() =>
+    navigation.addListener('blur', () => {
+      const { routes, index } = navigation.getState();
+      if (routes[index]?.name !== 'StockTab') clearFilters();
+    }),
   );
 
   const setFilter = (nextFilter: ProductFilter | undefined) =>
     navigation.setParams({ filter: nextFilter });
+  function clearFilters() {
+    setSearch('');
+    setFilter(undefined);
+  }
+
   const openEditor = () => navigation.navigate('ProductEditor');
   const openProduct = useCallback(
     (productId: string) => navigation.navigate('ProductDetail', { productId }),
@@ -71,10 +74,7 @@ export function StockScreen({ navigation, route }: TabScreenProps<'StockTab'>) {
           filter === 'below_min' && items?.length ? <DraftOrdersButton size="medium" /> : null
         }
         isFiltered={hasProducts}
-        onClearFilters={() => {
-          setSearch('');
-          setFilter(undefined);
-        }}
+        onClearFilters={clearFilters}
         empty={{
           icon: 'inventory',
           title: t('list.emptyTitle'),

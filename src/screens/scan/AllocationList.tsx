@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SummaryStrip } from '@/components/ui/SummaryStrip';
 import type { AllocatedLot, ExitPreview } from '@/models/scan';
+import { getLotKey } from '@/screens/shared/lotKey';
 import { formatCalendarDate, getDaysUntil } from '@/utils/dates';
 import { formatQuantity, isPositiveQuantity } from '@/utils/quantities';
 import { formatLot, joinDetails } from '@/utils/text';
@@ -53,7 +54,7 @@ export function AllocationList({
         <RowGroup>
           {preview.allocation.map((lot) => (
             <ListRow
-              key={`${lot.lot}/${lot.expiry_date}`}
+              key={getLotKey(lot)}
               title={formatLot(lot.lot)}
               pills={<ExpiryPill lot={lot} />}
               subtitle={describeLot(lot)}

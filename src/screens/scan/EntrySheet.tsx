@@ -1,39 +1,30 @@
-import { useController } from 'react-hook-form';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/components/ComponentContext';
 import { ConfirmModal } from '@/components/dialogs/ConfirmModal';
-import { ControlledInput } from '@/components/form/ControlledInput';
-import { ExpiryInput } from '@/components/form/ExpiryInput';
-import { QuantityStepper } from '@/components/form/QuantityStepper';
-import { Row } from '@/components/layout/Row';
+import { ControlledQuantityStepper } from '@/components/form/ControlledQuantityStepper';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { SummaryStrip } from '@/components/ui/SummaryStrip';
 import { useEntryForm } from '@/hooks/scan/useEntryForm';
+import { LotFields } from '@/screens/shared/LotFields';
 import { formatCalendarDate, formatExpiryDate } from '@/utils/dates';
 import { addQuantities, formatQuantity, parseQuantity } from '@/utils/quantities';
 import { formatQuantityWithUnit } from '@/utils/units';
 
-import { StockFormSheet, type ProductSheetProps } from './StockFormSheet';
 import { OpenDocumentNotice } from './OpenDocumentNotice';
+import { ScannerModal } from './ScannerModal';
+import { StockFormSheet, type ProductSheetProps } from './StockFormSheet';
 
 export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
   const { t } = useTranslation('scan');
   const today = useToday();
   const form = useEntryForm(product, result, onClose);
-  const { field: quantityField, fieldState: quantityState } = useController({
-    control: form.control,
-    name: 'quantity',
-  });
-  const { field: expiryField, fieldState: expiryState } = useController({
-    control: form.control,
-    name: 'expiry',
-  });
-
-  const quantity = parseQuantity(quantityField.value);
-  const scan = result?.product.scan;
+  const [isScanning, setIsScanning] = useState(false);
+  const quantity = parseQuantity(useWatch({ control: form.control, name: 'quantity' }));
+  const { scan } = form;
   const label = quantity
     ? t('entry.submit', { quantity: formatQuantityWithUnit(quantity, product.unit) })
     : t('entry.submitEmpty');
@@ -47,34 +38,14 @@ export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
       product={product}
       write={form.write}
       action={{ label, tone: 'success', onPress: form.submit }}
+      result={result}
       hasUnsavedText={form.hasTypedText}
       onClose={onClose}
     >
       <OpenDocumentNotice product={product} result={result} onClose={onClose} />
-      <QuantityStepper
-        value={quantityField.value}
-        onChange={quantityField.onChange}
-        unit={product.unit}
-        error={quantityState.error?.message}
-      />
+      <ControlledQuantityStepper control={form.control} name="quantity" unit={product.unit} />
       {scan?.is_lot_ambiguous && <Notice tone="warning" message={t('entry.ambiguousLot')} />}
-      <Row gap="md" align="flex-start">
-        <ControlledInput
-          control={form.control}
-          name="lot"
-          label={t('inputs.lot')}
-          placeholder={t('inputs.optional')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          containerStyle={styles.lot}
-        />
-        <ExpiryInput
-          value={expiryField.value}
-          onChange={expiryField.onChange}
-          error={expiryState.error?.message}
-          containerStyle={styles.expiry}
-        />
-      </Row>
+      <LotFields control={form.control} onScan={result ? undefined : () => setIsScanning(true)} />
       {scan && !scan.lot && !scan.expiry_date && (
         <AppText variant="caption" color="secondary">
           {t('entry.secondBarcodeHint')}
@@ -90,6 +61,15 @@ export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
             : undefined
         }
       />
+      <ScannerModal
+        visible={isScanning}
+        title={t('entry.scanLot')}
+        onScan={(code) => {
+          setIsScanning(false);
+          void form.readLabel(code);
+        }}
+        onClose={() => setIsScanning(false)}
+      />
       {form.pastExpiryDate && (
         <ConfirmModal
           title={t('entry.pastExpiryTitle')}
@@ -103,8 +83,3 @@ export function EntrySheet({ product, result, onClose }: ProductSheetProps) {
     </StockFormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  lot: { flex: 4 },
-  expiry: { flex: 5 },
-});

@@ -35,13 +35,20 @@ it('takes the earliest expiry first', async () => {
   expect(getLotQuantities(api, product)).toEqual({ A: '3' });
 });
 
-it('shows what each lot keeps and that stock falls below the minimum', async () => {
-  const { fill } = await scanExit({ lots: [MAY_LOT, MARCH_LOT], min_level: '4', max_level: '20' });
+it('shows what each lot keeps', async () => {
+  const { fill } = await scanExit({ lots: [MAY_LOT, MARCH_LOT] });
 
   await fill('Quantity', '7');
 
   expect(screen.getByText('31 Mar 2027 · all that is left')).toBeOnTheScreen();
   expect(screen.getByText('31 May 2027 · leaves 3')).toBeOnTheScreen();
+});
+
+it('warns that stock falls below the minimum', async () => {
+  const { fill } = await scanExit({ lots: [MAY_LOT], min_level: '4', max_level: '20' });
+
+  await fill('Quantity', '2');
+
   expect(screen.getByText('Falls below minimum of 4')).toBeOnTheScreen();
 });
 
@@ -53,6 +60,23 @@ it('blocks an exit that exceeds the stock', async () => {
 
   expect(screen.getByText('Only 4 available')).toBeOnTheScreen();
   expect(getExits()).toEqual([]);
+});
+
+it('offers the available quantity when stock is short', async () => {
+  const { press, fill } = await scanExit({ lots: [{ quantity: '4' }] });
+  await fill('Quantity', '6');
+
+  await press('Change to 4 syringes');
+
+  expect(screen.getByRole('button', { name: 'Take 4 syringes' })).toBeEnabled();
+});
+
+it('offers an entry for a product without stock', async () => {
+  const { press } = await scanExit({});
+
+  await press('Record an entry instead');
+
+  expect(screen.getByRole('button', { name: 'Add 1 syringe' })).toBeEnabled();
 });
 
 it('prefills the unit count and not the quantity in the code', async () => {

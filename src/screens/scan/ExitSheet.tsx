@@ -12,7 +12,17 @@ import { ExpiredStockChoices } from './ExpiredStockChoices';
 import { LotChoices } from './LotChoices';
 import { StockFormSheet, type ProductSheetProps } from './StockFormSheet';
 
-export function ExitSheet({ product: initialProduct, result, onClose }: ProductSheetProps) {
+interface ExitSheetProps extends ProductSheetProps {
+  /** Offered when the product has no stock to take. */
+  onRecordEntry: () => void;
+}
+
+export function ExitSheet({
+  product: initialProduct,
+  result,
+  onRecordEntry,
+  onClose,
+}: ExitSheetProps) {
   const { t } = useTranslation('scan');
   const form = useExitForm(initialProduct, result, onClose);
   const { allocation, quantity } = form;
@@ -37,6 +47,7 @@ export function ExitSheet({ product: initialProduct, result, onClose }: ProductS
   return (
     <StockFormSheet
       product={product}
+      result={result}
       write={form.write}
       action={{
         label,
@@ -63,7 +74,13 @@ export function ExitSheet({ product: initialProduct, result, onClose }: ProductS
         <AllocationList preview={preview} isScannedLot={Boolean(allocation.request?.lot)} />
       )}
       {!preview && quantity && (
-        <AllocationPlaceholder error={allocation.error} onRetry={allocation.refetch} />
+        <AllocationPlaceholder
+          error={allocation.error}
+          unit={product.unit}
+          onRetry={allocation.refetch}
+          onSetQuantity={form.setQuantityText}
+          onRecordEntry={onRecordEntry}
+        />
       )}
     </StockFormSheet>
   );

@@ -8,7 +8,7 @@ import { UnknownCodeSheet } from './UnknownCodeSheet';
 
 interface ProductScannerViewProps extends Pick<
   ScannerViewProps,
-  'header' | 'subheader' | 'onSearch'
+  'header' | 'subheader' | 'isCameraReleased' | 'onSearch'
 > {
   scanner: ProductScanner;
 }

@@ -106,12 +106,17 @@ describe('camera permission', () => {
     expect(await screen.findByTestId('camera')).toBeOnTheScreen();
   });
 
-  it('shows an explanation with a Settings link when denied', async () => {
+  it('is explained when denied', async () => {
+    await openWithPermission('denied');
+
+    expect(screen.getByText(/needs the camera to read barcodes/)).toBeOnTheScreen();
+  });
+
+  it('has a Settings link when denied', async () => {
     const { press, device } = await openWithPermission('denied');
 
     await press('Open Settings');
 
-    expect(screen.getByText(/needs the camera to read barcodes/)).toBeOnTheScreen();
     expect(device.system.openSettings).toHaveBeenCalled();
   });
 
@@ -173,7 +178,7 @@ describe('unknown code', () => {
 
     await press('Create product with this code');
     await fill('Name', 'Cotton rolls');
-    await press(/^(Save|Create|Add) product$|^Save$/);
+    await press('Save');
 
     expect(await screen.findByRole('button', { name: 'Add 1 unit' })).toBeOnTheScreen();
   });

@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { useProductScanner } from '@/hooks/scan/useProductScanner';
 import type { Product } from '@/models/products';
-import type { ScanResult } from '@/models/scan';
+import type { ScanMode, ScanResult } from '@/models/scan';
 import type { TabScreenProps } from '@/navigation/types';
 import { ProductSearchSheet } from '@/screens/products/ProductSearchSheet';
+import { AlertsButton } from '@/screens/shared/AlertsButton';
 import { CenterButton } from '@/screens/shared/CenterButton';
 import { createStyles } from '@/styles/theme';
 import { radii, spacing } from '@/styles/tokens';
 
-import { EntrySheet } from './EntrySheet';
-import { ExitSheet } from './ExitSheet';
 import { ProductScannerView } from './ProductScannerView';
-import { RecalledLotSheet } from './RecalledLotSheet';
+import { SelectionSheet } from './SelectionSheet';
 
 interface Selection {
   product: Product;
@@ -43,28 +42,33 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
   if (!isFocused) return null;
 
   const mode = route.params?.mode ?? 'exit';
-  const ModeSheet = mode === 'entry' ? EntrySheet : ExitSheet;
-  const scannedProduct = selection?.result?.product;
-  const closeSheet = () => setSelection(null);
+  const setMode = (nextMode: ScanMode) => navigation.setParams({ mode: nextMode });
 
   return (
     <>
       <ProductScannerView
         scanner={scanner}
+        // The entry of a product that was chosen by name opens a camera of its own, for the lot.
+        isCameraReleased={selection !== null && !selection.result}
         header={
           <SegmentedControl
             overCamera
             label={t('mode.label')}
             value={mode}
             options={[
-              { value: 'entry', label: t('mode.entry'), icon: 'call-received', tone: 'success' },
-              { value: 'exit', label: t('mode.exit'), icon: 'call-made', tone: 'danger' },
+              { value: 'entry', label: t('mode.entry'), icon: 'south-west', tone: 'success' },
+              { value: 'exit', label: t('mode.exit'), icon: 'north-east', tone: 'danger' },
             ]}
-            onChange={(nextMode) => navigation.setParams({ mode: nextMode })}
+            onChange={setMode}
             style={styles.modeControl}
           />
         }
-        subheader={<CenterButton color="onSolid" style={styles.centerButton} />}
+        subheader={
+          <>
+            <CenterButton color="onSolid" style={styles.centerButton} />
+            <AlertsButton color="onSolid" style={styles.alertsButton} />
+          </>
+        }
         onSearch={() => {
           scanner.reset();
           setIsSearching(true);
@@ -74,15 +78,18 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
         visible={isSearching}
         onClose={() => setIsSearching(false)}
         onSelect={(product) => select({ product })}
+        onCreate={(name) => {
+          setIsSearching(false);
+          navigation.navigate('ProductEditor', { name });
+        }}
       />
-      {scannedProduct?.recall_id ? (
-        <RecalledLotSheet
-          product={scannedProduct}
-          recallId={scannedProduct.recall_id}
-          onClose={closeSheet}
+      {selection && (
+        <SelectionSheet
+          {...selection}
+          mode={mode}
+          onRecordEntry={() => setMode('entry')}
+          onClose={() => setSelection(null)}
         />
-      ) : (
-        selection && <ModeSheet {...selection} onClose={closeSheet} />
       )}
     </>
   );
@@ -90,6 +97,7 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
 
 const useStyles = createStyles(({ colors }) => ({
   modeControl: { flexShrink: 1 },
+  alertsButton: { backgroundColor: colors.cameraControl },
   centerButton: {
     flexShrink: 1,
     paddingLeft: spacing.lg,

@@ -26,6 +26,8 @@ export interface ScannerViewProps extends Omit<AimingGuideProps, 'showsInstructi
   /** True while a sheet covers the camera, which can still be reading. */
   isCovered?: boolean;
   isPaused?: boolean;
+  /** Unmounts the camera, because a phone runs only one preview at a time. */
+  isCameraReleased?: boolean;
   isOffline?: boolean;
   /** Offered while the camera is denied. */
   onSearch?: () => void;
@@ -38,6 +40,7 @@ export function ScannerView({
   subheader,
   isCovered = false,
   isPaused = false,
+  isCameraReleased,
   isOffline,
   onSearch,
   ...guideProps
@@ -57,7 +60,7 @@ export function ScannerView({
   return (
     <View style={[styles.screen, { paddingTop }]}>
       <StatusBar style="light" />
-      {hasCamera && (
+      {hasCamera && !isCameraReleased && (
         <BarcodeCamera
           style={StyleSheet.absoluteFill}
           isTorchOn={isTorchOn}

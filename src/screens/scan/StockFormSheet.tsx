@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,8 +9,8 @@ import { UnsavedChangesModal } from '@/components/dialogs/UnsavedChangesModal';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { Stack } from '@/components/layout/Stack';
 import { Notice } from '@/components/ui/Notice';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import type { StockWriteStatus } from '@/hooks/scan/useStockWrite';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { Product } from '@/models/products';
 import type { ScanResult } from '@/models/scan';
 import { formatExpiredNote } from '@/screens/products/productTexts';
@@ -24,7 +24,7 @@ export interface ProductSheetProps {
   onClose: () => void;
 }
 
-interface StockFormSheetProps extends Omit<ProductSheetProps, 'result'> {
+interface StockFormSheetProps extends ProductSheetProps {
   write: StockWriteStatus;
   action: AppButtonProps;
   disabledReason?: string;
@@ -35,6 +35,7 @@ interface StockFormSheetProps extends Omit<ProductSheetProps, 'result'> {
 /** The frame of an entry or an exit. An unanswered write replaces the form until it is resolved. */
 export function StockFormSheet({
   product,
+  result,
   write,
   action,
   disabledReason,
@@ -43,7 +44,7 @@ export function StockFormSheet({
   children,
 }: StockFormSheetProps) {
   const { t } = useTranslation('scan');
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [isLeaving, setIsLeaving] = useState(false);
   const { isPending, retry } = write;
 
@@ -62,6 +63,7 @@ export function StockFormSheet({
     <BottomSheet
       title={product.name}
       subtitle={joinDetails(product.sku, `${stockText} ${formatExpiredNote(product) ?? ''}`.trim())}
+      overCamera={result !== undefined}
       onClose={requestClose}
       footer={
         retry ? (
@@ -76,7 +78,7 @@ export function StockFormSheet({
         ) : (
           <FormFooter
             primary={{ ...action, loading: isPending || action.loading }}
-            disabledReason={isOnline || isPending ? disabledReason : t('errors.offline')}
+            disabledReason={isPending ? null : (offlineReason ?? disabledReason)}
           />
         )
       }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormFooter } from '@/components/layout/FormFooter';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 
 interface SaveFooterProps {
   isPending: boolean;
@@ -11,13 +11,13 @@ interface SaveFooterProps {
 
 export function SaveFooter({ isPending, onSave, onCancel }: SaveFooterProps) {
   const { t } = useTranslation('settings');
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason(t('connectionNeeded'));
 
   return (
     <FormFooter
       secondary={{ label: t('actions.cancel'), onPress: onCancel }}
       primary={{ label: t('actions.save'), loading: isPending, onPress: onSave }}
-      disabledReason={isOnline ? null : t('connectionNeeded')}
+      disabledReason={offlineReason}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +11,12 @@ import { radii, spacing } from '@/styles/tokens';
 
 const MAX_SHOWN_COUNT = 99;
 
-export function AlertsButton({ color }: { color?: ContentColor }) {
+interface AlertsButtonProps {
+  color?: ContentColor;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function AlertsButton({ color, style }: AlertsButtonProps) {
   const { t } = useTranslation('session');
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -21,12 +27,18 @@ export function AlertsButton({ color }: { color?: ContentColor }) {
       <IconButton
         icon="notifications-none"
         color={color}
+        style={style}
         label={alertCount ? t('header.alertCount', { count: alertCount }) : t('header.alerts')}
         onPress={() => navigation.navigate('Alerts')}
       />
       {alertCount > 0 && (
         <View aria-hidden style={styles.count}>
-          <AppText variant="captionStrong" color="onSolid" maxFontSizeMultiplier={1.2}>
+          <AppText
+            numberOfLines={1}
+            variant="captionStrong"
+            color="onSolid"
+            maxFontSizeMultiplier={1.2}
+          >
             {alertCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : alertCount}
           </AppText>
         </View>
@@ -38,8 +50,8 @@ export function AlertsButton({ color }: { color?: ContentColor }) {
 const useStyles = createStyles(({ tones }) => ({
   count: {
     position: 'absolute',
-    top: spacing.xs,
-    right: 2,
+    top: 0,
+    right: -2,
     minWidth: 20,
     minHeight: 20,
     alignItems: 'center',

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormFooter } from '@/components/layout/FormFooter';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { AppText } from '@/components/ui/AppText';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useRole } from '@/hooks/session/useRole';
 import type { StockCount } from '@/models/stockCounts';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface CountFooterProps {
   count: StockCount;
@@ -16,8 +18,8 @@ interface CountFooterProps {
 export function CountFooter({ count, isReviewing, onScan, onReview, onPost }: CountFooterProps) {
   const { t } = useTranslation('stockCounts');
   const { canManage } = useRole();
-  const isOnline = useIsOnline();
-  const offlineReason = isOnline ? null : t('errors.offline');
+  const navigation = useAppNavigation();
+  const offlineReason = useOfflineReason();
 
   if (!isReviewing) {
     return (
@@ -29,15 +31,27 @@ export function CountFooter({ count, isReviewing, onScan, onReview, onPost }: Co
     );
   }
 
-  function getPostReason(): string | null {
-    if (!canManage) return t('post.managerOnly');
-    return count.counted_product_count === 0 ? t('errors.nothing_counted') : null;
+  const scanAction = { label: t('scan'), disabled: offlineReason !== null, onPress: onScan };
+  if (!canManage) {
+    return (
+      <>
+        <AppText variant="caption" color="secondary" align="center">
+          {t('post.managerOnly')}
+        </AppText>
+        <FormFooter
+          secondary={scanAction}
+          primary={{ label: t('actions.done'), onPress: navigation.goBack }}
+        />
+      </>
+    );
   }
 
   return (
     <FormFooter
-      disabledReason={offlineReason ?? getPostReason()}
-      secondary={{ label: t('scan'), disabled: !isOnline, onPress: onScan }}
+      disabledReason={
+        offlineReason ?? (count.counted_product_count === 0 ? t('errors.nothing_counted') : null)
+      }
+      secondary={scanAction}
       primary={{ label: t('post.action'), icon: 'check', onPress: onPost }}
     />
   );

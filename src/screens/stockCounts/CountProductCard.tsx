@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/layout/Row';
+import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { CountLot, CountProduct } from '@/models/stockCounts';
+import { getLotKey } from '@/screens/shared/lotKey';
+import { formatCalendarDate } from '@/utils/dates';
 import { formatQuantity, formatSignedQuantity } from '@/utils/quantities';
 import { formatLot, joinDetails } from '@/utils/text';
 import { formatQuantityWithUnit } from '@/utils/units';
-
-import { getLotKey } from './countPresentation';
 
 function LotStatusPill({ lot }: { lot: CountLot }) {
   const { t } = useTranslation('stockCounts');
@@ -40,13 +41,21 @@ export function CountProductCard({ product, onPress }: CountProductCardProps) {
   }
 
   return (
-    <Card onPress={onPress} gap="xs">
+    <Card onPress={onPress}>
       <AppText variant="bodyStrong">{product.name}</AppText>
       {product.lots.map((lot) => (
         <Row key={getLotKey(lot)}>
-          <AppText variant="caption" color="secondary" fill>
-            {joinDetails(formatLot(lot.lot), describeQuantities(lot), lot.counted_by_name)}
-          </AppText>
+          <Stack gap="none" fill>
+            <AppText variant="small">
+              {joinDetails(
+                formatLot(lot.lot),
+                lot.expiry_date && formatCalendarDate(lot.expiry_date),
+              )}
+            </AppText>
+            <AppText variant="caption" color="secondary">
+              {joinDetails(describeQuantities(lot), lot.counted_by_name)}
+            </AppText>
+          </Stack>
           <LotStatusPill lot={lot} />
         </Row>
       ))}

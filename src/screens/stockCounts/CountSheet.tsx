@@ -10,11 +10,11 @@ import { Notice } from '@/components/ui/Notice';
 import { hasLot, type LotIdentity } from '@/hooks/stockCounts/countRows';
 import { useCountForm } from '@/hooks/stockCounts/useCountForm';
 import type { CountProduct } from '@/models/stockCounts';
+import { getLotKey } from '@/screens/shared/lotKey';
 import { useGetCountProductQuery } from '@/services/entities/stockCounts';
 import { formatLot } from '@/utils/text';
 
 import { CountLotInput } from './CountLotInput';
-import { getLotKey } from './countPresentation';
 import { FoundLotModal } from './FoundLotModal';
 
 interface CountSheetProps {
@@ -73,10 +73,14 @@ function CountForm({
         <Notice tone="danger" message={t('form.recount')} />
       )}
       {unlistedLot && (
-        <Notice
-          tone="warning"
-          message={t('form.unlistedLot', { lot: formatLot(unlistedLot.lot) })}
-        />
+        <Notice tone="warning" message={t('form.unlistedLot', { lot: formatLot(unlistedLot.lot) })}>
+          <AppButton
+            size="medium"
+            tone="warning"
+            label={t('form.addScannedLot')}
+            onPress={() => form.addLot(unlistedLot)}
+          />
+        </Notice>
       )}
       {form.rows.map((row, index) => (
         <CountLotInput
@@ -96,7 +100,7 @@ function CountForm({
       {dialog === 'foundLot' && (
         <FoundLotModal
           rows={form.rows}
-          initialLot={unlistedLot}
+
           onAdd={(lot) => {
             form.addLot(lot);
             setDialog(null);

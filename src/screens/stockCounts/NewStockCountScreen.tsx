@@ -9,11 +9,11 @@ import { SearchField } from '@/components/form/SearchField';
 import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
+import { Stack } from '@/components/layout/Stack';
 import { useProductSearch } from '@/hooks/products/useProductSearch';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useNewCountForm, type CountScope } from '@/hooks/stockCounts/useNewCountForm';
 import type { Product } from '@/models/products';
-import type { ScreenProps } from '@/navigation/types';
 
 const SCOPES: CountScope[] = ['center', 'products'];
 
@@ -41,11 +41,11 @@ const ProductChoice = memo(function ProductChoice({
   );
 });
 
-export function NewStockCountScreen({ navigation }: ScreenProps<'NewStockCount'>) {
+export function NewStockCountScreen() {
   const { t } = useTranslation('stockCounts');
   const center = useActiveCenter();
   const { query, search, setSearch, matches } = useProductSearch();
-  const form = useNewCountForm((count) => navigation.replace('StockCount', { countId: count.id }));
+  const form = useNewCountForm();
   const isChoosing = form.scope === 'products';
   const label =
     isChoosing && form.productIds.length > 0
@@ -58,7 +58,7 @@ export function NewStockCountScreen({ navigation }: ScreenProps<'NewStockCount'>
       subtitle={center.name}
       scrollable={!isChoosing}
       toolbar={
-        <>
+        <Stack gap="sm">
           <SegmentedControl
             label={t('new.scope')}
             options={SCOPES.map((value) => ({ value, label: t(`new.scopes.${value}`) }))}
@@ -68,7 +68,7 @@ export function NewStockCountScreen({ navigation }: ScreenProps<'NewStockCount'>
           {isChoosing && (
             <SearchField value={search} onChangeText={setSearch} placeholder={t('search')} />
           )}
-        </>
+        </Stack>
       }
       footer={
         <FormFooter

@@ -4,13 +4,12 @@ import { useTimeZone } from '@/components/ComponentContext';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { StatusPill } from '@/components/ui/StatusPill';
 import type { StockCount } from '@/models/stockCounts';
 import { formatTimestamp } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 import { CountProgress } from './CountProgress';
-import { STATUS_STYLES } from './countPresentation';
+import { CountStatusPill } from './CountStatusPill';
 
 export function StockCountCard({ count, onPress }: { count: StockCount; onPress: () => void }) {
   const { t } = useTranslation('stockCounts');
@@ -21,7 +20,7 @@ export function StockCountCard({ count, onPress }: { count: StockCount; onPress:
         <AppText variant="bodyStrong" fill>
           {t('title', { number: count.number })}
         </AppText>
-        <StatusPill label={t(`statuses.${count.status}`)} {...STATUS_STYLES[count.status]} />
+        <CountStatusPill status={count.status} />
       </Row>
       <CountProgress count={count} />
       <AppText variant="caption" color="secondary">

@@ -5,7 +5,6 @@ import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
 import { RecordList } from '@/components/data/RecordList';
 import { ActionMenu } from '@/components/dialogs/ActionMenu';
 import { PageLayout } from '@/components/layout/PageLayout';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useProfile } from '@/hooks/session/useProfile';
 import { useRole } from '@/hooks/session/useRole';
@@ -17,10 +16,10 @@ import { useGetStockCountQuery } from '@/services/entities/stockCounts';
 
 import { CountClosingModal } from './CountClosingModal';
 import { CountFooter } from './CountFooter';
-import { STATUS_STYLES } from './countPresentation';
 import { CountProductCard } from './CountProductCard';
 import { CountScanner } from './CountScanner';
 import { CountSheet } from './CountSheet';
+import { CountStatusPill } from './CountStatusPill';
 import { CountToolbar } from './CountToolbar';
 
 export function StockCountScreen(props: ScreenProps<'StockCount'>) {
@@ -64,7 +63,7 @@ function LoadedCount({
       subtitle={center.name}
       actions={
         <>
-          <StatusPill label={t(`statuses.${count.status}`)} {...STATUS_STYLES[count.status]} />
+          <CountStatusPill status={count.status} />
           <ActionMenu actions={[isOpen && cancelAction]} />
         </>
       }
@@ -91,7 +90,11 @@ function LoadedCount({
             onPress={isOpen ? () => setProductId(item.product_id) : undefined}
           />
         )}
-        empty={{ icon: 'fact-check', title: t(`empty.${list.filter}`) }}
+        empty={{
+          icon: 'fact-check',
+          title: t(`empty.${list.filter}`),
+          message: isOpen ? t(`emptyHints.${list.filter}`) : undefined,
+        }}
         isFiltered={list.isSearching}
         onClearFilters={() => list.setSearch('')}
       />

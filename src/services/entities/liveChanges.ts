@@ -10,7 +10,7 @@ const RESOURCE_TAGS: Record<LiveChange['resource'], readonly TagType[]> = {
   orders: ['Order', 'Alert', 'Dashboard'],
   products: [],
   recalls: ['Recall'],
-  stock: ['Recall', 'StockCount'],
+  stock: ['Recall'],
   stock_counts: ['StockCount'],
   suppliers: ['Supplier', 'Order', 'DeliveryNote', 'Product'],
   transfers: ['Transfer', 'Forecast'],

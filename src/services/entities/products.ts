@@ -1,4 +1,4 @@
-import { original, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { original } from '@reduxjs/toolkit';
 
 import type { Product, ProductCreate, ProductUpdate } from '@/models/products';
 import { sortProducts } from '@/utils/productSearch';
@@ -6,14 +6,14 @@ import { sortProducts } from '@/utils/productSearch';
 import { api, type TagType } from '../core/api';
 import type { IdempotentRequest } from '../core/baseQuery';
 import { fetchAllPages, type Page } from '../core/pagination';
+import { LatestRequests } from './LatestRequests';
+import { patchLotIndex, type ApiThunk } from './lotIndex';
 
 /** The limit of the `ids` parameter of `GET /products`. */
 const MAX_ID_COUNT = 100;
 
 /** What else depends on a product's stock, name or levels. */
 const DEPENDENT_TAGS: TagType[] = ['Batch', 'Movement', 'Alert', 'Dashboard', 'Forecast'];
-
-type ApiThunk = ThunkAction<void, { api: ReturnType<typeof api.reducer> }, unknown, UnknownAction>;
 
 export const productsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -58,8 +58,7 @@ export const {
   useDeleteProductMutation,
 } = productsApi;
 
-// The id of the last request for each product, so that a slower, older response is ignored.
-const latestRequestIds = new Map<string, string>();
+const latestRequests = new LatestRequests();
 
 function patchProductList(productIds: string[]): ApiThunk {
   return async (dispatch) => {
@@ -69,16 +68,14 @@ function patchProductList(productIds: string[]): ApiThunk {
     const request = dispatch(
       productsApi.endpoints.fetchProductsByIds.initiate(productIds, { track: false }),
     );
-    productIds.forEach((id) => latestRequestIds.set(id, request.requestId));
+    latestRequests.track(request.requestId, productIds);
     const { data: page } = await request;
     if (!page) {
       dispatch(api.util.invalidateTags([{ type: 'Product', id: 'LIST' }]));
       return;
     }
 
-    const changedIds = new Set(
-      productIds.filter((id) => latestRequestIds.get(id) === request.requestId),
-    );
+    const changedIds = new Set(latestRequests.filterCurrent(request.requestId, productIds));
     dispatch(
       productsApi.util.updateQueryData('getProducts', undefined, (draft) =>
         sortProducts([
@@ -103,6 +100,7 @@ export function refreshProducts(productIds: string[] | null): ApiThunk {
       const productTags = ids.map((id) => ({ type: 'Product' as const, id }));
       dispatch(api.util.invalidateTags([...productTags, ...DEPENDENT_TAGS]));
       dispatch(patchProductList(ids));
+      dispatch(patchLotIndex(ids));
     }
   };
 }

@@ -25,7 +25,7 @@ export const stockCountsApi = api.injectEndpoints({
     }),
     getStockCount: build.query<StockCount, string>({
       query: (countId) => `/stock-counts/${countId}`,
-      providesTags: ['StockCount'],
+      providesTags: ['StockCount', 'Batch'],
     }),
     getCountProducts: build.infiniteQuery<
       Page<CountProduct>,

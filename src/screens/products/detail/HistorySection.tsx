@@ -7,9 +7,8 @@ import type { Movement } from '@/models/stock';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { MovementRow } from '@/screens/movements/MovementRow';
 import { MovementSheet } from '@/screens/movements/MovementSheet';
+import { SectionPlaceholder } from '@/screens/shared/SectionPlaceholder';
 import { useGetRecentMovementsQuery } from '@/services/entities/stock';
-
-import { SectionPlaceholder } from './SectionPlaceholder';
 
 export function HistorySection({ productId }: { productId: string }) {
   const { t } = useTranslation('products');
@@ -31,7 +30,7 @@ export function HistorySection({ productId }: { productId: string }) {
           ))}
         </RowGroup>
       ) : (
-        <SectionPlaceholder query={query} emptyMessage={t('detail.noHistory')} />
+        <SectionPlaceholder query={query} emptyMessage={page && t('detail.noHistory')} />
       )}
       {openMovement && (
         <MovementSheet movement={openMovement} onClose={() => setOpenMovement(null)} />

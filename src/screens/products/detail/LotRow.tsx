@@ -4,13 +4,13 @@ import { useToday } from '@/components/ComponentContext';
 import { ListRow } from '@/components/data/ListRow';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { StatusPill } from '@/components/ui/StatusPill';
-import type { Lot } from '@/models/stock';
+import type { ProductLot } from '@/models/stock';
 import { formatExpiryDate } from '@/utils/dates';
 import { formatQuantity } from '@/utils/quantities';
 import { formatLot } from '@/utils/text';
 
 interface LotRowProps {
-  lot: Lot;
+  lot: ProductLot;
   isUsedFirst: boolean;
   onPress: () => void;
 }

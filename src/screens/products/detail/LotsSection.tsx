@@ -4,45 +4,45 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/data/RowGroup';
 import { ActionSheet } from '@/components/dialogs/ActionSheet';
 import { SectionHeading } from '@/components/layout/SectionHeading';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
+import { useProductLots } from '@/hooks/products/useProductLots';
 import { useRole } from '@/hooks/session/useRole';
 import type { Product } from '@/models/products';
-import type { Lot } from '@/models/stock';
+import type { ProductLot } from '@/models/stock';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { DiscardSheet } from '@/screens/movements/DiscardSheet';
 import { LotCorrectionSheet } from '@/screens/movements/LotCorrectionSheet';
-import { useGetProductLotsQuery } from '@/services/entities/stock';
+import { getLotKey } from '@/screens/shared/lotKey';
+import { SectionPlaceholder } from '@/screens/shared/SectionPlaceholder';
 import { formatLot, joinDetails } from '@/utils/text';
 import { formatQuantityWithUnit } from '@/utils/units';
 
 import { LotRow } from './LotRow';
-import { SectionPlaceholder } from './SectionPlaceholder';
 
 interface OpenSheet {
   name: 'actions' | 'discard' | 'correction';
-  lot: Lot;
+  lot: ProductLot;
 }
 
 export function LotsSection({ product }: { product: Product }) {
   const { t } = useTranslation(['products', 'movements']);
   const navigation = useAppNavigation();
   const { canManage } = useRole();
-  const disabledReason = useIsOnline() ? null : t('errors.offline');
-  const query = useGetProductLotsQuery(product.id);
+  const disabledReason = useOfflineReason();
+  const { lots, query } = useProductLots(product.id);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = () => setSheet(null);
 
-  const lots = query.currentData ?? [];
-  const firstUsableLot = lots.length > 1 ? lots.find((lot) => !lot.is_expired) : undefined;
+  const firstUsableLot = lots && lots.length > 1 ? lots.find((lot) => !lot.is_expired) : undefined;
 
   return (
     <>
       <SectionHeading title={t('detail.batches')} />
-      {lots.length > 0 ? (
+      {lots?.length ? (
         <RowGroup>
           {lots.map((lot) => (
             <LotRow
-              key={`${lot.lot}/${lot.expiry_date}`}
+              key={getLotKey(lot)}
               lot={lot}
               isUsedFirst={lot === firstUsableLot}
               onPress={() => setSheet({ name: 'actions', lot })}
@@ -50,14 +50,14 @@ export function LotsSection({ product }: { product: Product }) {
           ))}
         </RowGroup>
       ) : (
-        <SectionPlaceholder query={query} emptyMessage={t('detail.noBatches')} />
+        <SectionPlaceholder query={query} emptyMessage={lots && t('detail.noBatches')} />
       )}
       {sheet?.name === 'actions' && (
         <ActionSheet
           title={formatLot(sheet.lot.lot)}
           subtitle={joinDetails(
-            product.name,
             formatQuantityWithUnit(sheet.lot.quantity, product.unit),
+            product.name,
           )}
           onClose={closeSheet}
           actions={[
@@ -86,7 +86,9 @@ export function LotsSection({ product }: { product: Product }) {
       {sheet?.name === 'discard' && (
         <DiscardSheet product={product} lot={sheet.lot} onClose={closeSheet} />
       )}
-      {sheet?.name === 'correction' && <LotCorrectionSheet lot={sheet.lot} onClose={closeSheet} />}
+      {sheet?.name === 'correction' && (
+        <LotCorrectionSheet product={product} lot={sheet.lot} onClose={closeSheet} />
+      )}
     </>
   );
 }

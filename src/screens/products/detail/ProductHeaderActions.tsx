@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { ActionMenu } from '@/components/dialogs/ActionMenu';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useRole } from '@/hooks/session/useRole';
 import { useCountProductAction } from '@/hooks/stockCounts/useCountProductAction';
 import type { Product } from '@/models/products';
@@ -19,7 +19,7 @@ export function ProductHeaderActions({ product, onRecordEntry }: ProductHeaderAc
   const navigation = useAppNavigation();
   const { canManage } = useRole();
   const countProduct = useCountProductAction(product.id);
-  const disabledReason = useIsOnline() ? null : t('errors.offline');
+  const disabledReason = useOfflineReason();
   const canTransfer = canManage && isPositiveQuantity(product.total_quantity);
   const openEditor = () => navigation.navigate('ProductEditor', { productId: product.id });
   const openTransfer = () =>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AppButtonProps } from '@/components/buttons/AppButton';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useRole } from '@/hooks/session/useRole';
 import type { Product } from '@/models/products';
 import { StockChartCard } from '@/screens/forecasts/StockChartCard';
@@ -26,9 +26,9 @@ interface ProductPageProps {
 }
 
 export function ProductPage({ product, onRefresh }: ProductPageProps) {
-  const { t } = useTranslation(['products', 'orders']);
+  const { t } = useTranslation('products');
   const { canManage } = useRole();
-  const disabledReason = useIsOnline() ? null : t('errors.offline');
+  const disabledReason = useOfflineReason();
   const [openSheet, setOpenSheet] = useState<'entry' | 'exit' | 'order' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -43,7 +43,7 @@ export function ProductPage({ product, onRefresh }: ProductPageProps) {
     onPress: () => setOpenSheet('exit'),
   } as const;
   const order = {
-    label: t('orders:addToOrder.title'),
+    label: t('detail.addToOrder'),
     icon: 'add-shopping-cart',
     onPress: () => setOpenSheet('order'),
   } as const;
@@ -74,7 +74,9 @@ export function ProductPage({ product, onRefresh }: ProductPageProps) {
       <HistorySection productId={product.id} />
       <FieldsSection product={product} />
       {openSheet === 'entry' && <EntrySheet product={product} onClose={closeSheet} />}
-      {openSheet === 'exit' && <ExitSheet product={product} onClose={closeSheet} />}
+      {openSheet === 'exit' && (
+        <ExitSheet product={product} onRecordEntry={entry.onPress} onClose={closeSheet} />
+      )}
       {openSheet === 'order' && <AddToOrderSheet product={product} onClose={closeSheet} />}
     </PageLayout>
   );

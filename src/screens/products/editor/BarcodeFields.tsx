@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '@/components/buttons/AppButton';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -23,6 +22,11 @@ export function BarcodeFields({ form }: { form: UseFormReturn<ProductFormValues>
   const [parseBarcode] = useParseBarcodeMutation();
   const [scannedIndex, setScannedIndex] = useState<number | null>(null);
 
+  const addAction = {
+    label: t('editor.addBarcode'),
+    onPress: () => append(createBarcodeRow(), { shouldFocus: false }),
+  };
+
   async function fillScannedCode(code: string) {
     if (scannedIndex === null) return;
     setScannedIndex(null);
@@ -36,7 +40,10 @@ export function BarcodeFields({ form }: { form: UseFormReturn<ProductFormValues>
 
   return (
     <>
-      <SectionHeading title={t('editor.barcodes')} />
+      <SectionHeading
+        title={t('editor.barcodes')}
+        action={fields.length < MAX_BARCODE_COUNT ? addAction : undefined}
+      />
       <Card gap="md">
         {fields.map(({ id }, index) => (
           <BarcodeRow
@@ -50,14 +57,6 @@ export function BarcodeFields({ form }: { form: UseFormReturn<ProductFormValues>
         <AppText variant="caption" color="secondary">
           {t('editor.barcodesHint')}
         </AppText>
-        {fields.length < MAX_BARCODE_COUNT && (
-          <AppButton
-            variant="dashed"
-            icon="add"
-            label={t('editor.addBarcode')}
-            onPress={() => append(createBarcodeRow(), { shouldFocus: false })}
-          />
-        )}
       </Card>
       <ScannerModal
         visible={scannedIndex !== null}

@@ -12,7 +12,7 @@ import { useRole } from '@/hooks/session/useRole';
 import type { SuggestedLevels } from '@/models/forecasts';
 import type { Product } from '@/models/products';
 import { LevelSuggestion } from '@/screens/forecasts/LevelSuggestion';
-import { formatQuantity } from '@/utils/quantities';
+import { formatQuantityInput } from '@/utils/quantities';
 
 import { fieldStyles } from './fieldStyles';
 
@@ -33,7 +33,7 @@ export function LevelFields({ form, product }: LevelFieldsProps) {
 
   function applyLevels(levels: SuggestedLevels) {
     for (const name of ['min_level', 'max_level'] as const) {
-      form.setValue(name, formatQuantity(levels[name]), {
+      form.setValue(name, formatQuantityInput(levels[name]), {
         shouldDirty: true,
         shouldValidate: true,
       });

@@ -4,12 +4,12 @@ import { showToast } from '@/components/dialogs/toast';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { Notice } from '@/components/ui/Notice';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
 import { useProductForm } from '@/hooks/products/useProductForm';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useRole } from '@/hooks/session/useRole';
-import type { Product } from '@/models/products';
+import type { Product, ProductPrefill } from '@/models/products';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { BarcodeFields } from './BarcodeFields';
@@ -20,26 +20,28 @@ import { OrderingFields } from './OrderingFields';
 
 interface ProductFormProps {
   product?: Product;
-  barcode?: string;
+  prefill?: ProductPrefill;
 }
 
-export function ProductForm({ product, barcode }: ProductFormProps) {
+export function ProductForm({ product, prefill = {} }: ProductFormProps) {
   const { t } = useTranslation('products');
   const navigation = useAppNavigation();
   const center = useActiveCenter();
   const { canManage } = useRole();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { form, save, isSaving, hasConflict, loadLatestVersion } = useProductForm({
     product,
-    barcode,
+    prefill,
     onSaved: closeAfterSave,
   });
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
 
-  function closeAfterSave({ name }: Product) {
+  function closeAfterSave({ id, name }: Product) {
     showToast({ message: t('editor.saved', { name }) });
     guard.allowLeaving();
-    navigation.goBack();
+    // A scanner continues with its code. Any other new product opens, ready for its first entry.
+    if (product || prefill.barcode) navigation.goBack();
+    else navigation.replace('ProductDetail', { productId: id });
   }
 
   function closeAfterDelete() {
@@ -49,7 +51,7 @@ export function ProductForm({ product, barcode }: ProductFormProps) {
 
   const footer = (
     <FormFooter
-      disabledReason={isOnline ? null : t('errors.offline')}
+      disabledReason={offlineReason}
       secondary={
         hasConflict
           ? { label: t('editor.loadLatest'), onPress: loadLatestVersion }
@@ -79,8 +81,8 @@ export function ProductForm({ product, barcode }: ProductFormProps) {
       footer={footer}
     >
       <IdentityFields control={form.control} product={product} />
-      <LevelFields form={form} product={product} />
       <BarcodeFields form={form} />
+      <LevelFields form={form} product={product} />
       <OrderingFields control={form.control} />
       {product && canManage && (
         <DeleteProductButton product={product} onDeleted={closeAfterDelete} />

@@ -9,15 +9,17 @@ import { Card } from '@/components/ui/Card';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
 
 interface SectionPlaceholderProps {
-  query: QueryState & { currentData?: unknown };
-  emptyMessage: string;
+  query: QueryState;
+  /** Given once the section has loaded and is empty. */
+  emptyMessage?: string;
 }
 
 /** The loading, error or empty state of a section that has no rows to show. */
 export function SectionPlaceholder({ query, emptyMessage }: SectionPlaceholderProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isLoaded = query.currentData !== undefined;
+  const isLoaded = emptyMessage !== undefined;
+
   if (!isLoaded && (query.isFetching || !query.error)) return <SkeletonList rowCount={1} />;
 
   const errorMessage = t(isOnline ? 'lists.loadFailed' : 'lists.unavailableOffline');

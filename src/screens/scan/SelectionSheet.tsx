@@ -1,0 +1,30 @@
+import type { ScanMode } from '@/models/scan';
+
+import { EntrySheet } from './EntrySheet';
+import { ExitSheet } from './ExitSheet';
+import { RecalledLotSheet } from './RecalledLotSheet';
+import type { ProductSheetProps } from './StockFormSheet';
+
+interface SelectionSheetProps extends ProductSheetProps {
+  mode: ScanMode;
+  onRecordEntry: () => void;
+}
+
+/** The form of `mode`, or the warning that replaces it for a recalled lot. */
+export function SelectionSheet({ mode, onRecordEntry, ...sheetProps }: SelectionSheetProps) {
+  const scannedProduct = sheetProps.result?.product;
+  if (scannedProduct?.recall_id) {
+    return (
+      <RecalledLotSheet
+        product={scannedProduct}
+        recallId={scannedProduct.recall_id}
+        onClose={sheetProps.onClose}
+      />
+    );
+  }
+  return mode === 'entry' ? (
+    <EntrySheet {...sheetProps} />
+  ) : (
+    <ExitSheet {...sheetProps} onRecordEntry={onRecordEntry} />
+  );
+}

@@ -1,0 +1,3 @@
+export function getLotKey({ lot, expiry_date }: Pick<Lot, 'lot' | 'expiry_date'>): string {
+  return `${lot}/${expiry_date}`;
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { StatusPill } from '@/components/ui/StatusPill';
+
+const STATUS_STYLES: Record<StockCount['status'], Omit<StatusPillProps, 'label'>> = {
+  open: { icon: 'pending', tone: 'warning' },
+  posted: { icon: 'check', tone: 'success' },
+  cancelled: { icon: 'block', tone: 'neutral' },
+};
+
+export function CountStatusPill({ status }: Pick<StockCount, 'status'>) {
+  const { t } = useTranslation('stockCounts');
+  return <StatusPill label={t(`statuses.${status}`)} {...STATUS_STYLES[status]} />;
+}
