@@ -1,8 +1,8 @@
 import type { ApiClient } from '../support/ApiClient';
 import { test } from './fixtures';
+import { LONG_NAME } from './support';
 
 const GTIN = '08437719042656';
-const LONG_NAME = 'Absorbable braided polyglactin suture 4-0, 19 mm reverse cutting needle, 75 cm';
 
 function getDateInDays(dayCount: number): string {
   return new Date(Date.now() + dayCount * 86_400_000).toISOString().slice(0, 10);
@@ -36,14 +36,10 @@ async function createProduct(
   return product;
 }
 
-test.beforeEach(async ({ createApiClient, locale }) => {
-  await (await createApiClient('staff')).patch('/profile', { language: locale });
-});
-
 test.describe('with the camera', () => {
-  test.beforeEach(async ({ app, page, signInAs }) => {
+  test.beforeEach(async ({ app, signInAs, t }) => {
     await signInAs('staff');
-    await app.tap(page.getByRole('tab').nth(2));
+    await app.openTab(t('session:tabs.ScanTab'));
   });
 
   test('camera states', async ({ app, page, capture, t }) => {
@@ -117,6 +113,20 @@ test.describe('with the camera', () => {
     await capture('scan-link-barcode');
   });
 
+  test('product without stock, chosen by name', async ({ app, api, page, capture, t }) => {
+    await api.post('/products', { name: 'Cotton rolls', unit: 'bag' });
+    await page.reload();
+    await app.openTab(t('session:tabs.ScanTab'));
+    await app.tap(t('scan:camera.search'));
+    await app.getField(t('products:search.placeholder')).fill('Bibs');
+    await capture('scan-search-no-matches');
+    await app.getField(t('products:search.placeholder')).fill('Cotton');
+    await app.tap(/^Cotton rolls/);
+    await capture('scan-exit-no-stock');
+    await app.tap(t('scan:exit.recordEntry'));
+    await capture('scan-entry-by-name');
+  });
+
   test('recalled lot', async ({ app, api, capture }) => {
     const product = await createProduct(api);
     await api.post('/recalls', { product_id: product.id, lot: 'B1721' });
@@ -125,15 +135,15 @@ test.describe('with the camera', () => {
   });
 });
 
-test('denied permission', async ({ app, page, signInAs, capture }) => {
+test('denied permission', async ({ app, signInAs, capture, t }) => {
   await signInAs('staff', { camera: 'denied' });
-  await app.tap(page.getByRole('tab').nth(2));
+  await app.openTab(t('session:tabs.ScanTab'));
   await capture('scan-denied');
 });
 
 test('scanner over another screen', async ({ app, page, signInAs, capture, t }) => {
   await signInAs('staff');
-  await app.tap(page.getByRole('tab').nth(1));
+  await app.openTab(t('session:tabs.StockTab'));
   await app.tap(page.getByRole('button', { name: t('products:list.add') }).first());
   await app.tap(page.getByRole('button', { name: t('products:editor.scanBarcode') }).first());
   await capture('scan-modal');

@@ -1,10 +1,13 @@
 import { test } from './fixtures';
+import { LONG_NAME, REQUEST_STATES } from './support';
 
-const PRODUCT_NAMES = [
-  'Composite A2 syringe 4 g',
-  'Gauze 10 × 10 cm, sterile',
-  'Sterilization pouches, self-sealing, with dual chemical indicator, 90 × 230 mm',
-];
+const GTIN = '08437719042656';
+const PRODUCT_NAMES = ['Composite A2 syringe 4 g', 'Gauze 10 × 10 cm, sterile', LONG_NAME];
+
+async function openStockCounts(app, t) {
+  await app.openTab(t('session:tabs.MoreTab'));
+  await app.tap(t('stockCounts:list.title'));
+}
 
 test('stock counts', async ({ api, app, signInAs, capture, t }) => {
   for (const name of PRODUCT_NAMES) {
@@ -14,8 +17,7 @@ test('stock counts', async ({ api, app, signInAs, capture, t }) => {
     await api.post('/movements/entry', { ...entry, quantity: 124000, lot: 'C0418' });
   }
   await signInAs('manager');
-  await app.openTab(t('session:tabs.MoreTab'));
-  await app.tap(app.getText(t('stockCounts:list.title')));
+  await openStockCounts(app, t);
   await app.getText(t('stockCounts:list.emptyTitle')).waitFor();
   await capture('counts-empty');
 
@@ -41,7 +43,44 @@ test('stock counts', async ({ api, app, signInAs, capture, t }) => {
   await capture('count-review');
   await app.tap(t('stockCounts:post.action'));
   await capture('count-post');
-  await app.tap(t('stockCounts:keepCounting'));
-  await app.tap(t('actions.back'));
+  await app.tap(
+    app.page.getByRole('dialog').getByRole('button', { name: t('stockCounts:post.action') }),
+  );
   await capture('counts');
+  await app.tap(/SC-0001/);
+  await capture('count-posted');
 });
+
+test('a stock count, as staff', async ({ api, app, page, signInAs, capture, t }) => {
+  const { id } = await api.post('/products', { name: 'Gauze', unit: 'pack', barcode: GTIN });
+  await api.post('/movements/entry', { product_id: id, quantity: 10, lot: 'B1721' });
+  await api.post('/products', { name: 'Masks' });
+  await api.post('/stock-counts', {});
+  await signInAs('staff');
+  await app.getText(t('home:inProgress.title')).waitFor();
+  await capture('home-in-progress');
+
+  await app.tap(/SC-0001/);
+  await app.tap(t('stockCounts:scanPackage'));
+  await app.scan(`(01)${GTIN}(17)310430(10)NEW7`);
+  await capture('count-scanned-lot');
+  await app.tap(t('stockCounts:form.save'));
+  await app.tap(t('actions.done'));
+  await app.tap(t('stockCounts:review'));
+  await capture('count-review-staff');
+  await app.getField(t('stockCounts:search')).fill('zzz');
+  await app.getText(t('lists.noMatches')).waitFor();
+  await capture('count-no-matches');
+  await app.tap(t('lists.clearFilters'));
+  await page.context().setOffline(true);
+  await capture('count-offline');
+});
+
+for (const [state, interceptRequests] of REQUEST_STATES) {
+  test(`stock counts, ${state}`, async ({ app, page, signInToDemo, capture, t }) => {
+    await interceptRequests(page, /\/stock-counts/);
+    await signInToDemo('staff');
+    await openStockCounts(app, t);
+    await capture(`counts-${state}`);
+  });
+}

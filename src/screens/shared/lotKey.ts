@@ -1,3 +1,5 @@
+import type { Lot } from '@/models/stock';
+
 export function getLotKey({ lot, expiry_date }: Pick<Lot, 'lot' | 'expiry_date'>): string {
   return `${lot}/${expiry_date}`;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StatusPill, type StatusPillProps } from '@/components/ui/StatusPill';
+import type { StockCount } from '@/models/stockCounts';
 
 const STATUS_STYLES: Record<StockCount['status'], Omit<StatusPillProps, 'label'>> = {
   open: { icon: 'pending', tone: 'warning' },
