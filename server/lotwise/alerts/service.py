@@ -1,17 +1,17 @@
 """Keeps an open below-minimum alert for exactly the products that are below their minimum."""
 
 from collections.abc import Iterable, Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlmodel import Session, and_, col, update
 
 from lotwise.core.clock import get_utc_now
+from lotwise.core.rows import AnyRow
 from lotwise.core.statements import insert_rows, match_any_id
 from lotwise.models.alert import IS_OPEN_BELOW_MIN_ALERT, Alert
 from lotwise.models.base import generate_id
-from lotwise.models.product import Product
+from lotwise.models.product import ANY_PRODUCT_ID, IS_ACTIVE_PRODUCT, Product
 from lotwise.models.stock import TOTAL_QUANTITY
 from lotwise.notifications.messages import BelowMinPush, BelowMinSummaryPush, Push
 from lotwise.notifications.push import queue_push
@@ -25,7 +25,7 @@ OPEN_ALERT_ID = (
     .correlate(Product)
     .scalar_subquery()
 )
-IS_BELOW_MIN = and_(col(Product.archived_at).is_(None), col(Product.min_level) > TOTAL_QUANTITY)
+IS_BELOW_MIN = and_(IS_ACTIVE_PRODUCT, col(Product.min_level) > TOTAL_QUANTITY)
 
 SELECT_CHANGED_PRODUCTS = select(
     col(Product.id),
@@ -35,7 +35,7 @@ SELECT_CHANGED_PRODUCTS = select(
     OPEN_ALERT_ID.label("alert_id"),
 ).where(
     col(Product.center_id) == bindparam("center_id"),
-    col(Product.id) == any_(bindparam("product_ids", type_=ARRAY(Uuid))),
+    col(Product.id) == ANY_PRODUCT_ID,
     OPEN_ALERT_ID.is_not(None) != IS_BELOW_MIN,
 )
 
@@ -68,7 +68,7 @@ def resolve_alerts(session: Session, alert_ids: Sequence[UUID]) -> None:
         )
 
 
-def build_push(low_products: Sequence[Row[*tuple[Any, ...]]]) -> Push:
+def build_push(low_products: Sequence[AnyRow]) -> Push:
     if len(low_products) > 1:
         return BelowMinSummaryPush(product_count=len(low_products))
     product = low_products[0]

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlmodel import Session, col, delete, select
 
 from lotwise.core.errors import ConflictError, InvalidInputError, NotFoundError
+from lotwise.core.rows import get_record
 from lotwise.core.text import normalize_identifier
 from lotwise.models.organization import Center, Organization
 from lotwise.models.user import Credential, LoginAttempt, LoginSession, Membership, Role, User
@@ -24,8 +25,7 @@ def get_account(session: Session, email: str) -> User:
 def create_user(
     session: Session, *, organization_id: UUID, email: str, display_name: str, password_hash: str
 ) -> User:
-    if session.get(Organization, organization_id) is None:
-        raise NotFoundError("organization", organization_id)
+    get_record(session, Organization, organization_id, resource="organization")
     if find_account(session, email):
         raise ConflictError("duplicate_email", f"a user with email {email} already exists")
     user = User(
@@ -40,9 +40,7 @@ def create_user(
 
 
 def set_role(session: Session, *, user: User, center_id: UUID, role: Role) -> None:
-    center = session.get(Center, center_id)
-    if center is None:
-        raise NotFoundError("center", center_id)
+    center = get_record(session, Center, center_id, resource="center")
     if center.organization_id != user.organization_id:
         raise InvalidInputError(
             "organization_mismatch",

@@ -8,6 +8,7 @@ from sqlmodel import col, delete, func, select
 from lotwise.core.clock import get_utc_now
 from lotwise.core.database import Database
 from lotwise.core.errors import TooManyRequestsError
+from lotwise.core.rows import acquire_advisory_lock
 from lotwise.models.user import Credential, LoginAttempt, User
 
 MAX_FAILED_ATTEMPTS = 10
@@ -26,7 +27,7 @@ def hash_password(password: str) -> str:
 def record_login_attempt(database: Database, email: str) -> None:
     """Count the attempt before the password is checked, so parallel guesses are throttled too."""
     with database.create_owner_session() as session:
-        session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+        acquire_advisory_lock(session, f"login {email}")
         attempt_count = session.exec(
             select(func.count()).where(
                 LoginAttempt.email == email,

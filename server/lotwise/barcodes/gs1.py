@@ -37,28 +37,28 @@ def is_expiry_element(text: str) -> bool:
 
 
 def parse_gtin(digits: str) -> Scan:
-    gtin = _expand_upc_e(digits) or digits
+    gtin = expand_upc_e(digits) or digits
     if not is_valid_gtin(gtin):
         raise InvalidBarcodeError(f"GTIN {digits!r} has an invalid check digit")
     return Scan(format="gtin", product_code=gtin.zfill(GTIN_LENGTH))
 
 
 def parse_element_strings(text: str) -> Scan:
-    return _parse_with(GS1Message.parse, text.strip(GROUP_SEPARATOR), "gs1")
+    return parse_with(GS1Message.parse, text.strip(GROUP_SEPARATOR), "gs1")
 
 
 def parse_bracketed(text: str) -> Scan:
-    return _parse_with(GS1Message.parse_hri, text, "gs1")
+    return parse_with(GS1Message.parse_hri, text, "gs1")
 
 
 def parse_digital_link(uri: str) -> Scan:
     scheme, separator, remainder = uri.partition(":")
-    return _parse_with(
+    return parse_with(
         GS1DigitalLinkURI.parse, scheme.lower() + separator + remainder, "digital_link"
     )
 
 
-def _expand_upc_e(digits: str) -> str | None:
+def expand_upc_e(digits: str) -> str | None:
     if len(digits) != UPC_E_LENGTH:
         return None
     try:
@@ -67,7 +67,7 @@ def _expand_upc_e(digits: str) -> str | None:
         return None
 
 
-def _parse_with(
+def parse_with(
     parse: Callable[[str], GS1Message | GS1DigitalLinkURI], text: str, barcode_format: BarcodeFormat
 ) -> Scan:
     try:
@@ -75,10 +75,10 @@ def _parse_with(
     # biip lets ValueError escape from urlsplit, and IndexError from a truncated date.
     except (ParseError, ValueError, IndexError) as error:
         raise InvalidBarcodeError(f"invalid GS1 data {text!r}: {error}") from error
-    return _build_scan(element_strings, barcode_format)
+    return build_scan(element_strings, barcode_format)
 
 
-def _build_scan(element_strings: Iterable[GS1ElementString], barcode_format: BarcodeFormat) -> Scan:
+def build_scan(element_strings: Iterable[GS1ElementString], barcode_format: BarcodeFormat) -> Scan:
     elements = {element.ai.ai: element for element in element_strings}
     values = {identifier: element.value for identifier, element in elements.items()}
 

@@ -40,19 +40,19 @@ def parse_hibc(text: str) -> Scan:
 
     content = data.removeprefix("+")
     if re.match(r"[$0-9]", content):
-        return replace(_parse_secondary(content[:-1]), link_character=content[-1])
+        return replace(parse_secondary(content[:-1]), link_character=content[-1])
 
     primary, _, secondary = content.partition("/")
     if not PRIMARY_PATTERN.fullmatch(primary):
         raise InvalidBarcodeError(f"invalid HIBC primary data {primary!r}")
     if not secondary:
         return Scan(format="hibc", product_code=primary, link_character=check_character)
-    return replace(_parse_secondary(secondary), product_code=primary)
+    return replace(parse_secondary(secondary), product_code=primary)
 
 
-def _parse_secondary(secondary: str) -> Scan:
+def parse_secondary(secondary: str) -> Scan:
     first_field, *supplemental_fields = secondary.split("/")
-    scan = _parse_first_field(first_field)
+    scan = parse_first_field(first_field)
     for field in supplemental_fields:
         if field.startswith("S"):
             scan = replace(scan, serial_number=field[1:] or None)
@@ -65,9 +65,9 @@ def _parse_secondary(secondary: str) -> Scan:
     return scan
 
 
-def _parse_first_field(field: str) -> Scan:
+def parse_first_field(field: str) -> Scan:
     if match := DATED_SECONDARY_PATTERN.fullmatch(field):
-        expiry_date, identifier = _split_expiry_date(match["remainder"])
+        expiry_date, identifier = split_expiry_date(match["remainder"])
         quantity = Decimal(match["quantity"][1:]) if match["quantity"] else None
         scan = Scan(format="hibc", expiry_date=expiry_date, quantity=quantity)
         if match["serial_flag"]:
@@ -80,7 +80,7 @@ def _parse_first_field(field: str) -> Scan:
     return Scan(format="hibc", expiry_date=parse_date(field[:5], "%y%j"), lot=field[5:] or None)
 
 
-def _split_expiry_date(data: str) -> tuple[date | None, str]:
+def split_expiry_date(data: str) -> tuple[date | None, str]:
     """Return the date at the start of `data` and the lot or serial number that follows it."""
     date_flag, remainder = data[:1], data[1:]
     if date_flag in ("", NO_DATE_FLAG):

@@ -21,23 +21,23 @@ def parse_ppn(text: str) -> Scan:
     product_code = values.get("9N", "")
     if not PRODUCT_CODE_PATTERN.fullmatch(product_code):
         raise InvalidBarcodeError(f"field 9N must be a PPN, got {product_code!r}")
-    if _calculate_check_digits(product_code[:-2]) != product_code[-2:]:
+    if calculate_check_digits(product_code[:-2]) != product_code[-2:]:
         raise InvalidBarcodeError(f"PPN {product_code!r} has invalid check digits")
     return Scan(
         format="ppn",
         product_code=product_code,
         lot=values.get("1T"),
-        expiry_date=_parse_expiry_date(values["D"]) if "D" in values else None,
+        expiry_date=parse_expiry_date(values["D"]) if "D" in values else None,
         serial_number=values.get("S"),
     )
 
 
-def _calculate_check_digits(data: str) -> str:
+def calculate_check_digits(data: str) -> str:
     weighted_sum = sum(weight * ord(character) for weight, character in enumerate(data, start=2))
     return f"{weighted_sum % 97:02}"
 
 
-def _parse_expiry_date(digits: str) -> date:
+def parse_expiry_date(digits: str) -> date:
     if digits[4:] == "00":
         return parse_month_end(digits[:4], "%y%m")
     return parse_date(digits, "%y%m%d")

@@ -20,7 +20,7 @@ def normalize_barcode(code: str) -> str:
     if product_code is None:
         raise InvalidBarcodeError(f"barcode must contain a product code, got {code!r}")
     # One PPN in ten is also a valid GTIN, and must be stored as when it is typed by itself.
-    return _pad_gtin(product_code)
+    return pad_gtin(product_code)
 
 
 def list_lookup_codes(code: str) -> list[str]:
@@ -31,10 +31,10 @@ def list_lookup_codes(code: str) -> list[str]:
         return []
     # Over half of all UPC-E codes are also a valid EAN-8.
     text = remove_reader_affixes(code)
-    if is_valid_gtin(text) and _pad_gtin(text) != product_code:
-        return [product_code, _pad_gtin(text)]
+    if is_valid_gtin(text) and pad_gtin(text) != product_code:
+        return [product_code, pad_gtin(text)]
     return [product_code]
 
 
-def _pad_gtin(text: str) -> str:
+def pad_gtin(text: str) -> str:
     return text.zfill(GTIN_LENGTH) if is_valid_gtin(text) else text

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import tuple_
 from sqlmodel import Session, col, select
 
 from lotwise.auth.context import CenterContext, CurrentUser
@@ -8,16 +7,15 @@ from lotwise.auth.schemas import CenterResponse
 from lotwise.auth.service import list_user_centers
 from lotwise.centers.schemas import CenterCreateRequest, CenterUpdateRequest, UserResponse
 from lotwise.core.database import Database
-from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.rows import get_record
 from lotwise.models.organization import Center, Organization
 from lotwise.models.user import User
 from lotwise.notifications.events import queue_live_event
 
 
 def create_center(session: Session, request: CenterCreateRequest) -> Center:
-    if session.get(Organization, request.organization_id) is None:
-        raise NotFoundError("organization", request.organization_id)
+    get_record(session, Organization, request.organization_id, resource="organization")
     center = Center(**request.model_dump())
     session.add(center)
     session.flush()
@@ -47,8 +45,6 @@ def update_center(
 def list_users(context: CenterContext, page: PageRequest) -> Page[UserResponse]:
     """List the names in the organization. Former users stay, because their movements do."""
     sort_key = (col(User.display_name), col(User.id))
-    statement = select(User).order_by(*sort_key).limit(page.fetch_count)
-    if cursor := page.decode_cursor(tuple[str, UUID]):
-        statement = statement.where(tuple_(*sort_key) > cursor)
+    statement = page.paginate_statement(select(User), sort_key, tuple[str, UUID])
     users = [UserResponse.model_validate(user) for user in context.session.exec(statement)]
     return page.build_page(users, lambda user: (user.display_name, user.id))

@@ -9,14 +9,17 @@ from typing import Annotated, Any, Generic, TypeVar, cast
 from fastapi import Depends, Query
 from pydantic import BaseModel, TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import SQLColumnExpression, desc, tuple_
 
 from lotwise.core.errors import InvalidInputError
+from lotwise.core.rows import AnySelect
 
 DEFAULT_LIMIT = 50
 MAX_LIMIT = 500
 
 ItemT = TypeVar("ItemT")
 KeyT = TypeVar("KeyT")
+SelectT = TypeVar("SelectT", bound=AnySelect)
 
 
 class Page(BaseModel, Generic[ItemT]):
@@ -53,6 +56,21 @@ class PageRequest:
                 "invalid_input", "cursor must be a next_cursor of this list", field="cursor"
             ) from None
         return key
+
+    def paginate_statement(
+        self,
+        statement: SelectT,
+        sort_key: Sequence[SQLColumnExpression[Any]],
+        key_type: type[tuple[Any, ...]],
+        *,
+        descending: bool = False,
+    ) -> SelectT:
+        """Order `statement` by `sort_key`, and select `fetch_count` rows after the cursor."""
+        if cursor := self.decode_cursor(key_type):
+            row_key = tuple_(*sort_key)
+            statement = statement.where(row_key < cursor if descending else row_key > cursor)
+        order = map(desc, sort_key) if descending else sort_key
+        return statement.order_by(*order).limit(self.fetch_count)
 
     def build_page(
         self, items: Sequence[ItemT], get_sort_key: Callable[[ItemT], tuple[object, ...]]

@@ -56,8 +56,9 @@ LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=10
 # Not trimmed: the check character of an HIBC code can be a space.
 ScannedCode = Annotated[str, StringConstraints(min_length=1, max_length=1000), Storable]
 
+OptionalText = Annotated[ShortText, NullAsEmpty]
 # A package without a lot has the empty string.
-Lot = Annotated[ShortText, NullAsEmpty]
+Lot = OptionalText
 
 CalendarDate = Annotated[
     date, Field(ge=date(1990, 1, 1), le=date(2199, 12, 31)), BeforeValidator(require_iso_date)

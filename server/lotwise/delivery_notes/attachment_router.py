@@ -13,7 +13,7 @@ router = APIRouter(prefix="/{note_id}/attachments")
 
 @router.post("", status_code=201)
 def add_attachment(
-    context: StaffContext, idempotency: Idempotency, note_id: UUID, file: UploadFile
+    note_id: UUID, file: UploadFile, context: StaffContext, idempotency: Idempotency
 ) -> AttachmentResponse:
     """Attach a photo or a PDF of at most 10 MB to a pending note."""
     return idempotency.run_once(
@@ -29,7 +29,7 @@ def add_attachment(
     response_class=Response,
     responses={200: {"content": {name: {} for name in sorted(attachments.ALLOWED_CONTENT_TYPES)}}},
 )
-def download_attachment(context: StaffContext, note_id: UUID, attachment_id: UUID) -> Response:
+def download_attachment(note_id: UUID, attachment_id: UUID, context: StaffContext) -> Response:
     attachment = attachments.get_attachment(context, note_id, attachment_id)
     headers = {
         "Content-Disposition": f"attachment; filename*=UTF-8''{quote(attachment.file_name)}",
@@ -39,5 +39,5 @@ def download_attachment(context: StaffContext, note_id: UUID, attachment_id: UUI
 
 
 @router.delete("/{attachment_id}", status_code=204)
-def delete_attachment(context: StaffContext, note_id: UUID, attachment_id: UUID) -> None:
+def delete_attachment(note_id: UUID, attachment_id: UUID, context: StaffContext) -> None:
     attachments.delete_attachment(context, note_id, attachment_id)

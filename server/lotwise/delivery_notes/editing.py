@@ -7,7 +7,8 @@ from uuid import UUID
 from sqlmodel import col, func, select
 
 from lotwise.auth.context import CenterContext
-from lotwise.core.errors import ConflictError, NotFoundError
+from lotwise.core.errors import ConflictError
+from lotwise.core.rows import get_record
 from lotwise.models.delivery_note import DeliveryNote, DeliveryNoteLine
 from lotwise.models.supplier import Supplier
 from lotwise.notifications.events import queue_live_event
@@ -17,10 +18,10 @@ from lotwise.notifications.push import queue_push
 
 def lock_note(context: CenterContext, note_id: UUID) -> DeliveryNote:
     """Lock the note for a change, which connected clients learn of after the commit."""
-    note = context.session.get(DeliveryNote, note_id, with_for_update=True, populate_existing=True)
-    if note is None:
-        raise NotFoundError("delivery_note", note_id)
-    announce_change(context, note)
+    note = get_record(
+        context.session, DeliveryNote, note_id, resource="delivery_note", lock="update"
+    )
+    queue_note_event(context, note)
     return note
 
 
@@ -37,7 +38,7 @@ def build_read_only_error(note: DeliveryNote) -> ConflictError:
     )
 
 
-def announce_change(context: CenterContext, note: DeliveryNote) -> None:
+def queue_note_event(context: CenterContext, note: DeliveryNote) -> None:
     queue_live_event(
         context.session, center_id=context.center.id, resource="delivery_notes", ids=[note.id]
     )

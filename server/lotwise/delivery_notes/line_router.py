@@ -19,7 +19,7 @@ router = APIRouter(prefix="/{note_id}/lines")
 
 @router.post("", status_code=201)
 def add_delivery_note_line(
-    context: StaffContext, idempotency: Idempotency, note_id: UUID, body: NoteLineRequest
+    note_id: UUID, body: NoteLineRequest, context: StaffContext, idempotency: Idempotency
 ) -> DeliveryNoteResponse:
     return idempotency.run_once(
         DeliveryNoteResponse, lambda: lines.add_lines(context, note_id, [body])
@@ -28,18 +28,18 @@ def add_delivery_note_line(
 
 @router.patch("/{line_id}")
 def update_delivery_note_line(
-    context: StaffContext, note_id: UUID, line_id: UUID, body: NoteLineUpdateRequest
+    note_id: UUID, line_id: UUID, body: NoteLineUpdateRequest, context: StaffContext
 ) -> DeliveryNoteResponse:
     return lines.update_line(context, note_id, line_id, body)
 
 
 @router.post("/{line_id}/split", status_code=201)
 def split_delivery_note_line(
-    context: StaffContext,
-    idempotency: Idempotency,
     note_id: UUID,
     line_id: UUID,
     body: NoteLineSplitRequest,
+    context: StaffContext,
+    idempotency: Idempotency,
 ) -> DeliveryNoteResponse:
     """Add a line for another lot, which takes what this line expects and did not receive."""
     return idempotency.run_once(
@@ -49,6 +49,6 @@ def split_delivery_note_line(
 
 @router.delete("/{line_id}")
 def delete_delivery_note_line(
-    context: StaffContext, note_id: UUID, line_id: UUID
+    note_id: UUID, line_id: UUID, context: StaffContext
 ) -> DeliveryNoteResponse:
     return lines.delete_line(context, note_id, line_id)

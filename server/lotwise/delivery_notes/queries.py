@@ -1,15 +1,15 @@
 """Reads delivery notes as the API shows them."""
 
-from collections.abc import Container, Mapping, Sequence
-from typing import Any
+from collections.abc import Container
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, select, true
+from sqlalchemy import Select, select, true
 from sqlmodel import col, func
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.rows import fetch_rows
 from lotwise.core.text import normalize_identifier, normalize_search_text
 from lotwise.delivery_notes.quantities import find_excesses
 from lotwise.delivery_notes.schemas import (
@@ -26,7 +26,7 @@ from lotwise.models.delivery_note import (
 )
 from lotwise.models.order import PurchaseOrder
 from lotwise.models.product import Product
-from lotwise.models.recall import Recall
+from lotwise.models.recall import IS_ACTIVE_RECALL, Recall
 from lotwise.models.supplier import Supplier
 from lotwise.models.user import User
 from lotwise.orders.receipts import get_outstanding_quantities
@@ -69,17 +69,10 @@ SELECT_LINES: Select[DeliveryNoteLine, str, str] = (
     .join(Product)
     .order_by(col(DeliveryNoteLine.position), col(DeliveryNoteLine.id))
 )
-SELECT_RECALLED_LOTS = select(col(Recall.product_id), col(Recall.lot_key)).where(
-    col(Recall.lifted_at).is_(None)
-)
+SELECT_RECALLED_LOTS = select(col(Recall.product_id), col(Recall.lot_key)).where(IS_ACTIVE_RECALL)
 SELECT_ATTACHMENTS = select(
     *[getattr(Attachment, field_name) for field_name in AttachmentResponse.model_fields]
 ).order_by(col(Attachment.id))
-
-
-def fetch_rows(context: CenterContext, statement: Executable) -> Sequence[Mapping[Any, Any]]:
-    context.session.flush()
-    return context.session.connection().execute(statement).mappings().all()
 
 
 def list_delivery_notes(
@@ -91,7 +84,9 @@ def list_delivery_notes(
     search: str = "",
 ) -> Page[DeliveryNoteSummary]:
     """List the notes, newest first. `search` matches note numbers and supplier names."""
-    statement = SELECT_SUMMARIES.order_by(col(DeliveryNote.id).desc()).limit(page.fetch_count)
+    statement = page.paginate_statement(
+        SELECT_SUMMARIES, [col(DeliveryNote.id)], tuple[UUID], descending=True
+    )
     if status:
         statement = statement.where(col(DeliveryNote.status) == status)
     if order_id:
@@ -101,14 +96,12 @@ def list_delivery_notes(
             col(DeliveryNote.note_number_key).contains(normalize_identifier(word), autoescape=True)
             | col(Supplier.search_text).contains(normalize_search_text(word), autoescape=True)
         )
-    if cursor := page.decode_cursor(tuple[UUID]):
-        statement = statement.where(col(DeliveryNote.id) < cursor[0])
-    notes = [DeliveryNoteSummary(**row) for row in fetch_rows(context, statement)]
+    notes = [DeliveryNoteSummary(**row) for row in fetch_rows(context.session, statement)]
     return page.build_page(notes, lambda note: (note.id,))
 
 
 def get_delivery_note(context: CenterContext, note_id: UUID) -> DeliveryNoteResponse:
-    rows = fetch_rows(context, SELECT_SUMMARIES.where(col(DeliveryNote.id) == note_id))
+    rows = fetch_rows(context.session, SELECT_SUMMARIES.where(col(DeliveryNote.id) == note_id))
     if not rows:
         raise NotFoundError("delivery_note", note_id)
     note = DeliveryNoteSummary(**rows[0])
@@ -118,7 +111,9 @@ def get_delivery_note(context: CenterContext, note_id: UUID) -> DeliveryNoteResp
         order = context.session.get_one(PurchaseOrder, note.order_id)
         outstanding_quantities = get_outstanding_quantities(context.session, order)
     lines = list_lines(context, note, outstanding_quantities)
-    attachments = fetch_rows(context, SELECT_ATTACHMENTS.where(col(Attachment.note_id) == note_id))
+    attachments = fetch_rows(
+        context.session, SELECT_ATTACHMENTS.where(col(Attachment.note_id) == note_id)
+    )
     return DeliveryNoteResponse(
         **dict(note),
         lines=lines,
@@ -131,10 +126,13 @@ def list_lines(
     context: CenterContext, note: DeliveryNoteSummary, ordered_product_ids: Container[UUID]
 ) -> list[NoteLineResponse]:
     recalled_lots = {
-        (row["product_id"], row["lot_key"]) for row in fetch_rows(context, SELECT_RECALLED_LOTS)
+        (row["product_id"], row["lot_key"])
+        for row in fetch_rows(context.session, SELECT_RECALLED_LOTS)
     }
     lines = []
-    for row in fetch_rows(context, SELECT_LINES.where(col(DeliveryNoteLine.note_id) == note.id)):
+    for row in fetch_rows(
+        context.session, SELECT_LINES.where(col(DeliveryNoteLine.note_id) == note.id)
+    ):
         adds_stock = note.status == "pending" and row["received_quantity"] > 0
         lot = (row["product_id"], normalize_identifier(row["lot"]))
         lines.append(

@@ -37,7 +37,7 @@ def list_delivery_notes(
 
 @router.post("", status_code=201)
 def create_delivery_note(
-    context: StaffContext, idempotency: Idempotency, body: DeliveryNoteRequest
+    body: DeliveryNoteRequest, context: StaffContext, idempotency: Idempotency
 ) -> DeliveryNoteResponse:
     return idempotency.run_once(
         DeliveryNoteResponse, lambda: service.create_delivery_note(context, body)
@@ -45,27 +45,27 @@ def create_delivery_note(
 
 
 @router.get("/{note_id}")
-def get_delivery_note(context: StaffContext, note_id: UUID) -> DeliveryNoteResponse:
+def get_delivery_note(note_id: UUID, context: StaffContext) -> DeliveryNoteResponse:
     return queries.get_delivery_note(context, note_id)
 
 
 @router.patch("/{note_id}")
 def update_delivery_note(
-    context: StaffContext, note_id: UUID, body: DeliveryNoteUpdateRequest
+    note_id: UUID, body: DeliveryNoteUpdateRequest, context: StaffContext
 ) -> DeliveryNoteResponse:
     return service.update_delivery_note(context, note_id, body)
 
 
 @router.delete("/{note_id}", status_code=204)
-def delete_delivery_note(context: AdminContext, note_id: UUID) -> None:
+def delete_delivery_note(note_id: UUID, context: AdminContext) -> None:
     service.delete_delivery_note(context, note_id)
 
 
 @router.post("/{note_id}/confirm")
 def confirm_delivery_note(
+    note_id: UUID,
     context: ManagerContext,
     idempotency: Idempotency,
-    note_id: UUID,
     body: NoteConfirmationRequest | None = None,
 ) -> DeliveryNoteResponse:
     """Add the note's lines to stock and to its order's received quantities."""
@@ -79,7 +79,7 @@ def confirm_delivery_note(
 
 @router.post("/{note_id}/reject")
 def reject_delivery_note(
-    context: ManagerContext, idempotency: Idempotency, note_id: UUID
+    note_id: UUID, context: ManagerContext, idempotency: Idempotency
 ) -> DeliveryNoteResponse:
     return idempotency.run_once(
         DeliveryNoteResponse, lambda: service.reject_delivery_note(context, note_id)

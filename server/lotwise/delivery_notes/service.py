@@ -6,7 +6,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 
 from lotwise.auth.context import CenterContext
-from lotwise.core.errors import ConflictError, InvalidInputError, NotFoundError
+from lotwise.core.errors import ConflictError, InvalidInputError
 from lotwise.core.statements import get_violated_constraint
 from lotwise.core.text import normalize_identifier
 from lotwise.delivery_notes.editing import build_read_only_error, lock_note, lock_pending_note
@@ -20,30 +20,31 @@ from lotwise.delivery_notes.schemas import (
 )
 from lotwise.models.delivery_note import DeliveryNote
 from lotwise.models.order import IS_OPEN_ORDER, PurchaseOrder
-from lotwise.models.supplier import Supplier
+from lotwise.models.supplier import require_supplier
 from lotwise.orders.receipts import get_outstanding_quantities
 from lotwise.orders.records import lock_order
 
 NOTE_NUMBER_CONSTRAINT = "uq_delivery_notes_supplier_id_note_number_key"
 
 
-def create_delivery_note(context: CenterContext, body: DeliveryNoteRequest) -> DeliveryNoteResponse:
-    if context.session.get(Supplier, body.supplier_id, with_for_update={"read": True}) is None:
-        raise NotFoundError("supplier", body.supplier_id)
-    lines = body.lines
-    if body.order_id:
-        order = lock_order(context.session, body.order_id)
-        validate_order(context, order, body.supplier_id)
+def create_delivery_note(
+    context: CenterContext, request: DeliveryNoteRequest
+) -> DeliveryNoteResponse:
+    require_supplier(context.session, request.supplier_id)
+    lines = request.lines
+    if request.order_id:
+        order = lock_order(context.session, request.order_id)
+        validate_order(context, order, request.supplier_id)
         if lines is None:
             lines = build_outstanding_lines(context, order)
 
     note = DeliveryNote(
         center_id=context.center.id,
-        supplier_id=body.supplier_id,
-        order_id=body.order_id,
-        note_number=body.note_number,
-        note_number_key=normalize_identifier(body.note_number),
-        note_date=body.note_date or context.today,
+        supplier_id=request.supplier_id,
+        order_id=request.order_id,
+        note_number=request.note_number,
+        note_number_key=normalize_identifier(request.note_number),
+        note_date=request.note_date or context.today,
         created_by=context.user.id,
         created_at=context.now,
     )
@@ -52,11 +53,11 @@ def create_delivery_note(context: CenterContext, body: DeliveryNoteRequest) -> D
 
 
 def update_delivery_note(
-    context: CenterContext, note_id: UUID, body: DeliveryNoteUpdateRequest
+    context: CenterContext, note_id: UUID, request: DeliveryNoteUpdateRequest
 ) -> DeliveryNoteResponse:
     note = lock_pending_note(context, note_id)
-    note.note_date = body.note_date or note.note_date
-    note.note_number = body.note_number or note.note_number
+    note.note_date = request.note_date or note.note_date
+    note.note_number = request.note_number or note.note_number
     note.note_number_key = normalize_identifier(note.note_number)
     save_note(context, note)
     return get_delivery_note(context, note_id)

@@ -49,9 +49,9 @@ def compute_daily_usage(*, used_quantity: Decimal, history_days: int) -> Decimal
 
 def compute_at_risk_quantities(lots: Sequence[LotStock], *, daily_usage: Decimal) -> list[Decimal]:
     """Return the quantity of each lot that expires unused. `lots` must be in FEFO order."""
-    used_quantities = _simulate_usage(lots, daily_usage)
+    used_quantities = simulate_usage(lots, daily_usage)
     return [
-        _round_down(lot.quantity - used_quantity, like=lot.quantity)
+        round_down(lot.quantity - used_quantity, like=lot.quantity)
         for lot, used_quantity in zip(lots, used_quantities, strict=True)
     ]
 
@@ -60,7 +60,7 @@ def compute_days_of_stock(lots: Sequence[LotStock], *, daily_usage: Decimal) -> 
     """Count the whole days that `lots` cover, without what expires unused; None without usage."""
     if daily_usage == 0:
         return None
-    return math.floor(_remove_rounding_error(_sum_usage(lots, daily_usage) / daily_usage))
+    return math.floor(remove_rounding_error(sum_usage(lots, daily_usage) / daily_usage))
 
 
 def compute_absorbable_quantity(
@@ -68,21 +68,21 @@ def compute_absorbable_quantity(
 ) -> Decimal:
     """Return how much of `offered_lot` a center would use in time without wasting `own_lots`."""
     combined_lots = sort_fefo([*own_lots, offered_lot])
-    usage_with_offer = _sum_usage(combined_lots, daily_usage)
-    usage_without_offer = _sum_usage(own_lots, daily_usage)
-    return _round_down(usage_with_offer - usage_without_offer, like=offered_lot.quantity)
+    usage_with_offer = sum_usage(combined_lots, daily_usage)
+    usage_without_offer = sum_usage(own_lots, daily_usage)
+    return round_down(usage_with_offer - usage_without_offer, like=offered_lot.quantity)
 
 
 def suggest_levels(daily_usage: Decimal) -> Levels | None:
     """Return whole-number levels that cover the fixed periods; None without usage."""
     if daily_usage == 0:
         return None
-    min_level = math.ceil(_remove_rounding_error(daily_usage * MIN_LEVEL_COVERAGE_DAYS))
-    max_level = math.ceil(_remove_rounding_error(daily_usage * MAX_LEVEL_COVERAGE_DAYS))
+    min_level = math.ceil(remove_rounding_error(daily_usage * MIN_LEVEL_COVERAGE_DAYS))
+    max_level = math.ceil(remove_rounding_error(daily_usage * MAX_LEVEL_COVERAGE_DAYS))
     return Levels(min_level=Decimal(min_level), max_level=Decimal(max(max_level, min_level + 1)))
 
 
-def _simulate_usage(lots: Sequence[LotStock], daily_usage: Decimal) -> list[Decimal]:
+def simulate_usage(lots: Sequence[LotStock], daily_usage: Decimal) -> list[Decimal]:
     """Return the quantity used from each lot before it expires, taking `lots` in order."""
     used_quantities = []
     total_used = Decimal(0)
@@ -95,16 +95,16 @@ def _simulate_usage(lots: Sequence[LotStock], daily_usage: Decimal) -> list[Deci
     return used_quantities
 
 
-def _sum_usage(lots: Sequence[LotStock], daily_usage: Decimal) -> Decimal:
-    return sum(_simulate_usage(lots, daily_usage), Decimal(0))
+def sum_usage(lots: Sequence[LotStock], daily_usage: Decimal) -> Decimal:
+    return sum(simulate_usage(lots, daily_usage), Decimal(0))
 
 
-def _round_down(value: Decimal, *, like: Decimal) -> Decimal:
+def round_down(value: Decimal, *, like: Decimal) -> Decimal:
     """Round to a whole number if `like` is one, and otherwise to three decimal places."""
     step = Decimal(1) if like == like.to_integral_value() else QUANTITY_STEP
-    return _remove_rounding_error(value).quantize(step, ROUND_FLOOR)
+    return remove_rounding_error(value).quantize(step, ROUND_FLOOR)
 
 
-def _remove_rounding_error(value: Decimal) -> Decimal:
+def remove_rounding_error(value: Decimal) -> Decimal:
     """A usage of 1/3 has no exact decimal form, and 30 days of it must still be exactly 10."""
     return value.quantize(CALCULATION_PRECISION)

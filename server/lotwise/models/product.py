@@ -2,8 +2,8 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
-from sqlmodel import Field
+from sqlalchemy import ARRAY, CheckConstraint, Index, UniqueConstraint, Uuid, any_, bindparam, text
+from sqlmodel import Field, col
 
 from lotwise.core.clock import get_utc_now
 from lotwise.models.base import (
@@ -13,15 +13,15 @@ from lotwise.models.base import (
     build_center_reference,
 )
 
-IS_ACTIVE = text("archived_at IS NULL")
+ACTIVE_ROWS = text("archived_at IS NULL")
 
 
 class Product(CenterRecord, table=True):
     __tablename__ = "products"
     __table_args__ = (
         build_center_key(),
-        Index(None, "center_id", "sku_key", unique=True, postgresql_where=IS_ACTIVE),
-        Index(None, "center_id", "sort_name", "id", postgresql_where=IS_ACTIVE),
+        Index(None, "center_id", "sku_key", unique=True, postgresql_where=ACTIVE_ROWS),
+        Index(None, "center_id", "sort_name", "id", postgresql_where=ACTIVE_ROWS),
         CheckConstraint(
             "min_level >= 0 AND coalesce(max_level > min_level, min_level = 0)", name="levels"
         ),
@@ -61,3 +61,7 @@ class ProductBarcode(CenterRecord, table=True):
     code: str
     unit_count: QuantityColumn = Decimal(1)
     position: int = 0
+
+
+IS_ACTIVE_PRODUCT = col(Product.archived_at).is_(None)
+ANY_PRODUCT_ID = any_(bindparam("product_ids", type_=ARRAY(Uuid)))

@@ -1,7 +1,8 @@
 from uuid import UUID
 
-from sqlmodel import Field
+from sqlmodel import Field, Session
 
+from lotwise.core.rows import get_record
 from lotwise.models.base import Record
 
 
@@ -14,3 +15,11 @@ class Supplier(Record, table=True):
     tax_id: str = ""
     email: str = ""
     phone: str = ""
+
+
+def require_supplier(session: Session, supplier_id: UUID) -> None:
+    """Check that the supplier exists, and block its deletion until the commit.
+
+    A foreign key alone would accept a supplier of another organization.
+    """
+    get_record(session, Supplier, supplier_id, resource="supplier", lock="key_share")

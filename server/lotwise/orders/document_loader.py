@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlmodel import Session, col, select
 
 from lotwise.core.clock import get_local_date
-from lotwise.core.errors import NotFoundError
+from lotwise.core.rows import get_record
 from lotwise.models.order import IS_ORDER_LINE_OF_PRODUCT, OrderLine, PurchaseOrder
 from lotwise.models.organization import Center, Organization
 from lotwise.models.product import Product
@@ -14,9 +14,7 @@ from lotwise.orders.document import DocumentLine, OrderDocument
 
 def load_order_document(session: Session, *, order_id: UUID, user_id: UUID) -> OrderDocument:
     """Use the language of `user_id`, who is also the contact until someone sends the order."""
-    order = session.get(PurchaseOrder, order_id)
-    if order is None:
-        raise NotFoundError("order", order_id)
+    order = get_record(session, PurchaseOrder, order_id, resource="order")
     center = session.get_one(Center, order.center_id)
     supplier = session.get_one(Supplier, order.supplier_id)
     contact = session.get_one(User, order.sent_by or user_id)

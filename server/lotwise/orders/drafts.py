@@ -14,32 +14,32 @@ from lotwise.core.statements import insert_rows, match_any_id
 from lotwise.models.base import generate_id
 from lotwise.models.order import OrderLine, PurchaseOrder
 from lotwise.models.organization import allocate_numbers
-from lotwise.models.product import Product
-from lotwise.models.supplier import Supplier
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
+from lotwise.models.supplier import require_supplier
 from lotwise.orders.records import lock_order, mark_order_changed, require_status, require_unchanged
 from lotwise.orders.schemas import OrderCreateRequest, OrderUpdateRequest
 
 
-def create_order(context: CenterContext, body: OrderCreateRequest) -> PurchaseOrder:
-    order = create_empty_draft(context, body.supplier_id)
-    replace_lines(context, order, {line.product_id: line.quantity for line in body.lines})
+def create_order(context: CenterContext, request: OrderCreateRequest) -> PurchaseOrder:
+    order = create_empty_draft(context, request.supplier_id)
+    replace_lines(context, order, {line.product_id: line.quantity for line in request.lines})
     return order
 
 
-def update_order(context: CenterContext, order_id: UUID, body: OrderUpdateRequest) -> None:
+def update_order(context: CenterContext, order_id: UUID, request: OrderUpdateRequest) -> None:
     order = lock_order(context.session, order_id)
     require_status(order, "draft")
-    require_unchanged(order, body.expected_updated_at)
-    if body.supplier_id is not None:
-        require_supplier(context, body.supplier_id)
-        order.supplier_id = body.supplier_id
+    require_unchanged(order, request.expected_updated_at)
+    if request.supplier_id is not None:
+        require_supplier(context.session, request.supplier_id)
+        order.supplier_id = request.supplier_id
         mark_order_changed(context.session, order)
-    if body.lines is not None:
-        replace_lines(context, order, {line.product_id: line.quantity for line in body.lines})
+    if request.lines is not None:
+        replace_lines(context, order, {line.product_id: line.quantity for line in request.lines})
 
 
 def create_empty_draft(context: CenterContext, supplier_id: UUID) -> PurchaseOrder:
-    require_supplier(context, supplier_id)
+    require_supplier(context.session, supplier_id)
     organization_id = context.user.organization_id
     (number,) = allocate_numbers(context.session, organization_id=organization_id, name="order")
     order = PurchaseOrder(
@@ -93,19 +93,12 @@ def require_within_limits(order: PurchaseOrder, quantities: Mapping[UUID, Decima
         )
 
 
-def require_supplier(context: CenterContext, supplier_id: UUID) -> None:
-    """Check that the supplier exists, and block its deletion until the commit."""
-    lock_options = {"read": True, "key_share": True}
-    if context.session.get(Supplier, supplier_id, with_for_update=lock_options) is None:
-        raise NotFoundError("supplier", supplier_id)
-
-
 def require_products(context: CenterContext, product_ids: Collection[UUID]) -> None:
     """Check that the products exist, and block their archiving until the commit."""
     active_ids = set(
         context.session.exec(
             select(Product.id)
-            .where(match_any_id(Product.id, product_ids), col(Product.archived_at).is_(None))
+            .where(match_any_id(Product.id, product_ids), IS_ACTIVE_PRODUCT)
             .order_by(col(Product.id))
             .with_for_update(read=True)
         )

@@ -6,19 +6,15 @@ from uuid import UUID
 from sqlmodel import Session, select
 
 from lotwise.core.clock import get_utc_now
-from lotwise.core.errors import ConflictError, NotFoundError
+from lotwise.core.errors import ConflictError
+from lotwise.core.rows import get_record
 from lotwise.models.order import OrderLine, OrderStatus, PurchaseOrder
 from lotwise.notifications.events import queue_live_event
 
 
 def lock_order(session: Session, order_id: UUID) -> PurchaseOrder:
-    """Load the order `FOR NO KEY UPDATE`. Lock an order after its note and before any product."""
-    order = session.get(
-        PurchaseOrder, order_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if order is None:
-        raise NotFoundError("order", order_id)
-    return order
+    """Lock an order after its note and before any product."""
+    return get_record(session, PurchaseOrder, order_id, resource="order", lock="no_key_update")
 
 
 def require_status(order: PurchaseOrder, *allowed_statuses: OrderStatus) -> None:

@@ -6,10 +6,11 @@ from decimal import Decimal
 from itertools import islice
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import InvalidInputError
+from lotwise.core.rows import acquire_advisory_lock
 from lotwise.core.schemas import MAX_LINE_COUNT
 from lotwise.models.order import PurchaseOrder
 from lotwise.orders.drafts import create_empty_draft, replace_lines, require_products
@@ -23,10 +24,10 @@ from lotwise.orders.suggestions import (
 )
 
 
-def add_product(context: CenterContext, body: AddProductRequest) -> PurchaseOrder:
+def add_product(context: CenterContext, request: AddProductRequest) -> PurchaseOrder:
     drafts = lock_drafts(context)
-    product = get_product_suggestion(context, body.product_id)
-    supplier_id = body.supplier_id or product.preferred_supplier_id
+    product = get_product_suggestion(context, request.product_id)
+    supplier_id = request.supplier_id or product.preferred_supplier_id
     if supplier_id is None:
         raise InvalidInputError(
             "supplier_required",
@@ -34,7 +35,9 @@ def add_product(context: CenterContext, body: AddProductRequest) -> PurchaseOrde
             field="supplier_id",
         )
     draft = drafts.get(supplier_id) or create_empty_draft(context, supplier_id)
-    replace_lines(context, draft, merge_lines(context, draft, {body.product_id: body.quantity}))
+    replace_lines(
+        context, draft, merge_lines(context, draft, {request.product_id: request.quantity})
+    )
     return draft
 
 
@@ -69,8 +72,7 @@ def draft_orders_by_supplier(context: CenterContext) -> DraftsBySupplierResponse
 def lock_drafts(context: CenterContext) -> dict[UUID, PurchaseOrder]:
     """Lock the center's drafts, and return each supplier's newest one by supplier id."""
     # A row lock cannot cover a draft that a concurrent request is about to create.
-    lock_key = func.hashtextextended(f"order drafts {context.center.id}", 0)
-    context.session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(context.session, f"order drafts {context.center.id}")
     drafts = context.session.exec(
         select(PurchaseOrder)
         .where(PurchaseOrder.status == "draft")

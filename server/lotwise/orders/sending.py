@@ -26,20 +26,20 @@ def is_email_configured(settings: Settings) -> bool:
 
 
 def send_order(
-    context: CenterContext, settings: Settings, order_id: UUID, body: OrderSendRequest
+    context: CenterContext, settings: Settings, order_id: UUID, request: OrderSendRequest
 ) -> None:
     """Send a draft. Sending a sent order again changes nothing."""
     order = lock_order(context.session, order_id)
     if order.status == "sent":
         return
     require_status(order, "draft")
-    require_unchanged(order, body.expected_updated_at)
+    require_unchanged(order, request.expected_updated_at)
     if not get_outstanding_quantities(context.session, order):
         raise InvalidInputError("order_empty", "Add a product before sending", field="lines")
 
     mark_order_sent(context, order)
     recipient = get_supplier_email(context, order)
-    if body.send_email and recipient and is_email_configured(settings):
+    if request.send_email and recipient and is_email_configured(settings):
         queue_order_email(context, order, recipient)
 
 

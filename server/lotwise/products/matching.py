@@ -6,21 +6,19 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, select, union
+from sqlalchemy import ARRAY, Text, any_, bindparam, select, union
 from sqlmodel import Session, col, func
 
 from lotwise.core.text import normalize_identifier
-from lotwise.models.product import Product, ProductBarcode
-from lotwise.products.columns import BARCODES, IS_ACTIVE_PRODUCT
+from lotwise.models.product import ANY_PRODUCT_ID, IS_ACTIVE_PRODUCT, Product, ProductBarcode
+from lotwise.products.columns import BARCODES
 
 MatchKind = Literal["exact", "proposed"]
 
 SELECT_IDENTITIES = select(
     col(Product.id), col(Product.name), col(Product.sku), col(Product.unit), BARCODES
 ).order_by(col(Product.id))
-SELECT_IDENTITIES_BY_ID = SELECT_IDENTITIES.where(
-    col(Product.id) == any_(bindparam("product_ids", type_=ARRAY(Uuid)))
-)
+SELECT_IDENTITIES_BY_ID = SELECT_IDENTITIES.where(col(Product.id) == ANY_PRODUCT_ID)
 CANDIDATE_IDS = union(
     select(col(ProductBarcode.product_id)).where(
         col(ProductBarcode.code) == any_(bindparam("codes", type_=ARRAY(Text)))

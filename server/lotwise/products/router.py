@@ -36,7 +36,7 @@ router = APIRouter(tags=["products"])
 
 
 @router.get("/barcodes/parse")
-def parse_barcode(user: SignedInUser, code: ScannedCode) -> ScanResponse:
+def parse_barcode(code: ScannedCode, user: SignedInUser) -> ScanResponse:
     return ScanResponse.model_validate(scanning.parse_code(code))
 
 
@@ -55,7 +55,7 @@ def list_products(
 
 @router.post("/products", status_code=201)
 def create_product(
-    context: StaffContext, idempotency: Idempotency, body: ProductCreateRequest
+    body: ProductCreateRequest, context: StaffContext, idempotency: Idempotency
 ) -> ProductResponse:
     return idempotency.run_once(ProductResponse, lambda: service.create_product(context, body))
 
@@ -67,33 +67,33 @@ def count_products(context: StaffContext) -> ProductCountsResponse:
 
 @router.get("/products/by-barcode/{code:scanned_text}")
 def get_scanned_product(
-    context: StaffContext, code: ScannedCode, secondary_code: ScannedCode | None = None
+    code: ScannedCode, context: StaffContext, secondary_code: ScannedCode | None = None
 ) -> ScannedProductResponse:
     """`secondary_code` is another barcode of the same package, which adds its lot and expiry."""
     return scanning.get_scanned_product(context, code=code, secondary_code=secondary_code)
 
 
 @router.get("/products/{product_id}")
-def get_product(context: StaffContext, product_id: UUID) -> ProductResponse:
+def get_product(product_id: UUID, context: StaffContext) -> ProductResponse:
     return queries.get_product(context, product_id)
 
 
 @router.patch("/products/{product_id}")
 def update_product(
-    context: StaffContext, product_id: UUID, body: ProductUpdateRequest
+    product_id: UUID, body: ProductUpdateRequest, context: StaffContext
 ) -> ProductResponse:
     """Changing `min_level`, `max_level` or `supplier_id` requires the manager role."""
     return service.update_product(context, product_id, body)
 
 
 @router.delete("/products/{product_id}", status_code=204)
-def delete_product(context: ManagerContext, product_id: UUID) -> None:
+def delete_product(product_id: UUID, context: ManagerContext) -> None:
     deletion.archive_product(context, product_id)
 
 
 @router.post("/products/{product_id}/barcodes", status_code=201)
 def link_barcode(
-    context: StaffContext, idempotency: Idempotency, product_id: UUID, body: BarcodeRequest
+    product_id: UUID, body: BarcodeRequest, context: StaffContext, idempotency: Idempotency
 ) -> ProductResponse:
     return idempotency.run_once(
         ProductResponse, lambda: service.link_barcode(context, product_id, body)
@@ -101,5 +101,5 @@ def link_barcode(
 
 
 @router.get("/products/{product_id}/open-documents")
-def get_open_documents(context: StaffContext, product_id: UUID) -> OpenDocumentsResponse:
+def get_open_documents(product_id: UUID, context: StaffContext) -> OpenDocumentsResponse:
     return scanning.get_open_documents(context, product_id)

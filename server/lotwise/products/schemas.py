@@ -9,11 +9,10 @@ from lotwise.barcodes import BarcodeFormat
 from lotwise.core.quantities import NonNegativeQuantity, PositiveQuantity, Quantity
 from lotwise.core.schemas import (
     Name,
-    NullAsEmpty,
+    OptionalText,
     RequestModel,
     ResponseModel,
     ScannedCode,
-    ShortText,
     Storable,
 )
 
@@ -24,7 +23,6 @@ ProductFilter = Literal["below_min", "above_max", "expiring"]
 Unit = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=30), Storable
 ]
-OptionalText = Annotated[ShortText, NullAsEmpty]
 OptionalCode = Annotated[str, StringConstraints(max_length=1000), Storable] | None
 
 

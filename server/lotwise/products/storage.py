@@ -9,9 +9,9 @@ from sqlmodel import Session, col, select
 
 from lotwise.core.clock import get_utc_now
 from lotwise.core.errors import ConflictError, NotFoundError
-from lotwise.models.product import Product, ProductBarcode
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product, ProductBarcode
 from lotwise.products.barcode_lists import BarcodeList
-from lotwise.products.columns import IS_ACTIVE_PRODUCT, IS_BARCODE_OF_PRODUCT
+from lotwise.products.columns import IS_BARCODE_OF_PRODUCT
 from lotwise.products.search import build_search_columns
 
 

@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlmodel import col, func, select
 
 from lotwise.auth.context import CenterContext, visit_center
-from lotwise.core.errors import ConflictError, NotFoundError
-from lotwise.models.product import Product
+from lotwise.core.errors import ConflictError
+from lotwise.core.rows import get_record
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.models.recall import IS_ACTIVE_RECALL, Recall
 from lotwise.models.stock import Movement
-from lotwise.products.columns import IS_ACTIVE_PRODUCT
 from lotwise.recalls.queries import get_recall
 from lotwise.recalls.schemas import RecallResponse
 from lotwise.recalls.transit import mark_lines_in_transit
@@ -19,9 +19,7 @@ from lotwise.stock.recalled_lots import queue_recall_event
 
 
 def lift_recall(context: CenterContext, recall_id: UUID) -> RecallResponse:
-    recall = context.session.get(Recall, recall_id)
-    if recall is None:
-        raise NotFoundError("recall", recall_id)
+    recall = get_record(context.session, Recall, recall_id, resource="recall")
     if context.session.get_one(Product, recall.product_id).archived_at:
         raise ConflictError(
             "recall_product_deleted", "The product was deleted, so its stock cannot be restored"

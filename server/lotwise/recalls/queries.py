@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
@@ -38,11 +38,12 @@ SELECT_RECALLS = (
 
 
 def list_recalls(context: CenterContext, page: PageRequest) -> Page[RecallSummaryResponse]:
-    statement = SELECT_RECALLS.order_by(col(Recall.created_at).desc(), col(Recall.id).desc())
-    if cursor := page.decode_cursor(tuple[AwareDatetime, UUID]):
-        statement = statement.where(tuple_(col(Recall.created_at), col(Recall.id)) < cursor)
+    sort_key = (col(Recall.created_at), col(Recall.id))
+    statement = page.paginate_statement(
+        SELECT_RECALLS, sort_key, tuple[AwareDatetime, UUID], descending=True
+    )
 
-    rows = context.session.connection().execute(statement.limit(page.fetch_count))
+    rows = context.session.connection().execute(statement)
     recalls = [RecallSummaryResponse.model_validate(row) for row in rows]
     return page.build_page(recalls, lambda recall: (recall.created_at, recall.id))
 

@@ -2,13 +2,13 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Text, Uuid, any_, bindparam, select, union
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, select, union
 from sqlmodel import col, func
 
 from lotwise.auth.context import CenterAccess, CenterContext, visit_center
+from lotwise.core.rows import AnySelect
 from lotwise.core.text import normalize_identifier
 from lotwise.models.product import Product
 from lotwise.models.recall import IS_ACTIVE_RECALL, Recall
@@ -41,7 +41,7 @@ TARGET_IDS = union(
     select(col(Batch.product_id)).where(IS_BATCH_OF_LOT, IS_IN_STOCK),
     select(col(Recall.product_id)).where(IS_IN_GROUP),
 )
-SELECT_TARGETS: Select[*tuple[Any, ...]] = (
+SELECT_TARGETS: AnySelect = (
     select(
         col(Product.id).label("product_id"),
         col(Product.name).label("product_name"),

@@ -5,17 +5,17 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import ColumnElement, Row, Select, select, tuple_
+from sqlalchemy import ColumnElement, select
 from sqlmodel import col, func
 
 from lotwise.auth.context import CenterAccess, CenterContext, visit_center
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.rows import AnyRow, AnySelect
 from lotwise.core.text import normalize_identifier
-from lotwise.models.product import Product
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.models.recall import Recall
 from lotwise.models.stock import IS_BATCH_OF_MOVEMENT, IS_BATCH_OF_PRODUCT, Batch, Movement
 from lotwise.models.transfer import IS_IN_TRANSIT, IS_TRANSFER_OF_LINE, Transfer, TransferLine
-from lotwise.products.columns import IS_ACTIVE_PRODUCT
 from lotwise.recalls.schemas import LotTraceResponse, TracedMovementResponse, TracedProductResponse
 from lotwise.recalls.targets import IS_ACTIVE_RECALL_OF_LOT, IS_BATCH_OF_LOT, LOT_KEY
 from lotwise.stock.history import IS_REVERSED, SELECT_MOVEMENTS
@@ -40,7 +40,7 @@ IN_TRANSIT_QUANTITY = (
     )
     .scalar_subquery()
 )
-SELECT_TRACED_PRODUCTS: Select[*tuple[Any, ...]] = (
+SELECT_TRACED_PRODUCTS: AnySelect = (
     select(
         col(Product.id).label("product_id"),
         col(Product.name).label("product_name"),
@@ -59,9 +59,7 @@ SELECT_TRACED_PRODUCTS: Select[*tuple[Any, ...]] = (
     .where(IS_BATCH_OF_LOT)
     .group_by(col(Product.id))
 )
-SELECT_TRACED_MOVEMENTS = SELECT_MOVEMENTS.where(IS_BATCH_OF_LOT).order_by(
-    col(Movement.created_at).desc(), col(Movement.id).desc()
-)
+SELECT_TRACED_MOVEMENTS = SELECT_MOVEMENTS.where(IS_BATCH_OF_LOT)
 
 
 def trace_lot(context: CenterContext, lot: str) -> LotTraceResponse:
@@ -81,14 +79,15 @@ def trace_lot(context: CenterContext, lot: str) -> LotTraceResponse:
 def list_traced_movements(
     context: CenterContext, lot: str, page: PageRequest
 ) -> Page[TracedMovementResponse]:
-    statement = SELECT_TRACED_MOVEMENTS.limit(page.fetch_count)
-    if cursor := page.decode_cursor(tuple[AwareDatetime, UUID]):
-        statement = statement.where(tuple_(col(Movement.created_at), col(Movement.id)) < cursor)
+    sort_key = (col(Movement.created_at), col(Movement.id))
+    statement = page.paginate_statement(
+        SELECT_TRACED_MOVEMENTS, sort_key, tuple[AwareDatetime, UUID], descending=True
+    )
     return page.build_page(load_traced_movements(context, lot, statement), get_sort_key)
 
 
 def load_traced_movements(
-    context: CenterContext, lot: str, statement: Select[*tuple[Any, ...]] = SELECT_TRACED_MOVEMENTS
+    context: CenterContext, lot: str, statement: AnySelect = SELECT_TRACED_MOVEMENTS
 ) -> list[TracedMovementResponse]:
     """Return what `statement` selects in each center, newest first."""
     movements = [
@@ -103,8 +102,8 @@ def get_sort_key(movement: TracedMovementResponse) -> tuple[AwareDatetime, UUID]
 
 
 def query_centers(
-    context: CenterContext, statement: Select[*tuple[Any, ...]], lot: str
-) -> Iterator[tuple[CenterAccess, Row[*tuple[Any, ...]]]]:
+    context: CenterContext, statement: AnySelect, lot: str
+) -> Iterator[tuple[CenterAccess, AnyRow]]:
     parameters = {"lot_key": normalize_identifier(lot)}
     for center in context.user.centers:
         with visit_center(context, center.id):

@@ -9,15 +9,11 @@ from sqlalchemy import select as select_columns
 from sqlmodel import Session, col, select
 
 from lotwise.core.text import normalize_search_text
-from lotwise.models.product import Product, ProductBarcode
-from lotwise.models.recall import Recall
-from lotwise.models.stock import IS_BATCH_OF_PRODUCT
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product, ProductBarcode
+from lotwise.models.recall import IS_ACTIVE_RECALL, Recall
 from lotwise.models.supplier import Supplier
-from lotwise.products.columns import IS_ACTIVE_PRODUCT
+from lotwise.products.columns import HAS_MOVEMENTS
 from lotwise.spreadsheets.planning import PlannedProduct, ProductValues
-
-# A batch is created by its first movement, and neither is ever deleted.
-HAS_MOVEMENTS = select(1).where(IS_BATCH_OF_PRODUCT).correlate(Product).exists()
 
 
 def load_product_values(session: Session) -> dict[UUID, ProductValues]:
@@ -59,7 +55,7 @@ def load_product_values(session: Session) -> dict[UUID, ProductValues]:
 def load_stored_products(session: Session) -> list[PlannedProduct]:
     ids_with_movements = set(session.exec(select(Product.id).where(HAS_MOVEMENTS)))
     recalled_lot_keys: defaultdict[UUID, frozenset[str]] = defaultdict(frozenset)
-    for recall in session.exec(select(Recall).where(col(Recall.lifted_at).is_(None))):
+    for recall in session.exec(select(Recall).where(IS_ACTIVE_RECALL)):
         recalled_lot_keys[recall.product_id] |= {recall.lot_key}
     return [
         PlannedProduct(

@@ -48,23 +48,23 @@ def import_products(
             dry_run=dry_run,
         )
         try:
-            report = _import_with_progress(file, options, email=email, center_id=center_id)
+            report = import_with_progress(file, options, email=email, center_id=center_id)
         except service.InvalidRowsError as error:
-            _print_errors(error.report)
+            print_errors(error.report)
             raise
 
-    _print_errors(report)
+    print_errors(report)
     for name, count in report.model_dump(exclude={"errors"}).items():
         typer.echo(f"{name}\t{count}")
     if report.errors and not skip_invalid_rows:
         raise typer.Exit(1)
 
 
-def _import_with_progress(
+def import_with_progress(
     file: Path, options: ImportOptions, *, email: str, center_id: UUID
 ) -> ImportResponse:
     with (
-        _open_manager_context(email, center_id) as context,
+        open_manager_context(email, center_id) as context,
         typer.progressbar(length=100, label=file.name, file=sys.stderr) as bar,
     ):
         report = service.import_products(
@@ -78,7 +78,7 @@ def _import_with_progress(
 
 
 @contextmanager
-def _open_manager_context(email: str, center_id: UUID) -> Iterator[CenterContext]:
+def open_manager_context(email: str, center_id: UUID) -> Iterator[CenterContext]:
     settings = load_settings(Settings)
     with closing(RedisPublisher(settings.redis_url)) as publisher:
         database = Database(settings.database_url, session_info={"publisher": publisher})
@@ -91,6 +91,6 @@ def _open_manager_context(email: str, center_id: UUID) -> Iterator[CenterContext
             database.dispose_engines()
 
 
-def _print_errors(report: ImportResponse) -> None:
+def print_errors(report: ImportResponse) -> None:
     for error in report.errors:
         typer.echo(describe_row_error(error.row, error.column, error.detail), err=True)

@@ -29,7 +29,7 @@ SAMPLE_COUNT = 3
 
 def describe_layout(content: bytes, options: TableOptions) -> ImportLayoutResponse:
     sheets = read_sheets(content)
-    sheet, *other_candidates = _list_candidate_sheets(sheets, options)
+    sheet, *other_candidates = list_candidate_sheets(sheets, options)
     table = extract_table(sheet, has_headings=options.has_headings)
     fields = {index: field for field, index in propose_mapping(table).items()}
     return ImportLayoutResponse(
@@ -41,7 +41,7 @@ def describe_layout(content: bytes, options: TableOptions) -> ImportLayoutRespon
             ImportColumnResponse(
                 label=table.get_column_label(index),
                 field=fields.get(index),
-                samples=_list_samples(table, index),
+                samples=list_samples(table, index),
             )
             for index in range(len(table.headings))
         ],
@@ -50,28 +50,28 @@ def describe_layout(content: bytes, options: TableOptions) -> ImportLayoutRespon
 
 def create_row_parser(content: bytes, options: ImportOptions) -> RowParser:
     """Raise `SpreadsheetError` if the file is unreadable, or ambiguous under `options`."""
-    candidates = _list_candidate_sheets(read_sheets(content), options)
+    candidates = list_candidate_sheets(read_sheets(content), options)
     if len(candidates) > 1:
         names = ", ".join(f'"{sheet.name}"' for sheet in candidates)
         raise SpreadsheetError("ambiguous_sheet", sheets=names)
     table = extract_table(candidates[0], has_headings=options.has_headings)
-    mapping = propose_mapping(table) if options.columns is None else _parse_columns(options.columns)
+    mapping = propose_mapping(table) if options.columns is None else parse_columns(options.columns)
     check_mapping(table, mapping)
     return RowParser(
         table, mapping, date_order=options.date_order, decimal_separator=options.decimal_separator
     )
 
 
-def _list_candidate_sheets(sheets: list[Sheet], options: TableOptions) -> list[Sheet]:
+def list_candidate_sheets(sheets: list[Sheet], options: TableOptions) -> list[Sheet]:
     return [get_sheet(sheets, options.sheet)] if options.sheet else find_product_sheets(sheets)
 
 
-def _list_samples(table: Table, index: int) -> list[str]:
+def list_samples(table: Table, index: int) -> list[str]:
     values = islice(table.iterate_values(index), SAMPLE_COUNT)
     return [quote_cell(cell) for cell in values]
 
 
-def _parse_columns(columns: str) -> ColumnMapping:
+def parse_columns(columns: str) -> ColumnMapping:
     return {
         cast(ImportField, field): index for index, field in enumerate(columns.split(",")) if field
     }

@@ -28,7 +28,7 @@ PRODUCT_FIELDS: tuple[ImportField, ...] = (
 )
 
 # The rows of one product repeat its name.
-_normalize_name = lru_cache(maxsize=256)(normalize_search_text)
+normalize_name = lru_cache(maxsize=256)(normalize_search_text)
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -98,10 +98,10 @@ class ImportPlan:
         product = self._find_product(row) or PlannedProduct()
         values = replace(
             product.values,
-            **_collect_changes(product, row),
+            **collect_changes(product, row),
             barcodes=self._merge_barcodes(product, row),
         )
-        _check_values(product, values)
+        check_values(product, values)
         if row.quantity and normalize_identifier(row.lot or "") in product.recalled_lot_keys:
             raise InvalidValueError("lot_recalled", "lot")
 
@@ -124,7 +124,7 @@ class ImportPlan:
             self._by_sku[normalize_identifier(product.values.sku)] = product
         for code in product.values.barcodes:
             self._by_barcode[code] = product
-        self._by_name[_normalize_name(product.values.name)].add(product)
+        self._by_name[normalize_name(product.values.name)].add(product)
 
     def _find_product(self, row: ProductRow) -> PlannedProduct | None:
         if row.sku and (product := self._by_sku.get(normalize_identifier(row.sku))):
@@ -136,7 +136,7 @@ class ImportPlan:
                 return product
         if row.sku or row.barcodes or not row.name:
             return None
-        products = self._by_name[_normalize_name(row.name)]
+        products = self._by_name[normalize_name(row.name)]
         if len(products) > 1:
             raise InvalidValueError("ambiguous_name", "name")
         return next(iter(products), None)
@@ -156,11 +156,11 @@ class ImportPlan:
         return barcodes
 
 
-def _collect_changes(product: PlannedProduct, row: ProductRow) -> dict[str, Any]:
+def collect_changes(product: PlannedProduct, row: ProductRow) -> dict[str, Any]:
     changes: dict[str, Any] = {}
     for name in PRODUCT_FIELDS:
         value, current_value = getattr(row, name), getattr(product.values, name)
-        if value is None or value == current_value or _is_respelling(name, value, current_value):
+        if value is None or value == current_value or is_respelling(name, value, current_value):
             continue
         if row_number := product.field_row_numbers.get(name):
             raise InvalidValueError("conflicting_value", name, row=row_number)
@@ -170,15 +170,15 @@ def _collect_changes(product: PlannedProduct, row: ProductRow) -> dict[str, Any]
     return changes
 
 
-def _is_respelling(name: ImportField, value: object, current_value: object) -> bool:
+def is_respelling(name: ImportField, value: object, current_value: object) -> bool:
     if not (isinstance(value, str) and isinstance(current_value, str)):
         return False
     if name == "unit":
         current_value = normalize_unit(current_value)
-    return _normalize_name(value) == _normalize_name(current_value)
+    return normalize_name(value) == normalize_name(current_value)
 
 
-def _check_values(product: PlannedProduct, values: ProductValues) -> None:
+def check_values(product: PlannedProduct, values: ProductValues) -> None:
     if not any(map(str.isalnum, values.name)):
         raise InvalidValueError("name_missing", "name")
     if values.max_level is None and values.min_level:

@@ -4,13 +4,13 @@ from collections.abc import Sequence
 
 from psycopg.errors import ForeignKeyViolation, UniqueViolation
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import ConflictError, InvalidInputError
+from lotwise.core.rows import acquire_advisory_lock
 from lotwise.core.text import normalize_search_text
-from lotwise.models.product import Product
-from lotwise.products.columns import IS_ACTIVE_PRODUCT
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.spreadsheets import storage
 from lotwise.spreadsheets.catalog import load_stored_products, load_supplier_ids
 from lotwise.spreadsheets.layout import create_row_parser
@@ -42,10 +42,10 @@ def import_products(
     options: ImportOptions,
     report_progress: storage.ProgressCallback = lambda ratio: None,
 ) -> ImportResponse:
-    plan, errors = _plan_import(context, content, options)
+    plan, errors = plan_import(context, content, options)
     supplier_ids = load_supplier_ids(context.session)
-    new_supplier_names = _list_new_supplier_names(plan.products, known_keys=set(supplier_ids))
-    report = _build_report(context, plan, errors, len(new_supplier_names))
+    new_supplier_names = list_new_supplier_names(plan.products, known_keys=set(supplier_ids))
+    report = build_report(context, plan, errors, len(new_supplier_names))
     if options.dry_run:
         return report
     if errors and not options.skip_invalid_rows:
@@ -62,13 +62,13 @@ def import_products(
     return report
 
 
-def _plan_import(
+def plan_import(
     context: CenterContext, content: bytes, options: ImportOptions
 ) -> tuple[ImportPlan, list[RowError]]:
     parser = create_row_parser(content, options)
     rows = list(parser.iterate_valid_rows())
     if not options.dry_run:
-        _lock_catalog(context)
+        lock_catalog(context)
     plan = ImportPlan(load_stored_products(context.session))
     for row in rows:
         try:
@@ -78,15 +78,14 @@ def _plan_import(
     return plan, sorted(parser.errors, key=lambda error: error.row)
 
 
-def _lock_catalog(context: CenterContext) -> None:
+def lock_catalog(context: CenterContext) -> None:
     """Wait for the organization's other imports, then keep the center's products unchanged."""
-    lock_key = func.hashtextextended(f"import {context.user.organization_id}", 0)
-    context.session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(context.session, f"import {context.user.organization_id}")
     products = select(Product.id).where(IS_ACTIVE_PRODUCT).order_by(col(Product.id))
     context.session.exec(products.with_for_update(key_share=True))
 
 
-def _list_new_supplier_names(products: Sequence[PlannedProduct], known_keys: set[str]) -> list[str]:
+def list_new_supplier_names(products: Sequence[PlannedProduct], known_keys: set[str]) -> list[str]:
     names: dict[str, str] = {}
     for name in dict.fromkeys(product.values.supplier for product in products):
         if name and (key := normalize_search_text(name)) not in known_keys:
@@ -94,7 +93,7 @@ def _list_new_supplier_names(products: Sequence[PlannedProduct], known_keys: set
     return list(names.values())
 
 
-def _build_report(
+def build_report(
     context: CenterContext, plan: ImportPlan, errors: list[RowError], created_supplier_count: int
 ) -> ImportResponse:
     products, today = plan.products, context.today

@@ -30,16 +30,16 @@ def export_stock(session: Session, language: Language) -> bytes:
     rows = (
         row
         for product_id, product in load_product_values(session).items()
-        for row in _build_product_rows(product, batches[product_id])
+        for row in build_product_rows(product, batches[product_id])
     )
-    return _write_stock_workbook(rows, language)
+    return write_stock_workbook(rows, language)
 
 
 def export_template(language: Language) -> bytes:
-    return _write_stock_workbook([], language)
+    return write_stock_workbook([], language)
 
 
-def _build_product_rows(
+def build_product_rows(
     product: ProductValues, batches: list[Sequence[XlsxValue]]
 ) -> Iterator[list[XlsxValue]]:
     """Yield a row for each batch. Barcodes that do not fit the first row continue on the next."""
@@ -53,7 +53,7 @@ def _build_product_rows(
         yield [*product_cells, *(batch_row or [None] * len(BATCH_FIELDS)), *(barcode_row or [])]
 
 
-def _write_stock_workbook(rows: Iterable[Sequence[XlsxValue]], language: Language) -> bytes:
+def write_stock_workbook(rows: Iterable[Sequence[XlsxValue]], language: Language) -> bytes:
     return write_workbook(
         sheet_name=get_label("stock", language),
         columns=build_columns([*PRODUCT_FIELDS, *BATCH_FIELDS, *BARCODE_FIELDS], language),

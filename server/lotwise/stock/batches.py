@@ -8,20 +8,18 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
-from lotwise.models.product import Product
+from lotwise.models.product import ANY_PRODUCT_ID, IS_ACTIVE_PRODUCT, Product
 from lotwise.models.stock import IS_IN_STOCK, Batch
 from lotwise.stock.fefo import AvailableBatch
 
-ANY_PRODUCT_ID = any_(bindparam("product_ids", type_=ARRAY(Uuid)))
-
 SELECT_PRODUCTS = (
     select(col(Product.id), col(Product.name), col(Product.min_level))
-    .where(col(Product.id) == ANY_PRODUCT_ID, col(Product.archived_at).is_(None))
+    .where(col(Product.id) == ANY_PRODUCT_ID, IS_ACTIVE_PRODUCT)
     .order_by(col(Product.id))
 )
 # FOR NO KEY UPDATE, in id order so that two writes cannot deadlock.

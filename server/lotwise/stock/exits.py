@@ -45,7 +45,7 @@ def record_exit(context: CenterContext, request: ExitRequest) -> OperationRespon
     product = lock_products(context, [request.product_id])[request.product_id]
     batches = load_batches(context, [product.id])
     allocations = allocate_exit(context, batches, request)
-    check_confirmation(request, build_preview(context, product, batches, allocations))
+    validate_confirmation(request, build_preview(context, product, batches, allocations))
 
     changes = [
         StockChange(
@@ -112,7 +112,7 @@ def build_preview(
     )
 
 
-def check_confirmation(request: ExitRequest, preview: ExitPreviewResponse) -> None:
+def validate_confirmation(request: ExitRequest, preview: ExitPreviewResponse) -> None:
     """Refuse an exit that differs from what the user confirmed."""
     expected_lots = request.expected_allocation
     if expected_lots is not None and get_lot_keys(expected_lots) != get_lot_keys(

@@ -16,7 +16,7 @@ from lotwise.core.errors import ConflictError
 from lotwise.core.statements import insert_rows
 from lotwise.core.text import normalize_identifier
 from lotwise.models.base import generate_id
-from lotwise.models.recall import Recall
+from lotwise.models.recall import IS_ACTIVE_RECALL, Recall
 from lotwise.models.stock import AdjustmentReason, Batch, Movement, MovementType
 from lotwise.notifications.events import queue_live_event
 from lotwise.stock.batches import lock_products
@@ -40,7 +40,7 @@ SELECT_RECALLED_LOT = (
         & (col(Batch.product_id) == Recall.product_id)
         & (col(Batch.lot_key) == Recall.lot_key),
     )
-    .where(col(Batch.id) == any_(BATCH_IDS), col(Recall.lifted_at).is_(None))
+    .where(col(Batch.id) == any_(BATCH_IDS), IS_ACTIVE_RECALL)
 )
 
 

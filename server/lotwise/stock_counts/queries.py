@@ -4,15 +4,15 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import select
 from sqlmodel import col, func
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.rows import AnySelect, get_record
 from lotwise.core.statements import match_any_id
 from lotwise.models.product import Product
 from lotwise.models.stock_count import (
@@ -38,7 +38,7 @@ COUNT_PRODUCTS = select(func.count()).where(col(StockCountProduct.stock_count_id
 COUNT_COUNTED_PRODUCTS = select(func.count(col(StockCountLine.product_id).distinct())).where(
     col(StockCountLine.stock_count_id) == StockCount.id
 )
-SELECT_COUNTS: Select[*tuple[Any, ...]] = select(
+SELECT_COUNTS: AnySelect = select(
     StockCount,
     col(User.display_name).label("created_by_name"),
     COUNT_PRODUCTS.label("product_count"),
@@ -59,11 +59,11 @@ def get_count(context: CenterContext, count_id: UUID) -> StockCountResponse:
 def list_counts(
     context: CenterContext, status: StockCountStatus | None, page: PageRequest
 ) -> Page[StockCountResponse]:
-    statement = SELECT_COUNTS.order_by(col(StockCount.id).desc()).limit(page.fetch_count)
+    statement = page.paginate_statement(
+        SELECT_COUNTS, [col(StockCount.id)], tuple[UUID], descending=True
+    )
     if status:
         statement = statement.where(col(StockCount.status) == status)
-    if cursor := page.decode_cursor(tuple[UUID]):
-        statement = statement.where(col(StockCount.id) < cursor[0])
     rows = context.session.connection().execute(statement)
     counts = [StockCountResponse.model_validate(row._asdict()) for row in rows]
     return page.build_page(counts, lambda count: (count.id,))
@@ -78,17 +78,13 @@ def list_count_products(
     search: str,
     product_filter: CountProductFilter | None,
 ) -> Page[CountProductResponse]:
-    count = context.session.get(StockCount, count_id)
-    if count is None:
-        raise NotFoundError("stock_count", count_id)
+    count = get_record(context.session, StockCount, count_id, resource="stock_count")
 
     sort_key = (col(Product.sort_name), col(Product.id))
     statement = select_count_products(count_id, search, product_filter)
     if product_id:
         statement = statement.where(col(Product.id) == product_id)
-    if cursor := page.decode_cursor(tuple[str, UUID]):
-        statement = statement.where(tuple_(*sort_key) > cursor)
-    statement = statement.order_by(*sort_key).limit(page.fetch_count)
+    statement = page.paginate_statement(statement, sort_key, tuple[str, UUID])
     rows = context.session.connection().execute(statement).all()
 
     lots = load_count_lots(context, count, [row.product_id for row in rows])
@@ -98,8 +94,8 @@ def list_count_products(
 
 def select_count_products(
     count_id: UUID, search: str, product_filter: CountProductFilter | None
-) -> Select[*tuple[Any, ...]]:
-    statement: Select[*tuple[Any, ...]] = (
+) -> AnySelect:
+    statement: AnySelect = (
         select(
             col(Product.id).label("product_id"),
             col(Product.name),

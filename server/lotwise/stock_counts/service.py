@@ -6,10 +6,11 @@ from uuid import UUID
 from sqlmodel import col, select, update
 
 from lotwise.auth.context import CenterContext
-from lotwise.core.errors import ConflictError, InvalidInputError, NotFoundError
+from lotwise.core.errors import ConflictError, InvalidInputError
+from lotwise.core.rows import RowLock, get_record
 from lotwise.core.statements import insert_rows, match_any_id
 from lotwise.models.organization import allocate_numbers
-from lotwise.models.product import Product
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.models.stock_count import (
     StockCount,
     StockCountLine,
@@ -26,7 +27,7 @@ from lotwise.stock_counts.schemas import StockCountCreateRequest, StockCountResp
 
 def start_count(context: CenterContext, request: StockCountCreateRequest) -> StockCountResponse:
     session = context.session
-    all_products = select(Product.id).where(col(Product.archived_at).is_(None))
+    all_products = select(Product.id).where(IS_ACTIVE_PRODUCT)
     product_ids = set(request.product_ids or session.exec(all_products))
     if not product_ids:
         raise InvalidInputError("no_products_to_count", "There are no products to count")
@@ -127,9 +128,8 @@ def cancel_count(context: CenterContext, count_id: UUID) -> StockCountResponse:
 
 def lock_open_count(context: CenterContext, count_id: UUID, *, shared: bool = False) -> StockCount:
     """People who count hold the `shared` lock side by side, and closing waits for them."""
-    count = context.session.get(StockCount, count_id, with_for_update={"read": shared})
-    if count is None:
-        raise NotFoundError("stock_count", count_id)
+    lock: RowLock = "share" if shared else "update"
+    count = get_record(context.session, StockCount, count_id, resource="stock_count", lock=lock)
     if count.status != "open":
         raise ConflictError("stock_count_closed", "This count is already closed")
     return count

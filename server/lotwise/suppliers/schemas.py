@@ -4,7 +4,13 @@ from uuid import UUID
 from email_validator import validate_email
 from pydantic import AfterValidator, StringConstraints
 
-from lotwise.core.schemas import Name, NullAsEmpty, RequestModel, ResponseModel, ShortText
+from lotwise.core.schemas import (
+    Name,
+    NullAsEmpty,
+    OptionalText,
+    RequestModel,
+    ResponseModel,
+)
 
 
 def normalize_optional_email(email: str) -> str:
@@ -23,7 +29,6 @@ OptionalEmail = Annotated[
     AfterValidator(normalize_optional_email),
     NullAsEmpty,
 ]
-OptionalText = Annotated[ShortText, NullAsEmpty]
 
 
 class SupplierCreateRequest(RequestModel):

@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from lotwise.auth.context import CenterContext
-from lotwise.core.errors import ConflictError, NotFoundError
+from lotwise.core.errors import ConflictError
+from lotwise.core.rows import get_record
 from lotwise.models.transfer import Transfer, TransferLine, TransferStatus
 from lotwise.notifications.events import queue_live_event
 from lotwise.products.matching import ProductIdentity
@@ -14,10 +15,9 @@ from lotwise.products.matching import ProductIdentity
 
 def lock_transfer_in_transit(context: CenterContext, transfer_id: UUID) -> Transfer:
     """Of a simultaneous confirmation and cancellation, the second one fails here."""
-    statement = select(Transfer).where(Transfer.id == transfer_id).with_for_update(key_share=True)
-    transfer = context.session.exec(statement).first()
-    if transfer is None:
-        raise NotFoundError("transfer", transfer_id)
+    transfer = get_record(
+        context.session, Transfer, transfer_id, resource="transfer", lock="no_key_update"
+    )
     if transfer.status != "in_transit":
         raise ConflictError(
             f"transfer_already_{transfer.status}",

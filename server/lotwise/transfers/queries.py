@@ -1,16 +1,16 @@
 """Reads transfers, as the context's center sees them."""
 
-from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import Row, select, tuple_
+from sqlalchemy import select
 from sqlalchemy.orm import aliased
 from sqlmodel import col, func
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.rows import AnyRow
 from lotwise.models.organization import Center
 from lotwise.models.stock import Movement
 from lotwise.models.transfer import IS_TRANSFER_OF_LINE, Transfer, TransferLine, TransferStatus
@@ -58,10 +58,9 @@ def list_destinations(
 ) -> Page[TransferDestinationResponse]:
     """Return the organization's other centers, whether or not the user belongs to them."""
     sort_key = (col(Center.name), col(Center.id))
-    statement = select(*sort_key).where(col(Center.id) != context.center.id).order_by(*sort_key)
-    if cursor := page.decode_cursor(tuple[str, UUID]):
-        statement = statement.where(tuple_(*sort_key) > cursor)
-    rows = context.session.connection().execute(statement.limit(page.fetch_count))
+    statement = select(*sort_key).where(col(Center.id) != context.center.id)
+    statement = page.paginate_statement(statement, sort_key, tuple[str, UUID])
+    rows = context.session.connection().execute(statement)
     centers = [TransferDestinationResponse.model_validate(row) for row in rows]
     return page.build_page(centers, lambda center: (center.name, center.id))
 
@@ -79,11 +78,11 @@ def list_transfers(
         statement = statement.where(col(Transfer.destination_center_id) == context.center.id)
     if direction == "outgoing":
         statement = statement.where(col(Transfer.center_id) == context.center.id)
-    if cursor := page.decode_cursor(tuple[AwareDatetime, UUID]):
-        statement = statement.where(tuple_(col(Transfer.created_at), col(Transfer.id)) < cursor)
-
-    statement = statement.order_by(col(Transfer.created_at).desc(), col(Transfer.id).desc())
-    rows = context.session.connection().execute(statement.limit(page.fetch_count))
+    sort_key = (col(Transfer.created_at), col(Transfer.id))
+    statement = page.paginate_statement(
+        statement, sort_key, tuple[AwareDatetime, UUID], descending=True
+    )
+    rows = context.session.connection().execute(statement)
     transfers = [build_summary(context, row) for row in rows]
     return page.build_page(transfers, lambda transfer: (transfer.created_at, transfer.id))
 
@@ -143,7 +142,7 @@ def find_recalled_line_ids(
     }
 
 
-def build_summary(context: CenterContext, row: Row[*tuple[Any, ...]]) -> TransferSummaryResponse:
+def build_summary(context: CenterContext, row: AnyRow) -> TransferSummaryResponse:
     is_outgoing = row.center_id == context.center.id
     return TransferSummaryResponse(
         **row._asdict(), direction="outgoing" if is_outgoing else "incoming"

@@ -8,7 +8,8 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from lotwise.auth.context import CenterContext
-from lotwise.core.errors import ForbiddenError, InvalidInputError, NotFoundError
+from lotwise.core.errors import ForbiddenError, InvalidInputError
+from lotwise.core.rows import get_record
 from lotwise.core.text import normalize_identifier
 from lotwise.models.organization import Center, allocate_numbers
 from lotwise.models.stock import IS_BATCH_OF_MOVEMENT, Batch, Movement
@@ -94,8 +95,7 @@ def validate_destination(context: CenterContext, center_id: UUID) -> None:
             field="destination_center_id",
         )
     # The policy hides other organizations' centers, which the foreign key would accept.
-    if context.session.get(Center, center_id) is None:
-        raise NotFoundError("center", center_id)
+    get_record(context.session, Center, center_id, resource="center")
 
 
 def insert_transfer(context: CenterContext, destination_center_id: UUID) -> Transfer:

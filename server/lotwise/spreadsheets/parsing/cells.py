@@ -21,7 +21,7 @@ PLACEHOLDERS = {"-", "--", "–", "—", "n/a", "N/A", "n/d", "N/D", "NULL", "nu
 def convert_cell(value: object) -> Cell:
     """Convert a value of the CSV or workbook reader."""
     if isinstance(value, str):
-        return _clean_text(value)
+        return clean_text(value)
     if isinstance(value, bool):
         return str(value).upper()
     if isinstance(value, int | float):
@@ -50,7 +50,7 @@ def fold_label(text: str) -> str:
     return "".join(filter(str.isalnum, unicodedata.normalize("NFKD", text).casefold()))
 
 
-def _clean_text(text: str) -> str:
+def clean_text(text: str) -> str:
     if not text.isprintable():
         text = SPACING_PATTERN.sub(" ", INVISIBLE_PATTERN.sub("", text))
     if text.startswith("=") and (formula := QUOTED_FORMULA_PATTERN.fullmatch(text)):

@@ -31,7 +31,7 @@ def list_date_readings(cell: Cell) -> dict[DateOrder, date]:
     readings: dict[DateOrder, date] = {}
     for order in get_args(DateOrder):
         try:
-            reading = cell if isinstance(cell, date) else _parse_text(format_cell(cell), order)
+            reading = cell if isinstance(cell, date) else parse_text(format_cell(cell), order)
         except (ValueError, OverflowError):
             continue
         if reading.year in YEAR_RANGE:
@@ -49,7 +49,7 @@ def parse_expiry_date(cell: Cell, date_order: DateOrder) -> date:
     return readings[date_order]
 
 
-def _parse_text(text: str, order: DateOrder) -> date:
+def parse_text(text: str, order: DateOrder) -> date:
     if len(text) > MAX_DATE_LENGTH:
         raise ValueError(f"date must have at most {MAX_DATE_LENGTH} characters, got {len(text)}")
     tokens = [fold_label(token) for token in TOKEN_PATTERN.findall(TIME_PATTERN.sub("", text))]
@@ -61,25 +61,25 @@ def _parse_text(text: str, order: DateOrder) -> date:
         case [], [digits] if len(digits) == 8:
             return date.fromisoformat(digits)
         case [], [year, month] if len(year) == 4:
-            return _build_date(year, month)
+            return build_date(year, month)
         case [], [month, year]:
-            return _build_date(year, month)
+            return build_date(year, month)
         case [], [year, month, day] if len(year) == 4:
-            return _build_date(year, month, day)
+            return build_date(year, month, day)
         case [], [day, month, year] if order == "day_first":
-            return _build_date(year, month, day)
+            return build_date(year, month, day)
         case [], [month, day, year]:
-            return _build_date(year, month, day)
+            return build_date(year, month, day)
         case [month], [year]:
-            return _build_date(year, month)
+            return build_date(year, month)
         case [month], [year, day] if len(year) == 4:
-            return _build_date(year, month, day)
+            return build_date(year, month, day)
         case [month], [day, year]:
-            return _build_date(year, month, day)
+            return build_date(year, month, day)
     raise ValueError(f"text must be a date, got {text!r}")
 
 
-def _build_date(year: str, month: str, day: str | None = None) -> date:
+def build_date(year: str, month: str, day: str | None = None) -> date:
     year_number = 2000 + int(year) if len(year) == 2 else int(year)
     month_number = MONTH_NUMBERS.get(month) or int(month)
     day_number = int(day) if day else monthrange(year_number, month_number)[1]

@@ -30,19 +30,19 @@ LITERAL_PATTERN = re.compile(r'\[[^]]*]|"[^"]*"|\\.|;.*')
 
 
 @lru_cache(maxsize=256)
-def _is_month_format(number_format: str) -> bool:
+def is_month_format(number_format: str) -> bool:
     letters = set(LITERAL_PATTERN.sub("", number_format).lower())
     return {"m", "y"} <= letters and "d" not in letters
 
 
-def _changes_meaning(number_format: str) -> bool:
-    return bool(ZERO_PADDED_PATTERN.fullmatch(number_format)) or _is_month_format(number_format)
+def changes_meaning(number_format: str) -> bool:
+    return bool(ZERO_PADDED_PATTERN.fullmatch(number_format)) or is_month_format(number_format)
 
 
-def _collect_displayed_cells(cells: Iterable[FormattedCell]) -> dict[CellAddress, Cell]:
+def collect_displayed_cells(cells: Iterable[FormattedCell]) -> dict[CellAddress, Cell]:
     displayed_cells: dict[CellAddress, Cell] = {}
     for address, value, number_format in cells:
-        if isinstance(value, datetime) and value.day == 1 and _is_month_format(number_format):
+        if isinstance(value, datetime) and value.day == 1 and is_month_format(number_format):
             last_day = calendar.monthrange(value.year, value.month)[1]
             displayed_cells[address] = value.date().replace(day=last_day)
         elif (
@@ -56,12 +56,12 @@ def _collect_displayed_cells(cells: Iterable[FormattedCell]) -> dict[CellAddress
 
 def read_xlsx_displayed_cells(content: bytes) -> dict[CellAddress, Cell]:
     """openpyxl is far slower than calamine, so it reads only a file that has such a format."""
-    if not any(map(_changes_meaning, _list_xlsx_formats(content))):
+    if not any(map(changes_meaning, list_xlsx_formats(content))):
         return {}
-    return _collect_displayed_cells(_iterate_xlsx_cells(content))
+    return collect_displayed_cells(iterate_xlsx_cells(content))
 
 
-def _list_xlsx_formats(content: bytes) -> list[str]:
+def list_xlsx_formats(content: bytes) -> list[str]:
     with ZipFile(BytesIO(content)) as archive:
         if STYLES_PATH not in archive.namelist():
             return []
@@ -72,7 +72,7 @@ def _list_xlsx_formats(content: bytes) -> list[str]:
     return [formats.get(xf.get("numFmtId", ""), "") for xf in styles.iterfind("{*}cellXfs/{*}xf")]
 
 
-def _iterate_xlsx_cells(content: bytes) -> Iterator[FormattedCell]:
+def iterate_xlsx_cells(content: bytes) -> Iterator[FormattedCell]:
     for sheet in openpyxl.load_workbook(BytesIO(content), read_only=True, data_only=True):
         # The size that a file declares can be wrong.
         sheet.reset_dimensions()
@@ -89,10 +89,10 @@ def open_xls(content: bytes) -> xlrd.Book:
 
 
 def read_xls_displayed_cells(book: xlrd.Book) -> dict[CellAddress, Cell]:
-    return _collect_displayed_cells(_iterate_xls_cells(book))
+    return collect_displayed_cells(iterate_xls_cells(book))
 
 
-def _iterate_xls_cells(book: xlrd.Book) -> Iterator[FormattedCell]:
+def iterate_xls_cells(book: xlrd.Book) -> Iterator[FormattedCell]:
     for sheet in book.sheets():
         for row_index, row in enumerate(sheet.get_rows()):
             for column_index, cell in enumerate(row):
@@ -101,6 +101,6 @@ def _iterate_xls_cells(book: xlrd.Book) -> Iterator[FormattedCell]:
                 style = book.xf_list[sheet.cell_xf_index(row_index, column_index)]
                 number_format = book.format_map[style.format_key].format_str
                 value: object = cell.value
-                if _is_month_format(number_format):
+                if is_month_format(number_format):
                     value = xlrd.xldate_as_datetime(float(cell.value), book.datemode)
                 yield (sheet.name, row_index, column_index), value, number_format

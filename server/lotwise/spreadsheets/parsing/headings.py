@@ -91,12 +91,12 @@ HEADINGS: dict[ImportField, str] = {
 }
 
 
-def _fold_heading(heading: str) -> str:
+def fold_heading(heading: str) -> str:
     return fold_label(CONNECTOR_PATTERN.sub("", ANNOTATION_PATTERN.sub("", heading)))
 
 
 FOLDED_HEADINGS = {
-    field: [_fold_heading(heading) for heading in headings.split(",")]
+    field: [fold_heading(heading) for heading in headings.split(",")]
     for field, headings in HEADINGS.items()
 }
 KNOWN_HEADINGS = {heading for headings in FOLDED_HEADINGS.values() for heading in headings}
@@ -105,7 +105,7 @@ KNOWN_HEADINGS = {heading for headings in FOLDED_HEADINGS.values() for heading i
 def fold_headings(cells: Sequence[Cell]) -> list[str]:
     """Return each cell in the form of `FOLDED_HEADINGS`."""
     return [
-        _fold_heading(cell[:MAX_HEADING_LENGTH].replace("_", " ")) if isinstance(cell, str) else ""
+        fold_heading(cell[:MAX_HEADING_LENGTH].replace("_", " ")) if isinstance(cell, str) else ""
         for cell in cells
     ]
 

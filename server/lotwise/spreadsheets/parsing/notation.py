@@ -14,18 +14,18 @@ Notation = TypeVar("Notation", DateOrder, DecimalSeparator)
 
 
 def infer_date_order(table: Table, column_indexes: Sequence[int]) -> DateOrder:
-    order = _infer_notation(table, column_indexes, list_date_readings, "ambiguous_date_order")
+    order = infer_notation(table, column_indexes, list_date_readings, "ambiguous_date_order")
     return order or "day_first"
 
 
 def infer_decimal_separator(table: Table, column_indexes: Sequence[int]) -> DecimalSeparator:
-    separator = _infer_notation(
+    separator = infer_notation(
         table, column_indexes, list_number_readings, "ambiguous_decimal_separator"
     )
     return separator or "point"
 
 
-def _infer_notation(
+def infer_notation(
     table: Table,
     column_indexes: Sequence[int],
     list_readings: Callable[[Cell], Mapping[Notation, object]],

@@ -59,30 +59,30 @@ def read_sheets(content: bytes) -> list[Sheet]:
     """Return the visible sheets that have a value. The format follows from the content."""
     limits.check_file_size(len(content))
     is_workbook = content.startswith((ZIP_SIGNATURE, XLS_SIGNATURE))
-    sheets = _read_workbook(content) if is_workbook else [_read_csv(content)]
+    sheets = read_workbook(content) if is_workbook else [read_csv(content)]
     if filled_sheets := [sheet for sheet in sheets if sheet.rows]:
         return filled_sheets
     raise SpreadsheetError("spreadsheet_empty")
 
 
-def _read_csv(content: bytes) -> Sheet:
+def read_csv(content: bytes) -> Sheet:
     matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
     if not matches:
         raise SpreadsheetError("spreadsheet_unreadable")
     text = str(min(matches, key=lambda match: ENCODINGS.index(match.encoding)))
-    delimiter = max(DELIMITERS, key=lambda delimiter: _score_delimiter(text, delimiter))
-    return Sheet(name=None, rows=_collect_rows(_split_records(text, delimiter)))
+    delimiter = max(DELIMITERS, key=lambda delimiter: score_delimiter(text, delimiter))
+    return Sheet(name=None, rows=collect_rows(split_records(text, delimiter)))
 
 
-def _score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
+def score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
     best_score = (0, 0)
     with suppress(SpreadsheetError):
-        for record in islice(filter(any, _split_records(text, delimiter)), HEADER_SEARCH_ROW_COUNT):
+        for record in islice(filter(any, split_records(text, delimiter)), HEADER_SEARCH_ROW_COUNT):
             best_score = max(best_score, score_header(record[: limits.MAX_COLUMN_COUNT]))
     return best_score
 
 
-def _split_records(text: str, delimiter: str) -> Iterator[list[str]]:
+def split_records(text: str, delimiter: str) -> Iterator[list[str]]:
     lines = StringIO(text, newline="")
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     record_count = 0
@@ -94,12 +94,12 @@ def _split_records(text: str, delimiter: str) -> Iterator[list[str]]:
         raise SpreadsheetError("spreadsheet_unclosed_quote", row=record_count + 1) from error
 
 
-def _read_workbook(content: bytes) -> list[Sheet]:
+def read_workbook(content: bytes) -> list[Sheet]:
     try:
-        displayed_cells = _inspect_workbook(content)
+        displayed_cells = inspect_workbook(content)
         with CalamineWorkbook.from_filelike(BytesIO(content)) as workbook:
             return [
-                _read_worksheet(workbook, sheet.name, displayed_cells)
+                read_worksheet(workbook, sheet.name, displayed_cells)
                 for sheet in workbook.sheets_metadata
                 if sheet.typ == SheetTypeEnum.WorkSheet
                 and sheet.visible == SheetVisibleEnum.Visible
@@ -118,7 +118,7 @@ def _read_workbook(content: bytes) -> list[Sheet]:
         raise
 
 
-def _inspect_workbook(content: bytes) -> dict[CellAddress, Cell]:
+def inspect_workbook(content: bytes) -> dict[CellAddress, Cell]:
     """Check the workbook's size, and return the cells that their display format changes."""
     if content.startswith(ZIP_SIGNATURE):
         check_xlsx_size(content)
@@ -132,7 +132,7 @@ def _inspect_workbook(content: bytes) -> dict[CellAddress, Cell]:
     return read_xls_displayed_cells(book)
 
 
-def _read_worksheet(
+def read_worksheet(
     workbook: CalamineWorkbook, name: str, displayed_cells: dict[CellAddress, Cell]
 ) -> Sheet:
     sheet = workbook.get_sheet_by_name(name, load_merged_cells=False)
@@ -140,10 +140,10 @@ def _read_worksheet(
     for (sheet_name, row_index, column_index), cell in displayed_cells.items():
         if sheet_name == name:
             records[row_index][column_index] = cell
-    return Sheet(name=name, rows=_collect_rows(records))
+    return Sheet(name=name, rows=collect_rows(records))
 
 
-def _collect_rows(records: Iterable[Sequence[object]]) -> list[SheetRow]:
+def collect_rows(records: Iterable[Sequence[object]]) -> list[SheetRow]:
     rows: list[SheetRow] = []
     cell_count = 0
     for number, record in enumerate(records, start=1):

@@ -76,7 +76,7 @@ class RowParser:
         self.errors: list[RowError] = []
         date_indexes = self._get_indexes("expiry_date")
         number_indexes = self._get_indexes(*QUANTITY_FIELDS, *POSITIVE_QUANTITY_FIELDS)
-        self._cell_parsers = _build_cell_parsers(
+        self._cell_parsers = build_cell_parsers(
             date_order or infer_date_order(table, date_indexes),
             decimal_separator or infer_decimal_separator(table, number_indexes),
         )
@@ -119,10 +119,10 @@ class RowParser:
                 values[field] = self._cell_parsers[field](cell)
             except InvalidValueError as error:
                 self.add_error(source, field, error)
-        return _build_row(source, values) if len(self.errors) == previous_error_count else None
+        return build_row(source, values) if len(self.errors) == previous_error_count else None
 
 
-def _build_row(source: SheetRow, values: dict[str, Any]) -> ProductRow:
+def build_row(source: SheetRow, values: dict[str, Any]) -> ProductRow:
     if "quantity" not in values and ("lot" in values or "expiry_date" in values):
         raise InvalidValueError("quantity_missing", field="quantity")
     # Inventory programs write 0 for a level that is not set.
@@ -137,7 +137,7 @@ def _build_row(source: SheetRow, values: dict[str, Any]) -> ProductRow:
     return ProductRow(source=source, barcodes=barcodes, **values)
 
 
-def _build_cell_parsers(
+def build_cell_parsers(
     date_order: DateOrder, decimal_separator: DecimalSeparator
 ) -> dict[ImportField, Callable[[Cell], object]]:
     """Return a parser for each field. They are cached because rows repeat most of their values."""

@@ -44,7 +44,7 @@ class Table:
 
 def find_product_sheets(sheets: list[Sheet]) -> list[Sheet]:
     """Return the sheets that may hold the products, the most likely first."""
-    scores = {sheet.name: score_header(_find_header(sheet).cells)[0] for sheet in sheets}
+    scores = {sheet.name: score_header(find_header(sheet).cells)[0] for sheet in sheets}
     ranked = sorted(sheets, key=lambda sheet: (len(sheet.rows) == 1, -scores[sheet.name]))
     best, *others = ranked
     return [best] + [
@@ -64,13 +64,13 @@ def get_sheet(sheets: list[Sheet], name: str) -> Sheet:
 def extract_table(sheet: Sheet, *, has_headings: bool = True) -> Table:
     """Return the rows below the header, without totals and repetitions of the header."""
     if has_headings:
-        header = _find_header(sheet)
+        header = find_header(sheet)
     else:
         header = SheetRow(0, [""] * max(len(row.cells) for row in sheet.rows))
     rows = [
         row
         for row in sheet.rows
-        if row.number > header.number and row.cells != header.cells and not _is_total_row(row)
+        if row.number > header.number and row.cells != header.cells and not is_total_row(row)
     ]
     if not rows:
         raise SpreadsheetError("spreadsheet_empty")
@@ -87,9 +87,9 @@ def propose_mapping(table: Table) -> ColumnMapping:
         if field in BARCODE_FIELDS and BARCODE_FIELDS[field] not in mapping:
             continue
         candidates = [
-            (_is_empty_column(table, index), known_headings.index(heading), index)
+            (is_empty_column(table, index), known_headings.index(heading), index)
             for index, heading in unmapped_headings.items()
-            if heading in known_headings and not _is_boolean_column(table, index)
+            if heading in known_headings and not is_boolean_column(table, index)
         ]
         if candidates:
             *_, mapping[field] = min(candidates)
@@ -106,22 +106,22 @@ def check_mapping(table: Table, mapping: ColumnMapping) -> None:
         raise SpreadsheetError("spreadsheet_column_not_found", limit=column_count, index=last_index)
 
 
-def _find_header(sheet: Sheet) -> SheetRow:
+def find_header(sheet: Sheet) -> SheetRow:
     return max(sheet.rows[:HEADER_SEARCH_ROW_COUNT], key=lambda row: score_header(row.cells))
 
 
-def _is_total_row(row: SheetRow) -> bool:
+def is_total_row(row: SheetRow) -> bool:
     """Return whether the row holds a label such as "Total", and otherwise only numbers."""
     labels = (cell for cell in row.cells if isinstance(cell, str) and any(map(str.isalpha, cell)))
     return fold_label(next(labels, "")) in TOTAL_LABELS and next(labels, None) is None
 
 
-def _is_empty_column(table: Table, index: int) -> bool:
+def is_empty_column(table: Table, index: int) -> bool:
     return next(table.iterate_values(index), None) is None
 
 
-def _is_boolean_column(table: Table, index: int) -> bool:
+def is_boolean_column(table: Table, index: int) -> bool:
     """Catalogs have flags named "Lot" or "Expiration date" that say whether a product has one."""
-    return not _is_empty_column(table, index) and all(
+    return not is_empty_column(table, index) and all(
         fold_label(format_cell(cell)) in BOOLEAN_LABELS for cell in table.iterate_values(index)
     )

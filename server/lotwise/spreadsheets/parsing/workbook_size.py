@@ -29,11 +29,11 @@ def check_xlsx_size(content: bytes) -> None:
         if "xl/workbook.xml" not in archive.namelist():
             raise SpreadsheetError("spreadsheet_unreadable")
         sheet_paths = [path for path in archive.namelist() if path.startswith("xl/worksheets/")]
-        limits.check_cell_count(sum(_measure_area(archive.read(path)) for path in sheet_paths))
-        limits.check_unpacked_size(_measure_shared_text(archive, sheet_paths))
+        limits.check_cell_count(sum(measure_area(archive.read(path)) for path in sheet_paths))
+        limits.check_unpacked_size(measure_shared_text(archive, sheet_paths))
 
 
-def _measure_area(sheet_xml: bytes) -> int:
+def measure_area(sheet_xml: bytes) -> int:
     """Return the number of cells that calamine allocates: all, up to the farthest value."""
     columns, row_numbers = {b"A"}, {b"1"}
     for cell in FILLED_CELL_PATTERN.finditer(sheet_xml):
@@ -43,7 +43,7 @@ def _measure_area(sheet_xml: bytes) -> int:
     return (last_column_index + 1) * max(map(int, row_numbers))
 
 
-def _measure_shared_text(archive: ZipFile, sheet_paths: list[str]) -> int:
+def measure_shared_text(archive: ZipFile, sheet_paths: list[str]) -> int:
     """Return the bytes of text in the cells: calamine copies a shared string into each."""
     if SHARED_STRINGS_PATH not in archive.namelist():
         return 0
