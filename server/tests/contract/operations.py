@@ -43,20 +43,28 @@ class Operation:
     def list_placeholders(self):
         return PLACEHOLDER.findall(self.template)
 
-    def send_request(self, client, center, *, replacements=None, omitted_fields=(), headers=None):
-        """`replacements` has the values to use in place of the center's, by placeholder index."""
+    def fill_template(self, center, replacements=None):
+        """Return the URL and the body. `replacements` has other values, by placeholder index."""
         values = dict(enumerate(text.format_map(center) for text in self.list_placeholders()))
         ordered_values = iter((values | (replacements or {})).values())
-        url, body = json.loads(PLACEHOLDER.sub(lambda _: next(ordered_values), self.template))
+        return json.loads(PLACEHOLDER.sub(lambda _: next(ordered_values), self.template))
+
+    def send_request(self, client, center, *, replacements=None, omitted_fields=(), headers=None):
+        url, body = self.fill_template(center, replacements)
         for name in omitted_fields:
             del body[name]
         files = {"file": ("sample", self.permission.file)} if self.permission.file else None
         return client.request(self.method, url, json=body, files=files, headers=headers)
 
 
-def iterate_schemas(name, schema):
+def resolve_schema(schema):
     if "$ref" in schema:
-        schema = OPENAPI["components"]["schemas"][schema["$ref"].split("/")[-1]]
+        return OPENAPI["components"]["schemas"][schema["$ref"].split("/")[-1]]
+    return schema
+
+
+def iterate_schemas(name, schema):
+    schema = resolve_schema(schema)
     yield name, schema
     for variant in schema.get("anyOf", []):
         yield from iterate_schemas(name, variant)
