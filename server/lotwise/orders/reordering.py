@@ -13,7 +13,7 @@ from lotwise.core.errors import InvalidInputError
 from lotwise.core.rows import acquire_advisory_lock
 from lotwise.core.schemas import MAX_LINE_COUNT
 from lotwise.models.order import PurchaseOrder
-from lotwise.orders.drafts import create_empty_draft, replace_lines, require_products
+from lotwise.orders.drafts import create_empty_draft, replace_lines
 from lotwise.orders.receipts import get_outstanding_quantities
 from lotwise.orders.schemas import AddProductRequest, DraftsBySupplierResponse
 from lotwise.orders.suggestions import (
@@ -54,17 +54,14 @@ def draft_orders_by_supplier(context: CenterContext) -> DraftsBySupplierResponse
         elif quantity:
             unassigned_product_count += 1
 
-    changes = []
+    order_ids = []
     for supplier_id, quantities in quantities_by_supplier_id.items():
         draft = drafts.get(supplier_id) or create_empty_draft(context, supplier_id)
         lines = merge_lines(context, draft, quantities)
-        changes.append((draft, dict(islice(lines.items(), MAX_LINE_COUNT))))
-    # Locking draft by draft would break the id order that prevents deadlocks with stock writes.
-    require_products(context, [product_id for _, lines in changes for product_id in lines])
-    for draft, lines in changes:
-        replace_lines(context, draft, lines)
+        replace_lines(context, draft, dict(islice(lines.items(), MAX_LINE_COUNT)))
+        order_ids.append(draft.id)
     return DraftsBySupplierResponse(
-        order_ids=[draft.id for draft, _ in changes],
+        order_ids=order_ids,
         unassigned_product_count=unassigned_product_count,
     )
 
