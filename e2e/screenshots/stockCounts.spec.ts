@@ -68,7 +68,7 @@ test('a stock count, as staff', async ({ api, app, page, signInAs, capture, t })
   await app.tap(t('actions.done'));
   await app.tap(t('stockCounts:review'));
   await capture('count-review-staff');
-  await app.getField(t('stockCounts:search')).fill('zzz');
+  await app.getField(t('products:search.placeholder')).fill('zzz');
   await app.getText(t('lists.noMatches')).waitFor();
   await capture('count-no-matches');
   await app.tap(t('lists.clearFilters'));

@@ -3,7 +3,7 @@ export const stockCounts = {
   progress: '{{counted}} of {{total}} counted',
   differenceCount_one: '{{count}} difference',
   differenceCount_other: '{{count}} differences',
-  search: 'Name, SKU or barcode',
+
   scan: 'Scan',
   scanPackage: 'Scan to count',
   review: 'Review',

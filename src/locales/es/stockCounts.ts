@@ -5,7 +5,7 @@ export const stockCounts: typeof english = {
   progress: '{{counted}} de {{total}} contados',
   differenceCount_one: '{{count}} diferencia',
   differenceCount_other: '{{count}} diferencias',
-  search: 'Nombre, referencia o código',
+
   scan: 'Escanear',
   scanPackage: 'Escanear y contar',
   review: 'Revisar',

@@ -5,6 +5,7 @@ import { useToday } from '@/components/ComponentContext';
 import { Row } from '@/components/layout/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { Product } from '@/models/products';
+import { ExpiredPill } from '@/screens/shared/ExpiredPill';
 import { spacing } from '@/styles/tokens';
 import { formatRelativeDate, type CalendarDate } from '@/utils/dates';
 import { isPositiveQuantity } from '@/utils/quantities';
@@ -13,7 +14,7 @@ function ExpiryPill({ expiryDate }: { expiryDate: CalendarDate }) {
   const { t } = useTranslation('products');
   const today = useToday();
   return expiryDate < today ? (
-    <StatusPill tone="danger" icon="event-busy" label={t('lots.expired')} />
+    <ExpiredPill />
   ) : (
     <StatusPill
       tone="warning"

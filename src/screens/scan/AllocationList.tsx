@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SummaryStrip } from '@/components/ui/SummaryStrip';
 import type { AllocatedLot, ExitPreview } from '@/models/scan';
+import { ExpiredPill } from '@/screens/shared/ExpiredPill';
 import { getLotKey } from '@/screens/shared/lotKey';
 import { formatCalendarDate, getDaysUntil } from '@/utils/dates';
 import { formatQuantity, isPositiveQuantity } from '@/utils/quantities';
@@ -16,8 +17,7 @@ import { formatLot, joinDetails } from '@/utils/text';
 function ExpiryPill({ lot }: { lot: AllocatedLot }) {
   const { t } = useTranslation('scan');
   const today = useToday();
-  if (lot.is_expired)
-    return <StatusPill tone="danger" icon="event-busy" label={t('lots.expired')} />;
+  if (lot.is_expired) return <ExpiredPill />;
   if (!lot.is_expiring || !lot.expiry_date) return null;
   const count = getDaysUntil(lot.expiry_date, today);
   const label = count === 0 ? t('exit.lastDay') : t('dates.dayCount', { count });

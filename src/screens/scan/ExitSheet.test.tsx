@@ -79,6 +79,15 @@ it('offers an entry for a product without stock', async () => {
   expect(screen.getByRole('button', { name: 'Add 1 syringe' })).toBeEnabled();
 });
 
+it('keeps the exit mode after that entry', async () => {
+  const { press } = await scanExit({});
+  await press('Record an entry instead');
+
+  await press('Add 1 syringe');
+
+  expect(screen.getByRole('radio', { name: 'Exit' })).toBeChecked();
+});
+
 it('prefills the unit count and not the quantity in the code', async () => {
   await scanExit({ lots: [MAY_LOT] }, { unit_count: '2', entry_quantity: '120' });
 

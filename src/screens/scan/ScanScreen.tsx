@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { useProductScanner } from '@/hooks/scan/useProductScanner';
 import type { Product } from '@/models/products';
-import type { ScanMode, ScanResult } from '@/models/scan';
+import type { ScanResult } from '@/models/scan';
 import type { TabScreenProps } from '@/navigation/types';
 import { ProductSearchSheet } from '@/screens/products/ProductSearchSheet';
 import { AlertsButton } from '@/screens/shared/AlertsButton';
@@ -30,10 +30,10 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
   const [isSearching, setIsSearching] = useState(false);
   const scanner = useProductScanner({
     isFormOpen: selection !== null || isSearching,
-    onResult: (result) => select({ product: result.product, result }),
+    onResult: (result) => openSheet({ product: result.product, result }),
   });
 
-  function select(nextSelection: Selection) {
+  function openSheet(nextSelection: Selection) {
     setIsSearching(false);
     setSelection(nextSelection);
   }
@@ -42,7 +42,6 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
   if (!isFocused) return null;
 
   const mode = route.params?.mode ?? 'exit';
-  const setMode = (nextMode: ScanMode) => navigation.setParams({ mode: nextMode });
 
   return (
     <>
@@ -59,7 +58,7 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
               { value: 'entry', label: t('mode.entry'), icon: 'south-west', tone: 'success' },
               { value: 'exit', label: t('mode.exit'), icon: 'north-east', tone: 'danger' },
             ]}
-            onChange={setMode}
+            onChange={(nextMode) => navigation.setParams({ mode: nextMode })}
             style={styles.modeControl}
           />
         }
@@ -77,7 +76,7 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
       <ProductSearchSheet
         visible={isSearching}
         onClose={() => setIsSearching(false)}
-        onSelect={(product) => select({ product })}
+        onSelect={(product) => openSheet({ product })}
         onCreate={(name) => {
           setIsSearching(false);
           navigation.navigate('ProductEditor', { name });
@@ -87,7 +86,7 @@ export function ScanScreen({ navigation, route }: TabScreenProps<'ScanTab'>) {
         <SelectionSheet
           {...selection}
           mode={mode}
-          onRecordEntry={() => setMode('entry')}
+
           onClose={() => setSelection(null)}
         />
       )}

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppButton } from '@/components/buttons/AppButton';
+import { ModalWindow } from '@/components/dialogs/ModalWindow';
 import { ToastHost } from '@/components/dialogs/toast';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
@@ -13,27 +13,20 @@ import { spacing } from '@/styles/tokens';
 
 import { CameraLabel } from './CameraControls';
 
-/** The full-screen window around a scanner. It is hidden while another screen has the focus. */
+/** The full-screen window around a scanner.  */
 export function ScannerWindow({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
-  const isFocused = useIsFocused();
 
   return (
-    <Modal
-      visible={isFocused}
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={onClose}
-    >
+    <ModalWindow onClose={onClose}>
       {children}
       <View style={[styles.footer, { paddingBottom }]}>
         <AppButton variant="tinted" label={t('actions.done')} onPress={onClose} />
       </View>
       <ToastHost />
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { ScanMode } from '@/models/scan';
 
 import { EntrySheet } from './EntrySheet';
@@ -7,11 +9,12 @@ import type { ProductSheetProps } from './StockFormSheet';
 
 interface SelectionSheetProps extends ProductSheetProps {
   mode: ScanMode;
-  onRecordEntry: () => void;
 }
 
 /** The form of `mode`, or the warning that replaces it for a recalled lot. */
-export function SelectionSheet({ mode, onRecordEntry, ...sheetProps }: SelectionSheetProps) {
+export function SelectionSheet({ mode, ...sheetProps }: SelectionSheetProps) {
+  // Applies to this package only, so that the next scan is an exit again.
+  const [isEntryRequested, setIsEntryRequested] = useState(false);
   const scannedProduct = sheetProps.result?.product;
   if (scannedProduct?.recall_id) {
     return (
@@ -22,9 +25,9 @@ export function SelectionSheet({ mode, onRecordEntry, ...sheetProps }: Selection
       />
     );
   }
-  return mode === 'entry' ? (
+  return mode === 'entry' || isEntryRequested ? (
     <EntrySheet {...sheetProps} />
   ) : (
-    <ExitSheet {...sheetProps} onRecordEntry={onRecordEntry} />
+    <ExitSheet {...sheetProps} onRecordEntry={() => setIsEntryRequested(true)} />
   );
 }

@@ -51,7 +51,7 @@ export function StockFormSheet({
   const stockText = t('sheet.inStock', {
     quantity: formatQuantityWithUnit(product.total_quantity, product.unit),
   });
-  const stay = () => setIsLeaving(false);
+  const keepForm = () => setIsLeaving(false);
 
   function requestClose() {
     if (isPending) return;
@@ -93,14 +93,14 @@ export function StockFormSheet({
       ) : (
         <Stack style={isPending && styles.locked}>{children}</Stack>
       )}
-      {isLeaving && !retry && <UnsavedChangesModal onLeave={onClose} onStay={stay} />}
+      {isLeaving && !retry && <UnsavedChangesModal onLeave={onClose} onStay={keepForm} />}
       {isLeaving && retry && (
         <ConfirmModal
           title={t('unanswered.leaveTitle')}
           message={t('unanswered.leaveMessage')}
           confirmLabel={t('unsavedChanges.leave')}
           onConfirm={onClose}
-          onCancel={stay}
+          onCancel={keepForm}
         />
       )}
     </BottomSheet>

@@ -13,7 +13,7 @@ interface CountToolbarProps {
 }
 
 export function CountToolbar({ count, list }: CountToolbarProps) {
-  const { t } = useTranslation('stockCounts');
+  const { t } = useTranslation(['stockCounts', 'products']);
   const productCounts: [CountFilter, number][] = [
     ['uncounted', count.product_count - count.counted_product_count],
     ['counted', count.counted_product_count],
@@ -27,7 +27,7 @@ export function CountToolbar({ count, list }: CountToolbarProps) {
           <SearchField
             value={list.search}
             onChangeText={list.setSearch}
-            placeholder={t('search')}
+            placeholder={t('products:search.placeholder')}
           />
           <FilterChips<CountFilter | null>
             options={productCounts.map(([value, productCount]) => ({

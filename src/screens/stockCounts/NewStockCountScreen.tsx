@@ -42,7 +42,7 @@ const ProductChoice = memo(function ProductChoice({
 });
 
 export function NewStockCountScreen() {
-  const { t } = useTranslation('stockCounts');
+  const { t } = useTranslation(['stockCounts', 'products']);
   const center = useActiveCenter();
   const { query, search, setSearch, matches } = useProductSearch();
   const form = useNewCountForm();
@@ -66,7 +66,11 @@ export function NewStockCountScreen() {
             onChange={form.setScope}
           />
           {isChoosing && (
-            <SearchField value={search} onChangeText={setSearch} placeholder={t('search')} />
+            <SearchField
+              value={search}
+              onChangeText={setSearch}
+              placeholder={t('products:search.placeholder')}
+            />
           )}
         </Stack>
       }

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/data/ListRow';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { ProductLot } from '@/models/stock';
+import { ExpiredPill } from '@/screens/shared/ExpiredPill';
 import { formatExpiryDate } from '@/utils/dates';
 import { formatQuantity } from '@/utils/quantities';
 import { formatLot } from '@/utils/text';
@@ -27,9 +28,7 @@ export function LotRow({ lot, isUsedFirst, onPress }: LotRowProps) {
       pills={
         <>
           {isUsedFirst && <StatusPill tone="primary" icon="flag" label={t('detail.useFirst')} />}
-          {lot.is_expired && (
-            <StatusPill tone="danger" icon="event-busy" label={t('lots.expired')} />
-          )}
+          {lot.is_expired && <ExpiredPill />}
           {lot.is_expiring && !lot.is_expired && (
             <StatusPill tone="warning" icon="schedule" label={t('lots.expiring')} />
           )}
