@@ -2,7 +2,13 @@ import axios, { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig }
 
 import { authorize } from './authorization';
 import { FakeApiError } from './errors';
-import { type FakeRoute, matchPath, type RouteContext, type RouteOptions } from './route';
+import {
+  defineRoute,
+  type FakeRoute,
+  matchPath,
+  type RouteContext,
+  type RouteOptions,
+} from './route';
 import { ROUTES } from './routes';
 import { createFakeState } from './state';
 
@@ -47,7 +53,12 @@ export class FakeApi {
   /** While false, every request fails with a network error. */
   isReachable = true;
 
-  private routes = [...ROUTES];
+  private routes = [
+    ...ROUTES,
+    defineRoute('get', '/idempotency-keys/{key}', ({ user, centerId, params }) => ({
+      is_used: this.idempotentResults.has(`${user.profile.user_id}/${centerId}/${params.key}`),
+    })),
+  ];
   private idempotentResults = new Map<string, { fingerprint: string; response: FakeResponse }>();
   private dropsNextWriteResponse = false;
 

@@ -21,10 +21,10 @@ export class FakeLiveServer {
     return this.sockets.at(-1);
   }
 
-  async acceptConnection() {
+  async acceptConnection({ quietSeconds = 3_600 } = {}) {
     this.latestSocket.readyState = 1;
     this.latestSocket.onopen();
-    await this.sendMessage({ type: 'ready' });
+    await this.sendMessage({ type: 'ready', quiet_seconds: quietSeconds });
   }
 
   async sendMessage(message) {

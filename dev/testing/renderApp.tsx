@@ -2,7 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
-import { saveAccount } from '@/store/accountStorage';
+import { saveAccount } from '@/store/sessionStorage';
 
 import { FakeApi } from '../fakeApi/FakeApi';
 import { createLoginSession, getUserCenters } from '../fakeApi/routes/accounts';

@@ -21,6 +21,7 @@ from lotwise.core.settings import Settings, load_settings
 from lotwise.dashboard.router import router as dashboard_router
 from lotwise.delivery_notes.router import router as delivery_notes_router
 from lotwise.forecasts.router import router as forecasts_router
+from lotwise.idempotency.router import router as idempotency_router
 from lotwise.notifications.publisher import Publisher, RedisPublisher
 from lotwise.notifications.router import router as notifications_router
 from lotwise.orders.router import router as orders_router
@@ -49,6 +50,7 @@ ROUTERS = (
     recalls_router,
     forecasts_router,
     spreadsheets_router,
+    idempotency_router,
     health_router,
 )
 

@@ -16,6 +16,11 @@ export const languages = ['en', 'es'] as const;
 export type Language = (typeof languages)[number];
 export type Namespace = keyof typeof en;
 
+/** Returns `languageCode` if the app has that language, and English otherwise. */
+export function toSupportedLanguage(languageCode: string | null): Language {
+  return languages.find((language) => language === languageCode) ?? 'en';
+}
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { packRows, unpackRows } from './rowPacking';
+
 const KEY_PREFIX = 'query/';
 const INDEX_KEY = `${KEY_PREFIX}index`;
 const WRITE_DELAY_MS = 1_000;
@@ -70,7 +72,8 @@ export class QueryStorage {
     const unsavedResult = this.unsavedResults.get(key);
     if (unsavedResult) return unsavedResult;
     const entry = this.entries.get(key);
-    return entry && { data: JSON.parse(entry.chunks.join('')), timestamp: entry.timestamp };
+    if (!entry) return undefined;
+    return { data: unpackRows(JSON.parse(entry.chunks.join(''))), timestamp: entry.timestamp };
   }
 
   set(key: string, data: unknown): void {
@@ -94,7 +97,8 @@ export class QueryStorage {
     clearTimeout(this.writeTimer);
     this.writeTimer = undefined;
     for (const [key, { data, timestamp }] of this.unsavedResults) {
-      this.entries.set(key, { chunks: splitIntoChunks(JSON.stringify(data)), timestamp });
+      const chunks = splitIntoChunks(JSON.stringify(packRows(data)));
+      this.entries.set(key, { chunks, timestamp });
     }
     this.unsavedResults.clear();
     this.evictOldestEntries();

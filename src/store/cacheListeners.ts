@@ -1,3 +1,4 @@
+import { isPending } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { api } from '@/services/core/api';
@@ -7,6 +8,15 @@ import { productsApi } from '@/services/entities/products';
 import { selectIsOnline, storedDataShown } from './connectionSlice';
 import { selectCacheScope } from './sessionSlice';
 import type { AppThunk, StartListening } from './types';
+
+/** The lists that a cold start shows first. No form takes its initial values from them. */
+const START_UP_ENDPOINT_NAMES = [
+  'getDashboard',
+  'getAlerts',
+  'getProducts',
+  'getOrders',
+  'getDeliveryNotes',
+];
 
 /** Gives a query that has no data its stored result, unless the server has refused the query. */
 function restoreQuery(cacheKey: string): AppThunk {
@@ -27,8 +37,8 @@ function restoreQuery(cacheKey: string): AppThunk {
 }
 
 /**
- * Copies every query result to storage, keyed by user and center. A stored result is shown only
- * while offline, so that online no form starts from outdated values.
+ * Copies every query result to storage, keyed by user and center. Online, only the start-up lists
+ * show their stored result while they load, so that no form starts from outdated values.
  */
 export function startCacheListeners(startListening: StartListening) {
   startListening({
@@ -61,6 +71,17 @@ export function startCacheListeners(startListening: StartListening) {
       (selectIsOnline(previousState) || state.api.queries !== previousState.api.queries),
     effect(_action, { dispatch, getState }) {
       Object.keys(getState().api.queries).forEach((cacheKey) => dispatch(restoreQuery(cacheKey)));
+    },
+  });
+
+  startListening({
+    predicate: (action) => isPending(action),
+    effect(_action, { dispatch, getState }) {
+      for (const [cacheKey, query] of Object.entries(getState().api.queries)) {
+        const isLoading = query?.status === QueryStatus.pending;
+        if (isLoading && START_UP_ENDPOINT_NAMES.includes(query.endpointName))
+          dispatch(restoreQuery(cacheKey));
+      }
     },
   });
 }

@@ -32,7 +32,7 @@ it('counts an unreachable server as offline', async () => {
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
-it('shows cached stock before a pending request times out', async () => {
+it('shows the Offline banner before a pending request times out', async () => {
   const { api, device } = await renderStock();
   api.stub('get', '/products', () => new Promise(() => {}));
   await restartApp({ api, device });
@@ -41,7 +41,7 @@ it('shows cached stock before a pending request times out', async () => {
   api.isReachable = false;
   await advanceTime(2_000);
 
-  expect(screen.getByText('Nitrile gloves')).toBeOnTheScreen();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
 it('shows the time of the cached data in the banner', async () => {
@@ -113,4 +113,26 @@ it('searches 5,000 products after a cold start offline', async () => {
   await user.paste(screen.getByRole('searchbox'), 'suture 4999');
 
   expect(await screen.findByText('Sterile suture, absorbable, size 4999')).toBeOnTheScreen();
+});
+
+describe('an online cold start', () => {
+  it('shows the cached stock while the list is loading', async () => {
+    const { api, device } = await renderStock();
+    api.stub('get', '/products', () => new Promise(() => {}));
+
+    await restartApp({ api, device });
+    await navigateTo('StockTab');
+
+    expect(screen.getByText('Nitrile gloves')).toBeOnTheScreen();
+  });
+
+  it("replaces the cached stock with the server's", async () => {
+    const { api, device } = await renderStock();
+    api.state.products[0].name = 'Vinyl gloves';
+
+    await restartApp({ api, device });
+    await navigateTo('StockTab');
+
+    expect(screen.getByText('Vinyl gloves')).toBeOnTheScreen();
+  });
 });

@@ -4,5 +4,6 @@ import { api } from '@/services/core/api';
 
 import { connectionSlice } from './connectionSlice';
 import { sessionSlice } from './sessionSlice';
+import { writesSlice } from './writesSlice';
 
-export const rootReducer = combineSlices(api, sessionSlice, connectionSlice);
+export const rootReducer = combineSlices(api, sessionSlice, connectionSlice, writesSlice);

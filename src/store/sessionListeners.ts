@@ -3,8 +3,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { api } from '@/services/core/api';
 import { accessDenied, sessionExpired } from '@/services/core/events';
 
-import { deleteAccount, saveAccount } from './accountStorage';
 import { selectAccount, signedOut } from './sessionSlice';
+import { deleteAccount, saveAccount, saveOpenWrites } from './sessionStorage';
 import type { StartListening } from './types';
 
 const ROLE_REFRESH_INTERVAL_MS = 5_000;
@@ -17,6 +17,11 @@ export function startSessionListeners(startListening: StartListening) {
       const account = selectAccount(getState());
       if (account) await saveAccount(account);
     },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) => state.writes !== previousState.writes,
+    effect: (_action, { getState }) => saveOpenWrites(getState().writes),
   });
 
   startListening({

@@ -1,16 +1,19 @@
+import { toSupportedLanguage } from '@/locales/i18n';
 import type { Credentials } from '@/models/session';
 import { api } from '@/services/core/api';
 import { authApi } from '@/services/entities/auth';
 
-import { loadAccount } from './accountStorage';
 import { signedIn, signedOut } from './sessionSlice';
+import { loadAccount, loadOpenWrites } from './sessionStorage';
 import type { AppThunk } from './types';
+import { writesRestored } from './writesSlice';
 
 /** Resumes the stored session without a request, so that the app starts offline too. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device, queryStorage }) => {
     try {
       await queryStorage.load();
+      dispatch(writesRestored(await loadOpenWrites()));
       const [token, account] = await Promise.all([device.tokenStorage.getToken(), loadAccount()]);
       dispatch(token && account ? signedIn({ token, account }) : signedOut());
     } catch (error) {
@@ -23,7 +26,11 @@ export function restoreSession(): AppThunk<Promise<void>> {
 /** Rejects with an `ApiError` if the server refuses the credentials or cannot be reached. */
 export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {
-    const login = authApi.endpoints.login.initiate(credentials, { track: false });
+    const device_language = toSupportedLanguage(device.system.getLanguageCode());
+    const login = authApi.endpoints.login.initiate(
+      { ...credentials, device_language },
+      { track: false },
+    );
     const { token, profile, memberships } = await dispatch(login).unwrap();
     await device.tokenStorage.setToken(token);
 

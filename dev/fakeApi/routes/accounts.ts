@@ -12,6 +12,7 @@ export interface FakeUser {
   profile: Profile;
   password: string;
   isDisabled: boolean;
+  isLanguageChosen: boolean;
   /** The user's role, by center id. */
   roles: Record<string, Role>;
 }
@@ -38,6 +39,7 @@ function createUser(displayName: string, role: Role, centers: FakeCenter[]): Fak
     },
     password: 'test-password',
     isDisabled: false,
+    isLanguageChosen: false,
     roles: Object.fromEntries(centers.map(({ id }) => [id, role])),
   };
 }
@@ -81,6 +83,8 @@ export const accountRoutes = [
       if (user?.password !== body.password)
         throw new FakeApiError(401, 'incorrect_credentials', 'Incorrect credentials');
       if (user.isDisabled) throw new FakeApiError(403, 'account_disabled', 'Account disabled');
+      if (body.device_language && !user.isLanguageChosen)
+        user.profile.language = body.device_language;
       const memberships = getUserCenters(state, user).map((center) => ({
         center_id: center.id,
         role: center.role,
@@ -111,9 +115,17 @@ export const accountRoutes = [
 
   defineRoute('get', '/profile', ({ user }) => user.profile, { access: 'user' }),
 
-  defineRoute('patch', '/profile', ({ user, body }) => Object.assign(user.profile, body), {
-    access: 'user',
-  }),
+  defineRoute(
+    'patch',
+    '/profile',
+    ({ user, body }) => {
+      if (body.language) user.isLanguageChosen = true;
+      return Object.assign(user.profile, body);
+    },
+    {
+      access: 'user',
+    },
+  ),
 
   defineRoute(
     'get',

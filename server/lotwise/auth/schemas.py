@@ -18,6 +18,9 @@ Email = Annotated[
 class LoginRequest(RequestModel):
     email: Email
     password: Password
+    device_language: Language | None = Field(
+        default=None, description="Becomes the language of a user who has never chosen one."
+    )
 
 
 class PasswordChangeRequest(RequestModel):

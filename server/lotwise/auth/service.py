@@ -1,8 +1,9 @@
 """What users do with their own account."""
 
 from dataclasses import replace
+from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 
 from lotwise.auth.accounts import replace_password
 from lotwise.auth.context import CurrentUser
@@ -21,7 +22,7 @@ from lotwise.auth.users import get_user_by_email
 from lotwise.core.database import Database
 from lotwise.core.errors import ForbiddenError, InvalidInputError, UnauthorizedError
 from lotwise.core.settings import Settings
-from lotwise.models.user import Credential, LoginSession, User
+from lotwise.models.user import Credential, Language, LoginSession, User
 
 
 def log_in(database: Database, settings: Settings, request: LoginRequest) -> LoginResponse:
@@ -46,12 +47,24 @@ def log_in(database: Database, settings: Settings, request: LoginRequest) -> Log
         token = issue_token(session, settings, user_id=account.id)
         session.commit()
 
+    if request.device_language:
+        apply_device_language(database, credential.user_id, request.device_language)
     user = get_user_by_email(database, request.email)
     memberships = [
         MembershipResponse(center_id=center.id, role=center.role, center=center)
         for center in list_user_centers(user)
     ]
     return LoginResponse(token=token, profile=build_profile(user), memberships=memberships)
+
+
+def apply_device_language(database: Database, user_id: UUID, language: Language) -> None:
+    with database.create_owner_session() as session:
+        session.exec(
+            update(User)
+            .where(col(User.id) == user_id, ~col(User.is_language_chosen))
+            .values(language=language)
+        )
+        session.commit()
 
 
 def log_out(database: Database, user: CurrentUser) -> None:
@@ -82,7 +95,10 @@ def update_profile(
 ) -> ProfileResponse:
     changes = request.model_dump(exclude_none=True)
     with database.create_owner_session() as session:
-        session.get_one(User, user.id).sqlmodel_update(changes)
+        account = session.get_one(User, user.id)
+        account.sqlmodel_update(changes)
+        if request.language:
+            account.is_language_chosen = True
         session.commit()
     return build_profile(replace(user, **changes))
 

@@ -68,3 +68,8 @@ class IdempotentRequest:
                 f"Idempotency-Key {self.key} was already used for a different request",
             )
         return record.response_json
+
+
+def is_key_used(context: CenterContext, key: str) -> bool:
+    primary_key = (context.center.id, context.user.id, key)
+    return context.session.get(IdempotencyRecord, primary_key) is not None

@@ -21,6 +21,8 @@ class User(Record, table=True):
     display_name: str
     expiry_warning_days: int = 30
     language: Language = define_choice_field(default="en")
+    # Until the user chooses one, `language` follows the device of the last login.
+    is_language_chosen: bool = False
     is_disabled: bool = False
     created_at: datetime = Field(default_factory=get_utc_now)
 

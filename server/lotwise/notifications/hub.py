@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+import time
 from collections import defaultdict
 from collections.abc import AsyncIterator, Callable, Collection, Iterable, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
@@ -45,6 +46,8 @@ class LiveHub:
         self._connections: set[LiveConnection] = set()
         self._pending_events: list[LiveEvent] = []
         self._has_pending_events = asyncio.Event()
+        self._subscription_time = time.monotonic()
+        self._change_times_by_center: dict[UUID, float] = {}
 
     @asynccontextmanager
     async def run_in_background(self) -> AsyncIterator[None]:
@@ -62,7 +65,8 @@ class LiveHub:
     @contextmanager
     def register_connection(self, access: LiveAccess) -> Iterator[LiveConnection]:
         connection = LiveConnection(access)
-        connection.queue.put_nowait(ReadyMessage())
+        change_time = self._change_times_by_center.get(access.center_id, self._subscription_time)
+        connection.queue.put_nowait(ReadyMessage(quiet_seconds=time.monotonic() - change_time))
         self._connections.add(connection)
         try:
             yield connection
@@ -70,10 +74,14 @@ class LiveHub:
             self._connections.discard(connection)
 
     def _broadcast_ready(self) -> None:
+        """Any center may have changed before this subscription."""
+        self._subscription_time = time.monotonic()
+        self._change_times_by_center.clear()
         for connection in self._connections:
-            connection.queue.put_nowait(ReadyMessage())
+            connection.queue.put_nowait(ReadyMessage(quiet_seconds=0))
 
     def _add_event(self, event: LiveEvent) -> None:
+        self._change_times_by_center[event.center_id] = time.monotonic()
         self._pending_events.append(event)
         self._has_pending_events.set()
 

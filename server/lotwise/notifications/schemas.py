@@ -2,7 +2,7 @@ from enum import IntEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import RootModel, StringConstraints
+from pydantic import Field, RootModel, StringConstraints
 
 from lotwise.core.schemas import RequestModel, ResponseModel, ShortText, Storable
 from lotwise.notifications.publisher import LiveResource
@@ -24,9 +24,12 @@ class SubscribeMessage(RequestModel):
 
 
 class ReadyMessage(ResponseModel):
-    """Changes are delivered from now on. Earlier ones may be missing, so the client refetches."""
+    """Changes are delivered from now on. Earlier ones may be missing."""
 
     type: Literal["ready"] = "ready"
+    quiet_seconds: float = Field(
+        description="The center has not changed for this long. A client refetches any older data."
+    )
 
 
 class HeartbeatMessage(ResponseModel):

@@ -115,6 +115,7 @@ def upgrade() -> None:
         sa.Column("display_name", sa.String(), nullable=False),
         sa.Column("expiry_warning_days", sa.Integer(), nullable=False),
         sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("is_language_chosen", sa.Boolean(), nullable=False),
         sa.Column("is_disabled", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("\"language\" IN ('en', 'es')", name=op.f("ck_users_language")),

@@ -10,8 +10,8 @@ from tests.support.api import read_error, read_json
 from tests.support.tenant import PASSWORD
 
 
-def log_in(client, *, email=None, password=PASSWORD):
-    credentials = {"email": email or client.email, "password": password}
+def log_in(client, *, email=None, password=PASSWORD, **fields):
+    credentials = {"email": email or client.email, "password": password, **fields}
     return client.http_client.post("/auth/login", json=credentials)
 
 
@@ -35,6 +35,18 @@ def test_login_returns_the_memberships(staff):
     (membership,) = read_json(log_in(staff))["memberships"]
 
     assert (membership["center"]["name"], membership["role"]) == ("Riverside Dental", "staff")
+
+
+def test_user_who_never_chose_a_language_gets_that_of_the_device(staff):
+    log_in(staff, device_language="es")
+
+    assert read_json(staff.get("/profile"))["language"] == "es"
+
+
+def test_chosen_language_is_kept_on_a_device_with_another(staff):
+    staff.patch("/profile", {"language": "en"})
+
+    assert read_json(log_in(staff, device_language="es"))["profile"]["language"] == "en"
 
 
 def test_user_without_a_center_logs_in_with_no_memberships(tenant):

@@ -1,9 +1,11 @@
 from functools import partial
+from uuid import uuid4
 
 from tests.support.api import (
     get_total_quantity,
     post_exit,
     read_error,
+    read_json,
     record_entry,
     run_concurrently,
 )
@@ -76,3 +78,30 @@ def test_32_clients_that_send_each_exit_three_times_post_each_at_most_once(tenan
     exits = staff.list_items("/movements", type="exit", limit=500)
     assert len(exits) == len({movement["user_id"] for movement in exits}) == 20
     assert get_total_quantity(staff, product) == "0"
+
+
+def is_key_used(client, key):
+    return read_json(client.get(f"/idempotency-keys/{key}"))["is_used"]
+
+
+def test_key_of_an_applied_write_is_reported_as_used(staff, product):
+    key = str(uuid4())
+    record_entry(staff, product, 10)
+    post_exit_with_key(staff, product, 3, key)
+
+    assert is_key_used(staff, key)
+
+
+def test_key_of_a_refused_write_is_reported_as_unused(staff, product):
+    key = str(uuid4())
+    post_exit_with_key(staff, product, 3, key)
+
+    assert not is_key_used(staff, key)
+
+
+def test_key_of_another_user_is_reported_as_unused(staff, manager, product):
+    key = str(uuid4())
+    record_entry(staff, product, 10)
+    post_exit_with_key(staff, product, 3, key)
+
+    assert not is_key_used(manager, key)

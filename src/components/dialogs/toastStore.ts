@@ -1,7 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 
-const PLAIN_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 10000;
+const SUCCESS_DURATION_MS = 4000;
+/** For a toast that the user must read or can act on. */
+const LONG_DURATION_MS = 10000;
 
 export interface Toast {
   message: string;
@@ -27,7 +28,8 @@ export function hideToast(): void {
 
 export function showToast(toast: Toast): void {
   clearTimeout(hideTimer);
-  hideTimer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : PLAIN_DURATION_MS);
+  const isPlainSuccess = (toast.tone ?? 'success') === 'success' && !toast.action;
+  hideTimer = setTimeout(hideToast, isPlainSuccess ? SUCCESS_DURATION_MS : LONG_DURATION_MS);
   currentToast = toast;
   AccessibilityInfo.announceForAccessibility(toast.message);
   notifyHosts();

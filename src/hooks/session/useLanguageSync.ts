@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 
-import { i18n, languages } from '@/locales/i18n';
+import { i18n, toSupportedLanguage } from '@/locales/i18n';
 import { useDevice } from '@/services/dependencies';
 import { useAppSelector } from '@/store/hooks';
 import { selectProfile } from '@/store/sessionSlice';
@@ -11,7 +11,6 @@ export function useLanguageSync() {
   const profileLanguage = useAppSelector((state) => selectProfile(state)?.language);
 
   useLayoutEffect(() => {
-    const deviceLanguage = languages.find((language) => language === system.getLanguageCode());
-    void i18n.changeLanguage(profileLanguage ?? deviceLanguage ?? 'en');
+    void i18n.changeLanguage(profileLanguage ?? toSupportedLanguage(system.getLanguageCode()));
   }, [profileLanguage, system]);
 }

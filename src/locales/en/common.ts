@@ -29,6 +29,11 @@ export const common = {
     title: 'Offline',
     dataAge: 'Showing data from {{time}}',
   },
+  writes: {
+    unanswered: 'Your last change may already be saved. Retry it before making another.',
+    applied:
+      'Your change of {{time}} got no answer, but it was saved. If this one is new, save it again.',
+  },
   unsavedChanges: {
     title: 'Leave without saving?',
     message: 'What you entered here will be lost.',

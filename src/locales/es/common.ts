@@ -31,6 +31,11 @@ export const common: typeof english = {
     title: 'Sin conexión',
     dataAge: 'Datos de {{time}}',
   },
+  writes: {
+    unanswered: 'Puede que tu último cambio ya esté guardado. Reinténtalo antes de hacer otro.',
+    applied:
+      'Tu cambio ({{time}}) no tuvo respuesta, pero se guardó. Si este es nuevo, guárdalo otra vez.',
+  },
   unsavedChanges: {
     title: '¿Salir sin guardar?',
     message: 'Se perderá lo que has escrito aquí.',

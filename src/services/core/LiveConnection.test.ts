@@ -64,7 +64,15 @@ it('keeps a socket that receives heartbeats', async () => {
   expect(server.sockets).toHaveLength(1);
 });
 
-it('reports no gap for the first connection', async () => {
+it('reports a gap if the center changed while the first connection was opening', async () => {
+  jest.advanceTimersByTime(3_000);
+
+  await server.acceptConnection({ quietSeconds: 2 });
+
+  expect(onResume).toHaveBeenCalledTimes(1);
+});
+
+it('reports no gap if the center last changed before the first connection', async () => {
   await server.acceptConnection();
 
   expect(onResume).not.toHaveBeenCalled();
@@ -73,7 +81,7 @@ it('reports no gap for the first connection', async () => {
 it('reports a gap when the server repeats its ready message', async () => {
   await server.acceptConnection();
 
-  await server.sendMessage({ type: 'ready' });
+  await server.sendMessage({ type: 'ready', quiet_seconds: 0 });
 
   expect(onResume).toHaveBeenCalledTimes(1);
 });

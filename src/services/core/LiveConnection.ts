@@ -5,6 +5,8 @@ const CONNECTING_READY_STATE = 0;
 const CONNECT_TIMEOUT_MS = 15_000;
 /** The server sends a heartbeat after 25 seconds without a message. */
 const MESSAGE_TIMEOUT_MS = 60_000;
+/** The screens' first requests may start this long before the connection does. */
+const FIRST_REQUEST_LEAD_MS = 1_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
@@ -26,6 +28,7 @@ export class LiveConnection {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isInitialConnection = true;
+  private readonly creationTime = Date.now();
 
   constructor(private readonly options: LiveConnectionOptions) {}
 
@@ -57,10 +60,15 @@ export class LiveConnection {
     this.restartTimer(() => this.scheduleReconnect(), MESSAGE_TIMEOUT_MS);
     if (message.type === 'change') this.options.onChange(message);
     if (message.type === 'ready') {
-      if (!this.isInitialConnection) this.options.onResume();
+      if (this.hasMissedChanges(message.quiet_seconds)) this.options.onResume();
       this.isInitialConnection = false;
       this.failureCount = 0;
     }
+  }
+
+  private hasMissedChanges(quietSeconds: number): boolean {
+    const gapMs = Date.now() - this.creationTime + FIRST_REQUEST_LEAD_MS;
+    return !this.isInitialConnection || quietSeconds * 1_000 < gapMs;
   }
 
   private scheduleReconnect(): void {
