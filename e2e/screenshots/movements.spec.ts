@@ -1,7 +1,7 @@
 import { test } from './fixtures';
 import { REQUEST_STATES, stretchResponses } from './support';
 
-const MOVEMENT_DATA = /\/movements\?/;
+const MOVEMENT_DATA = /\/movements/;
 
 async function openMovements(app, t) {
   await app.openTab(t('session:tabs.MoreTab'));

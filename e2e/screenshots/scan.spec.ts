@@ -62,7 +62,7 @@ test.describe('with the camera', () => {
     await app.getField(t('inputs.quantity')).blur();
     await capture('scan-exit');
     await page.route('**/movements/exit', (route) => route.abort(), { times: 1 });
-    await app.tap(page.getByRole('button', { name: /^\S+ 3 / }));
+    await app.tap(t('scan:exit.submit', { quantity: `3 ${t('units.syringe', { count: 3 })}` }));
     await capture('scan-exit-unanswered');
     await app.tap(t('scan:unanswered.retry'));
     await capture('scan-exit-saved');
@@ -89,7 +89,7 @@ test.describe('with the camera', () => {
     await capture('scan-entry-without-lot');
     await app.scan('(17)250930(10)LD4471');
     await capture('scan-entry');
-    await app.tap(page.getByRole('button', { name: /^\S+ 1 / }));
+    await app.tap(t('scan:entry.submit', { quantity: `1 ${t('units.syringe', { count: 1 })}` }));
     await capture('scan-entry-past-expiry');
   });
 

@@ -57,7 +57,7 @@ test('a stock count, as staff', async ({ api, app, page, signInAs, capture, t })
   await api.post('/products', { name: 'Masks' });
   await api.post('/stock-counts', {});
   await signInAs('staff');
-  await app.getText(t('home:inProgress.title')).waitFor();
+  await app.getButton(/SC-0001/).waitFor();
   await capture('home-in-progress');
 
   await app.tap(/SC-0001/);

@@ -21,11 +21,10 @@ export const home = {
     title: 'Needs attention',
     allAlerts: 'All alerts',
   },
-  inProgress: {
-    title: 'In progress',
-    transfer: 'Transfer from {{center}}',
-    transferHint_one: '{{count}} product on its way here',
-    transferHint_other: '{{count}} products on their way here',
+  incomingTransfer: {
+    title: 'Transfer on its way here',
+    productCount_one: '{{count}} product',
+    productCount_other: '{{count}} products',
   },
   firstSteps: {
     title: 'Get started',

@@ -23,7 +23,7 @@ export const products = {
     noStock: 'No stock',
     onOrder: 'On order',
     expires: 'Expires {{when}}',
-    expiredQuantity: '({{quantity}} expired)',
+    expiredQuantity: '({{quantity}}\u00a0expired)',
   },
   levels: {
     range: 'Min {{min}} · Max {{max}}',

@@ -4,7 +4,7 @@ export const alerts: typeof english = {
   title: 'Alertas',
   kinds: {
     below_min: 'Bajo mínimo',
-    expiring: 'Caduca pronto',
+    expiring: 'Por caducar',
   },
   urgencies: {
     expired: 'Caducado',

@@ -14,7 +14,7 @@ export const home: typeof english = {
     openOrders: 'Pedidos abiertos',
     noOpenOrders: 'Nada en camino',
     oldestSent_one: 'Enviado {{relativeDate}}',
-    oldestSent_other: 'El primero, {{relativeDate}}',
+    oldestSent_other: 'Desde {{relativeDate}}',
     pendingNotes: 'Albaranes',
     toVerify: 'Pendientes de verificar',
     noNotes: 'Nada que verificar',
@@ -23,11 +23,10 @@ export const home: typeof english = {
     title: 'Requiere atención',
     allAlerts: 'Ver alertas',
   },
-  inProgress: {
-    title: 'En curso',
-    transfer: 'Traspaso desde {{center}}',
-    transferHint_one: '{{count}} producto en camino',
-    transferHint_other: '{{count}} productos en camino',
+  incomingTransfer: {
+    title: 'Traspaso por recibir',
+    productCount_one: '{{count}} producto',
+    productCount_other: '{{count}} productos',
   },
   firstSteps: {
     title: 'Primeros pasos',

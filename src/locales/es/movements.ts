@@ -84,7 +84,7 @@ export const movements: typeof english = {
     done: 'Lote corregido',
   },
   errors: {
-    insufficient_stock: 'Solo hay {{available, quantity}} en stock',
+    insufficient_stock: 'Stock insuficiente: hay {{available, quantity}}',
     negative_stock: 'Parte de este stock ya se ha usado',
     already_reversed: 'Esto ya se ha deshecho',
     not_reversible: 'Esto no se puede deshacer. Corrígelo con un recuento.',

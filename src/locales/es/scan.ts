@@ -62,10 +62,10 @@ export const scan: typeof english = {
     saved: 'Salida: {{quantity}} · stock: {{total}}',
     takeFrom: 'Sale primero lo que caduca antes',
     takeFromScanned: 'Sacar del lote escaneado',
-    leaves: 'saldo: {{quantity}}',
+    leaves: 'restante: {{quantity}}',
     allThatIsLeft: 'todo lo que queda',
     lastDay: 'Último día',
-    belowMinimum: 'Baja del mínimo de {{minimum}}',
+    belowMinimum: 'Queda bajo mínimo ({{minimum}})',
     stockChanged: 'El stock acaba de cambiar y no se ha sacado nada. Revísalo y confirma de nuevo.',
     useAvailable: 'Cambiar a {{quantity}}',
     recordEntry: 'Darle entrada',
@@ -93,7 +93,7 @@ export const scan: typeof english = {
   unanswered: {
     title: 'Sin respuesta a «{{action}}»',
     message: 'Puede que ya esté guardado. Reintentar es seguro: solo se registrará una vez.',
-    retry: 'Reintentar',
+    retry: 'Volver a intentarlo',
     leaveTitle: '¿Salir sin respuesta?',
     leaveMessage:
       'Puede que ya esté guardado. Revisa el historial de este producto antes de registrarlo otra vez.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
+import { SectionHeading } from '@/components/layout/SectionHeading';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import type { Product } from '@/models/products';
@@ -25,7 +26,14 @@ export function StockChartCard({ product }: { product: Product }) {
 
   if (!product.has_movements) return null;
   const firstPoint = forecast?.stock_history[0];
-  if (!firstPoint) return <SectionPlaceholder query={query} />;
+  if (!firstPoint) {
+    return (
+      <>
+        <SectionHeading title={t('chart.title')} />
+        <SectionPlaceholder query={query} />
+      </>
+    );
+  }
 
   const summary = t('chart.summary', {
     first: formatQuantityWithUnit(firstPoint.quantity, product.unit),

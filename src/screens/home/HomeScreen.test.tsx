@@ -145,7 +145,7 @@ it('opens a transfer that is on its way here', async () => {
   api.stub('get', '/transfers', { items: [transfer], next_cursor: null });
   const { user } = await renderApp({ api });
 
-  await user.press(screen.getByText('Transfer from Northgate'));
+  await user.press(screen.getByText('Northgate · 1 product'));
 
   expect(navigationRef.getCurrentRoute().params).toEqual({ transferId: transfer.id });
 });

@@ -33,8 +33,8 @@ export const StockRow = memo(function StockRow({ product, onPress }: StockRowPro
         />
       </Row>
       <StockLevelBar product={product} />
-      <Row gap="xs">
-        <AppText variant="caption" color="secondary" style={styles.levels}>
+      <Row gap="xs" wrap>
+        <AppText variant="caption" color="secondary">
           {formatLevels(product)}
         </AppText>
         <StockStatusPills product={product} />
@@ -46,5 +46,4 @@ export const StockRow = memo(function StockRow({ product, onPress }: StockRowPro
 const styles = StyleSheet.create({
   card: { paddingVertical: 10 },
   quantity: { maxWidth: '45%' },
-  levels: { flexShrink: 0, maxWidth: '50%' },
 });

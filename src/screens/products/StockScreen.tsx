@@ -8,6 +8,7 @@ import { FilterChips } from '@/components/form/FilterChips';
 import { SearchField } from '@/components/form/SearchField';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { useProductSearch } from '@/hooks/products/useProductSearch';
+import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useRole } from '@/hooks/session/useRole';
 import type { Product, ProductFilter } from '@/models/products';
 import type { TabScreenProps } from '@/navigation/types';
@@ -22,6 +23,7 @@ const FILTERS = [undefined, 'below_min', 'expiring', 'above_max'] as const;
 export function StockScreen({ navigation, route }: TabScreenProps<'StockTab'>) {
   const { t } = useTranslation('products');
   const { canManage } = useRole();
+  const isOnline = useIsOnline();
   const { query, search, setSearch, matches } = useProductSearch();
   const filter = route.params?.filter;
   const items = useMemo(() => matches && filterProducts(matches, filter), [matches, filter]);
@@ -71,7 +73,9 @@ export function StockScreen({ navigation, route }: TabScreenProps<'StockTab'>) {
         query={query}
         renderItem={renderRow}
         header={
-          filter === 'below_min' && items?.length ? <DraftOrdersButton size="medium" /> : null
+          isOnline && filter === 'below_min' && items?.length ? (
+            <DraftOrdersButton size="medium" />
+          ) : null
         }
         isFiltered={hasProducts}
         onClearFilters={clearFilters}

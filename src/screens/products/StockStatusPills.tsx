@@ -26,13 +26,16 @@ function ExpiryPill({ expiryDate }: { expiryDate: CalendarDate }) {
 
 interface StockStatusPillsProps {
   product: Product;
-  /** Off where the batches are listed with their own expiry. */
-  showsExpiry?: boolean;
+  /** Off where the batches are listed with their own expiry. Expired stock always shows. */
+  showsExpiring?: boolean;
 }
 
-export function StockStatusPills({ product, showsExpiry = true }: StockStatusPillsProps) {
+export function StockStatusPills({ product, showsExpiring = true }: StockStatusPillsProps) {
   const { t } = useTranslation('products');
-  const expiryDate = showsExpiry && product.is_expiring ? product.next_expiry_date : null;
+  const hasExpiryPill = showsExpiring
+    ? product.is_expiring
+    : isPositiveQuantity(product.expired_quantity);
+  const expiryDate = hasExpiryPill ? product.next_expiry_date : null;
   const hasStock = isPositiveQuantity(product.total_quantity);
   const hasWarning = product.is_below_min || product.is_above_max || expiryDate !== null;
   return (

@@ -63,5 +63,11 @@ export function CameraUnavailable({ reason, onTypeCode, onSearch }: CameraUnavai
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg, paddingTop: 0 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    // Clears the Scan button, which rises above the tab bar.
+    paddingBottom: spacing.xxxl,
+  },
 });

@@ -30,6 +30,7 @@ export function LotFields<Values extends { lot: string; expiry_date: string }, O
         control={control}
         name={lotName}
         label={t('inputs.lot')}
+        placeholder={t('inputs.optional')}
         autoCapitalize="characters"
         autoCorrect={false}
         containerStyle={isLotLong ? styles.longLot : styles.lot}

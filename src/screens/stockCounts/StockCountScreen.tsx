@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
 import { RecordList } from '@/components/data/RecordList';
 import { ActionMenu } from '@/components/dialogs/ActionMenu';
 import { PageLayout } from '@/components/layout/PageLayout';
+import { Row } from '@/components/layout/Row';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useProfile } from '@/hooks/session/useProfile';
 import { useRole } from '@/hooks/session/useRole';
@@ -13,6 +15,7 @@ import { useCountProducts } from '@/hooks/stockCounts/useCountProducts';
 import type { StockCount } from '@/models/stockCounts';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetStockCountQuery } from '@/services/entities/stockCounts';
+import { spacing } from '@/styles/tokens';
 
 import { CountClosingModal } from './CountClosingModal';
 import { CountFooter } from './CountFooter';
@@ -62,10 +65,10 @@ function LoadedCount({
       title={t('title', { number: count.number })}
       subtitle={center.name}
       actions={
-        <>
+        <Row gap="none" style={!isOpen && styles.closedStatus}>
           <CountStatusPill status={count.status} />
           <ActionMenu actions={[isOpen && cancelAction]} />
-        </>
+        </Row>
       }
       toolbar={<CountToolbar count={count} list={list} />}
       footer={
@@ -110,3 +113,7 @@ function LoadedCount({
     </PageLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  closedStatus: { paddingRight: spacing.md },
+});

@@ -20,7 +20,7 @@ export function StockSummaryCard({ product }: { product: Product }) {
           note={formatExpiredNote(product)}
           color={product.is_below_min ? 'danger' : 'text'}
         />
-        <StockStatusPills product={product} showsExpiry={false} />
+        <StockStatusPills product={product} showsExpiring={false} />
       </Row>
       <StockLevelBar product={product} />
       <Row wrap justify="space-between">
