@@ -1,6 +1,6 @@
 """Reading and locking rows."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import Any, Literal, TypeVar
 from uuid import UUID
 
@@ -43,10 +43,14 @@ def get_record(
     return record
 
 
-def fetch_rows(session: Session, statement: Executable) -> Sequence[Mapping[Any, Any]]:
-    """Return plain rows, which are cheaper to build than ORM objects."""
+def fetch_rows(
+    session: Session, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> list[dict[str, Any]]:
+    """Return dictionaries, which are cheaper to build and read than ORM objects or `RowMapping`."""
     session.flush()
-    return session.connection().execute(statement).mappings().all()
+    result = session.connection().execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def acquire_advisory_lock(session: Session, name: str) -> None:

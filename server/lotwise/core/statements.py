@@ -9,7 +9,6 @@ from psycopg import Error as PsycopgError
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    Executable,
     Insert,
     Uuid,
     any_,
@@ -44,16 +43,6 @@ def insert_rows(session: Session, model: type[SQLModel], rows: Sequence[Mapping[
     session.connection().execute(
         build_bulk_insert(str(model.__tablename__), column_names), parameters
     )
-
-
-def fetch_rows(
-    session: Session, statement: Executable, parameters: Mapping[str, Any] | None = None
-) -> list[dict[str, Any]]:
-    """Return dictionaries, which are cheaper to build and read than ORM objects or `RowMapping`."""
-    session.flush()
-    result = session.connection().execute(statement, parameters)
-    column_names = tuple(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def match_any_id(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:

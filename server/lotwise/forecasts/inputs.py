@@ -19,9 +19,8 @@ from lotwise.forecasts.calculations import (
     compute_daily_usage,
     count_usable_days,
 )
-from lotwise.models.product import Product
+from lotwise.models.product import ANY_PRODUCT_ID, Product
 from lotwise.models.stock import IS_IN_STOCK, Batch, Movement
-from lotwise.stock.batches import ANY_PRODUCT_ID
 
 Reversal = aliased(Movement)
 

@@ -12,8 +12,9 @@ from sqlmodel import col
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.rows import fetch_rows
 from lotwise.core.settings import Settings
-from lotwise.core.statements import fetch_rows, match_any_id
+from lotwise.core.statements import match_any_id
 from lotwise.models.delivery_note import DeliveryNote
 from lotwise.models.order import (
     IS_OPEN_ORDER,

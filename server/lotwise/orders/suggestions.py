@@ -10,7 +10,7 @@ from sqlmodel import col
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
-from lotwise.core.statements import fetch_rows
+from lotwise.core.rows import fetch_rows
 from lotwise.core.text import normalize_search_text
 from lotwise.models.alert import HAS_BELOW_MIN_ALERT
 from lotwise.models.order import DRAFT_QUANTITY, ON_ORDER_QUANTITY

@@ -12,7 +12,7 @@ from lotwise.auth.context import CenterContext
 from lotwise.barcodes import list_lookup_codes
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
-from lotwise.core.statements import fetch_rows
+from lotwise.core.rows import fetch_rows
 from lotwise.models.alert import HAS_BELOW_MIN_ALERT
 from lotwise.models.product import Product, ProductBarcode
 from lotwise.products.columns import (

@@ -14,7 +14,7 @@ from lotwise.barcodes import (
     parse_barcode,
 )
 from lotwise.core.errors import ApiError, InvalidInputError, NotFoundError
-from lotwise.core.statements import fetch_rows
+from lotwise.core.rows import fetch_rows
 from lotwise.core.text import normalize_identifier
 from lotwise.models.product import Product, ProductBarcode
 from lotwise.models.recall import Recall

@@ -9,7 +9,7 @@ from uuid import UUID
 
 import typer
 
-from lotwise.auth.context import CenterContext, open_center_context
+from lotwise.auth.context import open_center_context
 from lotwise.auth.users import get_user_by_email
 from lotwise.core.commands import exit_on_error
 from lotwise.core.database import Database
@@ -21,6 +21,7 @@ from lotwise.spreadsheets.parsing.errors import describe_row_error
 from lotwise.spreadsheets.parsing.limits import check_file_size
 from lotwise.spreadsheets.parsing.numbers import DecimalSeparator
 from lotwise.spreadsheets.schemas import COLUMNS_DESCRIPTION, ImportOptions, ImportResponse
+from lotwise.spreadsheets.statistics import refresh_statistics
 
 
 def import_products(
@@ -63,30 +64,31 @@ def import_products(
 def import_with_progress(
     file: Path, options: ImportOptions, *, email: str, center_id: UUID
 ) -> ImportResponse:
-    with (
-        open_manager_context(email, center_id) as context,
-        typer.progressbar(length=100, label=file.name, file=sys.stderr) as bar,
-    ):
-        report = service.import_products(
-            context,
-            file.read_bytes(),
-            options,
-            lambda ratio: bar.update(int(100 * ratio) - bar.pos),
-        )
-        bar.update(100 - bar.pos)
+    with open_database() as database:
+        user = get_user_by_email(database, email)
+        user.get_center(center_id).require_role("manager")
+        with (
+            open_center_context(database, user=user, center_id=center_id) as context,
+            typer.progressbar(length=100, label=file.name, file=sys.stderr) as bar,
+        ):
+            report = service.import_products(
+                context,
+                file.read_bytes(),
+                options,
+                lambda ratio: bar.update(int(100 * ratio) - bar.pos),
+            )
+            bar.update(100 - bar.pos)
+        refresh_statistics(database, options, report)
         return report
 
 
 @contextmanager
-def open_manager_context(email: str, center_id: UUID) -> Iterator[CenterContext]:
+def open_database() -> Iterator[Database]:
     settings = load_settings(Settings)
     with closing(RedisPublisher(settings.redis_url)) as publisher:
         database = Database(settings.database_url, session_info={"publisher": publisher})
         try:
-            user = get_user_by_email(database, email)
-            with open_center_context(database, user=user, center_id=center_id) as context:
-                context.center.require_role("manager")
-                yield context
+            yield database
         finally:
             database.dispose_engines()
 

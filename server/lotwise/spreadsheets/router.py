@@ -1,8 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, UploadFile
+from fastapi import APIRouter, BackgroundTasks, Query, UploadFile
 
 from lotwise.auth.dependencies import ManagerContext, StaffContext
+from lotwise.core.dependencies import AppDatabase
 from lotwise.core.schemas import CalendarDate
 from lotwise.core.xlsx import XLSX_ROUTE_OPTIONS, XlsxResponse
 from lotwise.idempotency.dependencies import Idempotency
@@ -14,6 +15,7 @@ from lotwise.spreadsheets.schemas import (
     ImportResponse,
     TableOptions,
 )
+from lotwise.spreadsheets.statistics import refresh_statistics
 
 router = APIRouter(tags=["spreadsheets"])
 
@@ -30,6 +32,8 @@ def describe_import_layout(
 def import_products(
     context: ManagerContext,
     idempotency: Idempotency,
+    database: AppDatabase,
+    background_tasks: BackgroundTasks,
     file: UploadFile,
     options: Annotated[ImportOptions, Query()],
 ) -> ImportResponse:
@@ -37,9 +41,11 @@ def import_products(
 
     Without `dry_run` or `skip_invalid_rows`, a row error answers 422 with `params.errors`.
     """
-    return idempotency.run_once(
+    report = idempotency.run_once(
         ImportResponse, lambda: service.import_products(context, file.file.read(), options)
     )
+    background_tasks.add_task(refresh_statistics, database, options, report)
+    return report
 
 
 @router.get("/exports/stock", **XLSX_ROUTE_OPTIONS)

@@ -15,7 +15,8 @@ from lotwise.models.stock import IS_BATCH_OF_PRODUCT, IS_IN_STOCK, Batch
 from lotwise.stock.fefo import is_expired
 from lotwise.stock.schemas import BatchFilter, BatchResponse, LotResponse
 
-EXPIRY_SORT_KEY = func.coalesce(Batch.expiry_date, date.max)
+# A cursor cannot compare a null. ORDER BY uses the plain column, whose index also puts nulls last.
+EXPIRY_CURSOR_KEY = func.coalesce(Batch.expiry_date, date.max)
 
 
 def is_expiring(context: CenterContext, expiry_date: date | None) -> bool:
@@ -39,12 +40,12 @@ def list_batches(
     batch_filter: BatchFilter | None,
     page: PageRequest,
 ) -> Page[BatchResponse]:
-    sort_key = (EXPIRY_SORT_KEY, col(Batch.received_at), col(Batch.id))
+    tie_breakers = (col(Batch.received_at), col(Batch.id))
     statement = select(Batch).where(*build_conditions(context, product_ids, batch_filter))
     if cursor := page.decode_cursor(tuple[date, AwareDatetime, UUID]):
-        statement = statement.where(tuple_(*sort_key) > cursor)
+        statement = statement.where(tuple_(EXPIRY_CURSOR_KEY, *tie_breakers) > cursor)
 
-    statement = statement.order_by(*sort_key).limit(page.fetch_count)
+    statement = statement.order_by(col(Batch.expiry_date), *tie_breakers).limit(page.fetch_count)
     rows = context.session.connection().execute(statement)
     return page.build_page(
         [BatchResponse.model_validate(row._asdict()) for row in rows],
@@ -59,7 +60,7 @@ def list_lots(
     page: PageRequest,
 ) -> Page[LotResponse]:
     received_at = func.min(Batch.received_at)
-    sort_key = (EXPIRY_SORT_KEY, received_at, col(Product.id), col(Batch.lot))
+    tie_breakers = (received_at, col(Product.id), col(Batch.lot))
     statement: Select[*tuple[Any, ...]] = (
         select(
             col(Product.id).label("product_id"),
@@ -72,12 +73,12 @@ def list_lots(
         )
         .join(Batch, IS_BATCH_OF_PRODUCT)
         .where(*build_conditions(context, product_ids, batch_filter))
-        .group_by(col(Product.id), col(Batch.lot), col(Batch.expiry_date))
+        .group_by(col(Batch.expiry_date), col(Product.id), col(Batch.lot))
     )
     if cursor := page.decode_cursor(tuple[date, AwareDatetime, UUID, str]):
-        statement = statement.having(tuple_(*sort_key) > cursor)
+        statement = statement.having(tuple_(EXPIRY_CURSOR_KEY, *tie_breakers) > cursor)
 
-    statement = statement.order_by(*sort_key).limit(page.fetch_count)
+    statement = statement.order_by(col(Batch.expiry_date), *tie_breakers).limit(page.fetch_count)
     lots = [
         LotResponse(
             **row._asdict(),

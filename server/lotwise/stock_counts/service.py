@@ -7,7 +7,7 @@ from sqlmodel import col, select, update
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import ConflictError, InvalidInputError
-from lotwise.core.rows import RowLock, get_record
+from lotwise.core.rows import AnyRow, RowLock, get_record
 from lotwise.core.statements import insert_rows, match_any_id
 from lotwise.models.organization import allocate_numbers
 from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
@@ -79,7 +79,8 @@ def post_count(context: CenterContext, count_id: UUID) -> StockCountResponse:
     statement = select(StockCountLine).where(
         StockCountLine.stock_count_id == count_id, HAS_DIFFERENCE
     )
-    lines = context.session.exec(statement).all()
+    # As ORM objects, the lines of a large count would take tens of megabytes.
+    lines = context.session.connection().execute(statement).all()
     products = lock_products(context, {line.product_id for line in lines})
     lots = group_lots(load_batches(context, products))
 
@@ -92,7 +93,7 @@ def post_count(context: CenterContext, count_id: UUID) -> StockCountResponse:
 
 
 def build_changes(
-    line: StockCountLine, product: StockProduct, batches: list[AvailableBatch]
+    line: AnyRow, product: StockProduct, batches: list[AvailableBatch]
 ) -> list[StockChange]:
     difference = line.counted_quantity - line.recorded_quantity
     if sum_quantities(batches) + difference < 0:
