@@ -1,5 +1,6 @@
 """The API's entry point: `uvicorn lotwise.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -63,6 +64,8 @@ def create_app(settings: Settings | None = None, publisher: Publisher | None = N
 
     @asynccontextmanager
     async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+        # A full collection that scans every imported module pauses all requests for over 100 ms.
+        gc.freeze()
         yield
         publisher.close()
         database.dispose_engines()
