@@ -75,6 +75,10 @@ class PlannedProduct:
     def is_updated(self) -> bool:
         return not self.is_created and self.values != self.stored_values
 
+    @property
+    def is_written(self) -> bool:
+        return self.is_created or self.is_updated or bool(self.opening_lots)
+
 
 class ImportPlan:
     """The products of a center as they will be once the added rows are imported."""

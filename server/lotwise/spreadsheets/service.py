@@ -4,16 +4,15 @@ from collections.abc import Sequence
 
 from psycopg.errors import ForeignKeyViolation, UniqueViolation
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, select
 
 from lotwise.auth.context import CenterContext
-from lotwise.core.errors import ConflictError, InvalidInputError
+from lotwise.core.errors import InvalidInputError
 from lotwise.core.rows import acquire_advisory_lock
 from lotwise.core.text import normalize_search_text
-from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.spreadsheets import storage
 from lotwise.spreadsheets.catalog import load_stored_products, load_supplier_ids
 from lotwise.spreadsheets.layout import create_row_parser
+from lotwise.spreadsheets.locking import build_import_conflict_error, lock_planned_products
 from lotwise.spreadsheets.parsing.errors import InvalidValueError, RowError, describe_row_error
 from lotwise.spreadsheets.planning import ImportPlan, PlannedProduct
 from lotwise.spreadsheets.schemas import (
@@ -51,14 +50,15 @@ def import_products(
     if errors and not options.skip_invalid_rows:
         raise InvalidRowsError(report)
 
+    written_products = [product for product in plan.products if product.is_written]
+    lock_planned_products(context, written_products)
     try:
         supplier_ids |= storage.create_suppliers(context, new_supplier_names)
-        storage.write_products(context, plan.products, supplier_ids, report_progress)
+        storage.write_products(context, written_products, supplier_ids, report_progress)
     except IntegrityError as error:
         if not isinstance(error.orig, UniqueViolation | ForeignKeyViolation):
             raise
-        detail = "Someone changed the products during the import. Nothing was imported; try again"
-        raise ConflictError("import_conflict", detail) from error
+        raise build_import_conflict_error() from error
     return report
 
 
@@ -68,7 +68,8 @@ def plan_import(
     parser = create_row_parser(content, options)
     rows = list(parser.iterate_valid_rows())
     if not options.dry_run:
-        lock_catalog(context)
+        # One import at a time, so that two cannot create the same supplier or product.
+        acquire_advisory_lock(context.session, f"import {context.user.organization_id}")
     plan = ImportPlan(load_stored_products(context.session))
     for row in rows:
         try:
@@ -76,13 +77,6 @@ def plan_import(
         except InvalidValueError as error:
             parser.add_error(row.source, error.field, error)
     return plan, sorted(parser.errors, key=lambda error: error.row)
-
-
-def lock_catalog(context: CenterContext) -> None:
-    """Wait for the organization's other imports, then keep the center's products unchanged."""
-    acquire_advisory_lock(context.session, f"import {context.user.organization_id}")
-    products = select(Product.id).where(IS_ACTIVE_PRODUCT).order_by(col(Product.id))
-    context.session.exec(products.with_for_update(key_share=True))
 
 
 def list_new_supplier_names(products: Sequence[PlannedProduct], known_keys: set[str]) -> list[str]:
