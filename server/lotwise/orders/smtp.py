@@ -24,3 +24,10 @@ def send_email(message: EmailMessage, *, smtp_url: str) -> None:
         start_tls=True if url.username and not use_tls else None,
         timeout=SMTP_TIMEOUT_SECONDS,
     )
+
+
+def is_permanent_failure(error: Exception) -> bool:
+    """Return whether the server answered 5xx, so that another attempt would fail too."""
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return all(map(is_permanent_failure, error.recipients))
+    return isinstance(error, aiosmtplib.SMTPResponseException) and error.code >= 500

@@ -20,7 +20,7 @@ from lotwise.orders.document_loader import load_order_document
 from lotwise.orders.email_message import build_order_email
 from lotwise.orders.records import lock_order, mark_order_changed
 from lotwise.orders.sending import EMAIL_TASK_NAME
-from lotwise.orders.smtp import send_email
+from lotwise.orders.smtp import is_permanent_failure, send_email
 
 # Short, so that the sender sees a failure while the order is still on their screen.
 RETRY_DELAYS_SECONDS = (2, 5)
@@ -54,7 +54,10 @@ def deliver_order_email(session: Session, message: OutboxMessage, *, settings: S
     try:
         send_email(email, smtp_url=settings.smtp_url.get_secret_value())
     except (SMTPException, OSError) as error:
-        raise TemporaryDeliveryError(repr(error)) from error
+        error_type = (
+            PermanentDeliveryError if is_permanent_failure(error) else TemporaryDeliveryError
+        )
+        raise error_type(repr(error)) from error
     set_email_status(session, message, email_status="sent")
 
 
