@@ -10,7 +10,10 @@ from dev.recording_publisher import RecordingPublisher
 from lotwise.core.clock import get_request_time
 from lotwise.core.settings import Settings
 from lotwise.main import create_app
+from tests.support.api import create_product
+from tests.support.centers import create_center_pair
 from tests.support.deployment import Deployment
+from tests.support.orders import create_supplier
 from tests.support.tenant import Tenant
 
 
@@ -105,6 +108,21 @@ def other_center_manager(tenant):
 @pytest.fixture
 def other_organization_admin(http_client, database, settings):
     return Tenant(http_client, database, settings).create_user("admin")
+
+
+@pytest.fixture
+def product(manager):
+    return create_product(manager)
+
+
+@pytest.fixture
+def supplier(manager):
+    return create_supplier(manager)
+
+
+@pytest.fixture
+def pair(tenant):
+    return create_center_pair(tenant)
 
 
 @pytest.fixture

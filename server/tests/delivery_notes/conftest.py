@@ -1,12 +1,7 @@
 import pytest
 
 from tests.support.api import create_product
-from tests.support.orders import create_sent_order, create_supplier
-
-
-@pytest.fixture
-def supplier(manager):
-    return create_supplier(manager)
+from tests.support.orders import create_sent_order
 
 
 @pytest.fixture

@@ -48,9 +48,7 @@ def test_exit_below_minimum_notifies_managers_and_admins_but_not_staff(
     assert {push["body"] for push in pushes} == {"Gauze: 9 in stock, minimum 10"}
 
 
-def test_failing_push_is_tried_three_times_and_its_alert_stays(
-    deployment, tenant, manager, product
-):
+def test_failing_push_is_tried_three_times(deployment, tenant, manager, product):
     register_device(manager)
     deployment.push_recorder.failure_status_codes = [503] * 10
 
@@ -58,6 +56,15 @@ def test_failing_push_is_tried_three_times_and_its_alert_stays(
 
     assert wait_for_outcome(tenant) == "failed"
     assert deployment.push_recorder.send_request_count == 3
+
+
+def test_alert_stays_after_its_push_failed(deployment, tenant, manager, product):
+    register_device(manager)
+    deployment.push_recorder.failure_status_codes = [400]
+
+    record_exit(manager, product, 3)
+
+    assert wait_for_outcome(tenant) == "failed"
     assert [alert["product_id"] for alert in manager.list_items("/alerts")] == [product["id"]]
 
 

@@ -1,18 +1,7 @@
 import pytest
 from pydantic import SecretStr
 
-from tests.support.api import create_product
-from tests.support.orders import create_order, create_sent_order, create_supplier
-
-
-@pytest.fixture
-def supplier(manager):
-    return create_supplier(manager)
-
-
-@pytest.fixture
-def product(manager):
-    return create_product(manager, name="Gauze")
+from tests.support.orders import create_order, create_sent_order
 
 
 @pytest.fixture

@@ -52,13 +52,21 @@ def test_repeated_send_delivers_one_email_with_the_pdf(
     assert (email_directory / "PO-0001.pdf").read_bytes().startswith(b"%PDF")
 
 
+def test_order_stays_sent_when_its_email_fails(deployment, manager, draft):
+    deployment.start_worker()
+
+    read_json(post_order_action(manager, draft, "send"))
+
+    assert wait_for_email_outcome(manager, draft) == "failed"
+    assert get_order(manager, draft)["status"] == "sent"
+
+
 def test_resend_delivers_an_email_that_failed_while_smtp_was_down(
     deployment, manager, draft, start_smtp_server, tmp_path
 ):
     deployment.start_worker()
     read_json(post_order_action(manager, draft, "send"))
-    assert wait_for_email_outcome(manager, draft) == "failed"
-    assert get_order(manager, draft)["status"] == "sent"
+    wait_until(lambda: get_order(manager, draft)["email_status"] == "failed")
     start_smtp_server()
 
     read_json(post_order_action(manager, draft, "resend"))

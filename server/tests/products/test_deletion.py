@@ -1,7 +1,8 @@
 import pytest
 
-from tests.products.documents import insert_order, insert_pending_note
 from tests.support.api import create_product, read_error, read_json, record_entry, record_exit
+from tests.support.delivery_notes import build_line, create_note
+from tests.support.orders import create_order, create_sent_order, post_order_action, receive_order
 
 
 def delete_product(client, product):
@@ -24,24 +25,30 @@ def test_product_with_stock_cannot_be_deleted(manager):
     assert read_error(delete_product(manager, product)) == (409, "product_has_stock")
 
 
-@pytest.mark.parametrize("status", ["draft", "sent", "partially_received"])
-def test_product_on_an_unfinished_order_cannot_be_deleted(tenant, manager, status):
-    product = create_product(manager)
-    insert_order(tenant, manager, product, status=status)
+@pytest.mark.parametrize("create_unfinished_order", [create_order, create_sent_order])
+def test_product_on_an_unfinished_order_cannot_be_deleted(
+    manager, supplier, product, create_unfinished_order
+):
+    create_unfinished_order(manager, supplier, (product, 10))
 
     assert read_error(delete_product(manager, product)) == (409, "product_on_order")
 
 
-def test_product_on_a_cancelled_order_can_be_deleted(tenant, manager):
-    product = create_product(manager)
-    insert_order(tenant, manager, product, status="cancelled")
+def test_product_on_a_partially_received_order_cannot_be_deleted(manager, supplier, product):
+    receive_order(manager, create_sent_order(manager, supplier, (product, 10)), 6)
+    record_exit(manager, product, 6)
+
+    assert read_error(delete_product(manager, product)) == (409, "product_on_order")
+
+
+def test_product_on_a_cancelled_order_can_be_deleted(manager, supplier, product):
+    post_order_action(manager, create_order(manager, supplier, (product, 10)), "cancel")
 
     assert delete_product(manager, product).status_code == 204
 
 
-def test_product_on_a_pending_note_cannot_be_deleted(tenant, manager):
-    product = create_product(manager)
-    insert_pending_note(tenant, manager, product)
+def test_product_on_a_pending_note_cannot_be_deleted(manager, supplier, product):
+    create_note(manager, supplier, build_line(product, 1))
 
     assert read_error(delete_product(manager, product)) == (409, "product_on_delivery_note")
 

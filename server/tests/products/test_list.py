@@ -1,7 +1,13 @@
 import pytest
 
-from tests.products.documents import insert_order
 from tests.support.api import create_product, read_json, record_entry
+from tests.support.delivery_notes import confirm_note
+from tests.support.orders import (
+    create_order,
+    create_order_note,
+    create_sent_order,
+    receive_order,
+)
 
 
 def list_names(client, **params):
@@ -112,11 +118,17 @@ def test_next_expiry_is_the_earliest_in_stock(staff):
     assert staff.list_items("/products")[0]["next_expiry_date"] == "2028-03-31"
 
 
-def test_on_order_quantity_is_what_open_orders_still_owe(tenant, manager):
-    product = create_product(manager)
-    insert_order(tenant, manager, product, status="draft")
-    insert_order(tenant, manager, product, status="sent", quantity=5)
-    insert_order(tenant, manager, product, status="partially_received", received_quantity=6)
-    insert_order(tenant, manager, product, status="partially_received", received_quantity=12)
+def test_on_order_quantity_is_what_open_orders_still_owe(manager, supplier, product):
+    create_order(manager, supplier, (product, 10))
+    create_sent_order(manager, supplier, (product, 5))
+    receive_order(manager, create_sent_order(manager, supplier, (product, 10)), 6)
 
     assert manager.list_items("/products")[0]["on_order_quantity"] == "9"
+
+
+def test_excess_on_an_open_order_does_not_lower_the_quantity_on_order(manager, supplier, product):
+    tape = create_product(manager, name="Tape")
+    order = create_sent_order(manager, supplier, (product, 10), (tape, 1))
+    confirm_note(manager, create_order_note(manager, order, 12), confirm_excess=True)
+
+    assert manager.list_items("/products")[0]["on_order_quantity"] == "0"

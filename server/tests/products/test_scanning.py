@@ -5,8 +5,9 @@ from uuid import UUID
 import pytest
 
 from lotwise.models.recall import Recall
-from tests.products.documents import insert_order, insert_pending_note
 from tests.support.api import create_product, read_error, read_json
+from tests.support.delivery_notes import build_line, create_note
+from tests.support.orders import create_order, create_sent_order, receive_order
 
 GTIN = "08437719042656"
 DATA_MATRIX = f"01{GTIN}1729043010LD4471"
@@ -115,20 +116,27 @@ def test_lifted_recall_and_other_lots_are_not_reported(tenant, staff, product):
     assert read_json(look_up(staff, DATA_MATRIX))["recall_id"] is None
 
 
-def test_pending_note_and_open_order_are_reported(tenant, staff, product):
-    expected_documents = {
-        "pending_note": insert_pending_note(tenant, staff, product),
-        "open_order": insert_order(tenant, staff, product, status="sent"),
+def test_pending_note_is_reported(staff, supplier, product):
+    note = create_note(staff, supplier, build_line(product, 1), note_number="A-1")
+
+    assert read_json(look_up(staff, GTIN))["pending_note"] == {"id": note["id"], "number": "A-1"}
+
+
+def test_open_order_is_reported(manager, supplier, product):
+    order = create_sent_order(manager, supplier, (product, 10))
+
+    assert read_json(look_up(manager, GTIN))["open_order"] == {
+        "id": order["id"],
+        "number": "PO-0001",
     }
 
-    assert read_json(look_up(staff, GTIN)).items() >= expected_documents.items()
 
+def test_draft_and_fully_received_line_are_not_open_documents(manager, supplier, product):
+    create_order(manager, supplier, (product, 10))
+    order = create_sent_order(manager, supplier, (product, 10), (create_product(manager), 1))
+    receive_order(manager, order, 10)
 
-def test_draft_and_fully_received_line_are_not_open_documents(tenant, staff, product):
-    insert_order(tenant, staff, product, status="draft")
-    insert_order(tenant, staff, product, status="partially_received", received_quantity=10)
-
-    documents = read_json(staff.get(f"/products/{product['id']}/open-documents"))
+    documents = read_json(manager.get(f"/products/{product['id']}/open-documents"))
 
     assert documents == {"pending_note": None, "open_order": None}
 

@@ -1,7 +1,6 @@
 import pytest
 
 from lotwise.products.schemas import MAX_BARCODE_COUNT
-from tests.products.documents import insert_supplier
 from tests.support.api import create_product, read_error, read_json, record_entry
 from tests.support.pushes import list_queued_pushes
 
@@ -92,19 +91,16 @@ def test_barcode_fields_replace_the_first_or_all_barcodes(manager, fields, expec
     assert [barcode["code"] for barcode in barcodes] == expected_codes
 
 
-def test_product_shows_its_supplier_name(tenant, manager):
-    supplier_id = str(insert_supplier(tenant).id)
+def test_product_shows_its_supplier_name(manager, supplier, product):
+    response = patch_product(manager, product, supplier_id=supplier["id"])
 
-    response = patch_product(manager, create_product(manager), supplier_id=supplier_id)
-
-    assert read_json(response)["supplier_name"] == "Norte"
+    assert read_json(response)["supplier_name"] == "Norte Dental Supply"
 
 
-def test_supplier_of_another_organization_is_not_found(tenant, other_organization_admin):
+def test_supplier_of_another_organization_is_not_found(supplier, other_organization_admin):
     product = create_product(other_organization_admin)
-    supplier_id = str(insert_supplier(tenant).id)
 
-    response = patch_product(other_organization_admin, product, supplier_id=supplier_id)
+    response = patch_product(other_organization_admin, product, supplier_id=supplier["id"])
 
     assert read_error(response) == (404, "supplier_not_found")
 

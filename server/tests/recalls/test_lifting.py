@@ -26,6 +26,16 @@ def test_lifting_restores_the_withdrawn_quantities(pair, recall):
     assert get_lot_quantities(pair.northgate, pair.northgate_product) == {"L1": "3"}
 
 
+def test_withdrawal_cannot_be_undone_in_place_of_lifting(pair, recall):
+    withdrawal = pair.riverside.list_items("/movements")[0]
+
+    response = pair.riverside.post(
+        "/movements/reversal", {"operation_id": withdrawal["operation_id"]}
+    )
+
+    assert read_error(response) == (409, "not_reversible")
+
+
 def test_lifted_lot_can_be_received_again(pair, recall):
     read_json(post_lifting(pair.riverside, recall))
 

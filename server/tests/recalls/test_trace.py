@@ -4,7 +4,7 @@ import pytest
 from openpyxl import load_workbook
 
 from tests.support.api import read_json, record_entry, record_exit
-from tests.support.centers import post_confirmation, recall_lot, send_to_northgate
+from tests.support.centers import post_transfer_confirmation, recall_lot, send_to_northgate
 
 QUANTITY_NAMES = ("received", "used", "in_transit", "remaining")
 
@@ -14,7 +14,7 @@ def _record_history(pair, staff):
     record_entry(pair.riverside, pair.riverside_product, 10, lot="L1")
     record_entry(pair.riverside, pair.riverside_product, 9, lot="L2")
     record_exit(staff, pair.riverside_product, 2, lot="L1")
-    read_json(post_confirmation(pair.northgate, send_to_northgate(pair, 3, lot="L1")))
+    read_json(post_transfer_confirmation(pair.northgate, send_to_northgate(pair, 3, lot="L1")))
 
 
 def get_traced_products(client, lot="L1"):

@@ -9,9 +9,9 @@ from tests.support.api import (
 )
 from tests.support.centers import (
     post_cancellation,
-    post_confirmation,
     post_lifting,
     post_transfer,
+    post_transfer_confirmation,
     recall_lot,
     send_to_northgate,
 )
@@ -45,7 +45,7 @@ def test_recalled_lot_cannot_be_sent(pair):
 def test_arriving_recalled_lot_is_withdrawn_in_the_same_operation(pair, transfer):
     recall_lot(pair.riverside, pair.riverside_product, "L1")
 
-    read_json(post_confirmation(pair.northgate, transfer))
+    read_json(post_transfer_confirmation(pair.northgate, transfer))
 
     assert list_last_operation(pair.northgate) == [("transfer_received", "4"), ("recall", "-4")]
 
@@ -88,13 +88,15 @@ def test_recall_does_not_mark_another_product_with_the_same_lot(pair):
 def test_confirmation_reports_a_line_that_it_withdrew(pair, transfer):
     recall_lot(pair.riverside, pair.riverside_product, "L1")
 
-    assert read_json(post_confirmation(pair.northgate, transfer))["lines"][0]["is_recalled"]
+    assert read_json(post_transfer_confirmation(pair.northgate, transfer))["lines"][0][
+        "is_recalled"
+    ]
 
 
 def test_recall_follows_the_goods_into_a_center_that_it_did_not_cover(pair, manager, transfer):
     recall_lot(manager, pair.riverside_product, "L1")
 
-    read_json(post_confirmation(pair.northgate, transfer))
+    read_json(post_transfer_confirmation(pair.northgate, transfer))
 
     assert get_lot_quantities(pair.northgate, pair.northgate_product) == {}
     assert [recall["lot"] for recall in pair.northgate.list_items("/recalls")] == ["L1"]
@@ -102,7 +104,7 @@ def test_recall_follows_the_goods_into_a_center_that_it_did_not_cover(pair, mana
 
 def test_lifting_restores_what_was_withdrawn_on_arrival(pair, transfer):
     recall = recall_lot(pair.riverside, pair.riverside_product, "L1")
-    read_json(post_confirmation(pair.northgate, transfer))
+    read_json(post_transfer_confirmation(pair.northgate, transfer))
 
     read_json(post_lifting(pair.riverside, recall))
 
@@ -114,6 +116,6 @@ def test_lot_whose_recall_was_lifted_in_transit_arrives_normally(pair, transfer)
         post_lifting(pair.riverside, recall_lot(pair.riverside, pair.riverside_product, "L1"))
     )
 
-    read_json(post_confirmation(pair.northgate, transfer))
+    read_json(post_transfer_confirmation(pair.northgate, transfer))
 
     assert get_lot_quantities(pair.northgate, pair.northgate_product) == {"L1": "4"}

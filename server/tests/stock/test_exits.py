@@ -57,7 +57,15 @@ class TestWithTwoLots:
             record_exit(staff, product, 7, expected_allocation=allocation)["total_quantity"] == "3"
         )
 
-    def test_changed_allocation_posts_nothing_and_returns_the_new_one(self, staff, product):
+    def test_changed_allocation_posts_nothing(self, staff, product):
+        allocation = preview_exit(staff, product, 5)["allocation"]
+        record_exit(staff, product, 1)
+
+        post_exit(staff, product, 5, expected_allocation=allocation)
+
+        assert get_total_quantity(staff, product) == "9"
+
+    def test_changed_allocation_is_refused_with_the_new_one(self, staff, product):
         allocation = preview_exit(staff, product, 5)["allocation"]
         record_exit(staff, product, 1)
 
@@ -65,7 +73,12 @@ class TestWithTwoLots:
 
         assert read_error(response) == (409, "allocation_changed")
         assert [row["quantity"] for row in response.json()["params"]["allocation"]] == ["4", "1"]
-        assert get_total_quantity(staff, product) == "9"
+
+    def test_exit_keeps_the_scanned_code_and_serial_number(self, staff, product):
+        operation = record_exit(staff, product, 1, scanned_code="(21)S1", serial_number="S1")
+
+        (movement,) = operation["movements"]
+        assert (movement["scanned_code"], movement["serial_number"]) == ("(21)S1", "S1")
 
     def test_chosen_lot_overrides_fefo(self, staff, product):
         record_exit(staff, product, 2, lot="a")

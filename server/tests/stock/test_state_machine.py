@@ -19,10 +19,10 @@ from tests.support.api import read_json, record_entry
 from tests.support.centers import (
     create_center_pair,
     post_cancellation,
-    post_confirmation,
     post_lifting,
     post_recall,
     post_transfer,
+    post_transfer_confirmation,
 )
 from tests.support.tenant import Tenant
 
@@ -158,7 +158,7 @@ class StockMachine(RuleBasedStateMachine):
     @rule(data=st.data())
     def confirm_transfer(self, data):
         index, transfer = draw_item(data, self.transfers)
-        read_if_accepted(post_confirmation(self.clients[1 - index], transfer))
+        read_if_accepted(post_transfer_confirmation(self.clients[1 - index], transfer))
 
     @precondition(lambda self: self.transfers)
     @rule(data=st.data())

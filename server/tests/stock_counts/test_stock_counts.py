@@ -176,6 +176,26 @@ def test_closed_count_accepts_no_line(staff, product, count_path):
     assert read_error(post_line(staff, count_path, product, 9)) == (409, "stock_count_closed")
 
 
+def test_counting_9_of_12_opens_one_alert_and_push(database, manager):
+    gloves = create_product_near_minimum(manager, name="Gloves")
+    path = start_count(manager, gloves)
+    post_line(manager, path, gloves, 9, lot="")
+
+    manager.post(f"{path}/post")
+
+    assert [alert["product_id"] for alert in manager.list_items("/alerts")] == [gloves["id"]]
+    assert len(list_queued_pushes(database, manager.center_id)) == 1
+
+
+def test_decrease_is_taken_from_the_oldest_batch_of_the_lot(manager, product, count_path):
+    record_entry(manager, product, 5, lot="L1")
+    post_line(manager, count_path, product, 12)
+
+    manager.post(f"{count_path}/post")
+
+    assert [batch["quantity"] for batch in manager.list_items("/batches")] == ["7", "5"]
+
+
 def test_count_that_lowers_several_products_sends_one_push(database, manager):
     products = [create_product_near_minimum(manager, name=name) for name in ("Gauze", "Gloves")]
     path = start_count(manager)

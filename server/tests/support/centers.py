@@ -2,8 +2,6 @@
 
 from dataclasses import dataclass
 
-import pytest
-
 from tests.support.api import ApiClient, create_product, read_json
 
 BARCODE = "08437719296288"
@@ -33,11 +31,6 @@ def create_center_pair(tenant, **northgate_fields):
     )
 
 
-@pytest.fixture
-def pair(tenant):
-    return create_center_pair(tenant)
-
-
 def post_transfer(sender, destination_center_id, product, quantity, **line_fields):
     line = {"product_id": product["id"], "quantity": quantity, **line_fields}
     body = {"destination_center_id": str(destination_center_id), "lines": [line]}
@@ -56,7 +49,7 @@ def send_to_northgate(pair, quantity, **line_fields):
     )
 
 
-def post_confirmation(receiver, transfer, **choice):
+def post_transfer_confirmation(receiver, transfer, **choice):
     """`choice` applies to the first line."""
     body = {"lines": [{"line_id": transfer["lines"][0]["id"], **choice}]} if choice else None
     return receiver.post(f"/transfers/{transfer['id']}/confirm", body)

@@ -1,4 +1,5 @@
 from tests.support.api import read_json
+from tests.support.delivery_notes import build_line, confirm_note, create_note
 
 
 def create_supplier(client, **fields):
@@ -35,21 +36,10 @@ def get_line_quantities(lines):
 
 def create_order_note(client, order, quantity, *, note_number="A-1"):
     """Create a pending, checked note that receives `quantity` of the order's first product."""
-    line = {
-        "product_id": order["lines"][0]["product_id"],
-        "received_quantity": quantity,
-        "check": "ok",
-    }
-    body = {
-        "supplier_id": order["supplier_id"],
-        "order_id": order["id"],
-        "note_number": note_number,
-        "note_date": "2027-01-11",
-        "lines": [line],
-    }
-    return read_json(client.post("/delivery-notes", body))
+    line = build_line({"id": order["lines"][0]["product_id"]}, quantity)
+    supplier = {"id": order["supplier_id"]}
+    return create_note(client, supplier, line, order_id=order["id"], note_number=note_number)
 
 
 def receive_order(client, order, quantity):
-    note = create_order_note(client, order, quantity, note_number="A-0")
-    read_json(client.post(f"/delivery-notes/{note['id']}/confirm"))
+    confirm_note(client, create_order_note(client, order, quantity, note_number=order["number"]))

@@ -3,8 +3,8 @@ import pytest
 from tests.support.api import read_error, read_json, record_entry
 from tests.support.centers import (
     post_cancellation,
-    post_confirmation,
     post_transfer,
+    post_transfer_confirmation,
     send_to_northgate,
 )
 
@@ -22,7 +22,7 @@ def test_staff_cannot_send(pair, staff):
 
 
 def test_sender_cannot_confirm(pair, transfer):
-    response = post_confirmation(pair.riverside, transfer)
+    response = post_transfer_confirmation(pair.riverside, transfer)
 
     assert read_error(response) == (403, "transfer_receiver_required")
 
@@ -38,11 +38,11 @@ def test_managers_of_one_center_each_complete_a_transfer(tenant, pair, manager):
     record_entry(manager, pair.riverside_product, 10)
     transfer = read_json(post_transfer(manager, receiver.center_id, pair.riverside_product, 4))
 
-    assert read_json(post_confirmation(receiver, transfer))["status"] == "received"
+    assert read_json(post_transfer_confirmation(receiver, transfer))["status"] == "received"
 
 
 def test_sender_does_not_see_the_receivers_product(pair, manager, transfer):
-    read_json(post_confirmation(pair.northgate, transfer))
+    read_json(post_transfer_confirmation(pair.northgate, transfer))
 
     response = manager.get(f"/transfers/{transfer['id']}")
 
@@ -59,7 +59,9 @@ def test_receiver_cannot_read_the_senders_product(tenant, pair, transfer):
 
 
 def test_receiver_cannot_post_into_the_senders_product(pair, transfer):
-    response = post_confirmation(pair.northgate, transfer, product_id=pair.riverside_product["id"])
+    response = post_transfer_confirmation(
+        pair.northgate, transfer, product_id=pair.riverside_product["id"]
+    )
 
     assert read_error(response) == (404, "product_not_found")
 

@@ -3,9 +3,9 @@ from functools import partial
 from tests.support.api import get_total_quantity, read_json, record_entry, run_concurrently
 from tests.support.centers import (
     post_cancellation,
-    post_confirmation,
     post_recall,
     post_transfer,
+    post_transfer_confirmation,
     send_to_northgate,
 )
 
@@ -25,7 +25,7 @@ def test_simultaneous_confirm_and_cancel_have_one_winner(pair):
     for _ in range(ROUND_COUNT):
         transfer = send_to_northgate(pair, 1)
         responses = run_concurrently(
-            partial(post_confirmation, pair.northgate, transfer),
+            partial(post_transfer_confirmation, pair.northgate, transfer),
             partial(post_cancellation, pair.riverside, transfer),
         )
         assert sorted(response.status_code for response in responses) == [200, 409]
@@ -39,7 +39,7 @@ def test_opposite_transfers_do_not_deadlock(pair):
 
     def move_one_pack(sender, receiver, product):
         transfer = read_json(post_transfer(sender, receiver.center_id, product, 1))
-        return post_confirmation(receiver, transfer).status_code
+        return post_transfer_confirmation(receiver, transfer).status_code
 
     status_codes = run_concurrently(
         *[
@@ -58,7 +58,7 @@ def test_recall_during_a_confirmation_leaves_none_of_the_lot(pair):
         record_entry(pair.riverside, pair.riverside_product, 2, lot=f"L{index}")
         transfer = send_to_northgate(pair, 1)
         responses = run_concurrently(
-            partial(post_confirmation, pair.northgate, transfer),
+            partial(post_transfer_confirmation, pair.northgate, transfer),
             partial(post_recall, pair.riverside, pair.riverside_product, f"L{index}"),
         )
         assert [response.status_code for response in responses] == [200, 201]

@@ -5,7 +5,7 @@ from tests.support.centers import (
     BARCODE,
     create_center_pair,
     post_cancellation,
-    post_confirmation,
+    post_transfer_confirmation,
     send_to_northgate,
 )
 
@@ -21,7 +21,7 @@ def get_created_product(pair):
 
 
 def test_exact_match_arrives_with_its_lot_and_expiry(pair):
-    read_json(post_confirmation(pair.northgate, send_ten_packs(pair)))
+    read_json(post_transfer_confirmation(pair.northgate, send_ten_packs(pair)))
 
     [lot] = pair.northgate.list_items("/lots", product_id=pair.northgate_product["id"])
     assert (lot["lot"], lot["expiry_date"], lot["quantity"]) == ("L1", "2027-05-31", "10")
@@ -30,7 +30,7 @@ def test_exact_match_arrives_with_its_lot_and_expiry(pair):
 def test_sender_sees_that_the_transfer_was_received(pair):
     transfer = send_ten_packs(pair)
 
-    read_json(post_confirmation(pair.northgate, transfer))
+    read_json(post_transfer_confirmation(pair.northgate, transfer))
 
     assert read_json(pair.riverside.get(f"/transfers/{transfer['id']}"))["status"] == "received"
 
@@ -47,7 +47,7 @@ def test_receiver_is_offered_the_match_by_sku(tenant):
 def test_proposed_match_is_not_accepted_unless_named(tenant):
     pair = create_center_pair(tenant, barcode=None)
 
-    response = post_confirmation(pair.northgate, send_ten_packs(pair))
+    response = post_transfer_confirmation(pair.northgate, send_ten_packs(pair))
 
     assert read_error(response) == (422, "transfer_line_unmatched")
 
@@ -55,7 +55,9 @@ def test_proposed_match_is_not_accepted_unless_named(tenant):
 def test_named_product_receives_the_stock(tenant):
     pair = create_center_pair(tenant, barcode=None)
 
-    post_confirmation(pair.northgate, send_ten_packs(pair), product_id=pair.northgate_product["id"])
+    post_transfer_confirmation(
+        pair.northgate, send_ten_packs(pair), product_id=pair.northgate_product["id"]
+    )
 
     assert get_total_quantity(pair.northgate, pair.northgate_product) == "10"
 
@@ -64,7 +66,9 @@ def test_another_unit_needs_the_receivers_quantity(tenant):
     pair = create_center_pair(tenant, unit="box")
     product_id = pair.northgate_product["id"]
 
-    response = post_confirmation(pair.northgate, send_ten_packs(pair), product_id=product_id)
+    response = post_transfer_confirmation(
+        pair.northgate, send_ten_packs(pair), product_id=product_id
+    )
 
     assert read_error(response) == (422, "transfer_quantity_required")
 
@@ -73,7 +77,9 @@ def test_another_unit_posts_the_receivers_quantity(tenant):
     pair = create_center_pair(tenant, unit="box")
     product_id = pair.northgate_product["id"]
 
-    post_confirmation(pair.northgate, send_ten_packs(pair), product_id=product_id, quantity=2)
+    post_transfer_confirmation(
+        pair.northgate, send_ten_packs(pair), product_id=product_id, quantity=2
+    )
 
     assert get_total_quantity(pair.northgate, pair.northgate_product) == "2"
 
@@ -81,7 +87,7 @@ def test_another_unit_posts_the_receivers_quantity(tenant):
 def test_same_unit_refuses_another_quantity(pair):
     product_id = pair.northgate_product["id"]
 
-    response = post_confirmation(
+    response = post_transfer_confirmation(
         pair.northgate, send_ten_packs(pair), product_id=product_id, quantity=12
     )
 
@@ -91,7 +97,7 @@ def test_same_unit_refuses_another_quantity(pair):
 def test_receiver_creates_a_missing_product(tenant):
     pair = create_center_pair(tenant, sku="OTHER", barcode=None)
 
-    post_confirmation(pair.northgate, send_ten_packs(pair), create_product=True)
+    post_transfer_confirmation(pair.northgate, send_ten_packs(pair), create_product=True)
 
     product = get_created_product(pair)
     assert (product["sku"], product["barcode"], product["total_quantity"]) == (
@@ -104,7 +110,7 @@ def test_receiver_creates_a_missing_product(tenant):
 def test_created_product_leaves_out_the_codes_in_use(tenant):
     pair = create_center_pair(tenant, unit="box")
 
-    post_confirmation(pair.northgate, send_ten_packs(pair), create_product=True)
+    post_transfer_confirmation(pair.northgate, send_ten_packs(pair), create_product=True)
 
     product = get_created_product(pair)
     assert (product["sku"], product["barcode"]) == ("P-00001", None)
@@ -135,6 +141,6 @@ def test_cancelled_transfer_cannot_be_confirmed(pair):
     transfer = send_ten_packs(pair)
     read_json(post_cancellation(pair.riverside, transfer))
 
-    response = post_confirmation(pair.northgate, transfer)
+    response = post_transfer_confirmation(pair.northgate, transfer)
 
     assert read_error(response) == (409, "transfer_already_cancelled")

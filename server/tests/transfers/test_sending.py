@@ -1,8 +1,8 @@
 from tests.support.api import get_lot_quantities, read_error, read_json, record_entry
 from tests.support.centers import (
     post_cancellation,
-    post_confirmation,
     post_transfer,
+    post_transfer_confirmation,
     send_to_northgate,
 )
 from tests.support.pushes import list_queued_pushes
@@ -13,7 +13,7 @@ def record_two_lots(pair):
     record_entry(pair.riverside, pair.riverside_product, 5, lot="MAR", expiry_date="2027-03-31")
 
 
-def get_line_quantities(transfer):
+def get_sent_quantities(transfer):
     return {line["lot"]: line["quantity"] for line in transfer["lines"]}
 
 
@@ -22,14 +22,14 @@ def test_transfer_takes_the_earliest_expiry_first(pair):
 
     transfer = send_to_northgate(pair, 7)
 
-    assert get_line_quantities(transfer) == {"MAR": "5", "MAY": "2"}
+    assert get_sent_quantities(transfer) == {"MAR": "5", "MAY": "2"}
     assert get_lot_quantities(pair.riverside, pair.riverside_product) == {"MAY": "3"}
 
 
 def test_transfer_takes_the_named_lot(pair):
     record_two_lots(pair)
 
-    assert get_line_quantities(send_to_northgate(pair, 4, lot="may")) == {"MAY": "4"}
+    assert get_sent_quantities(send_to_northgate(pair, 4, lot="may")) == {"MAY": "4"}
 
 
 def test_named_expiry_distinguishes_stock_without_a_lot(pair):
@@ -51,23 +51,30 @@ def test_fefo_line_leaves_the_lot_that_another_line_names(pair):
 
     transfer = read_json(pair.riverside.post("/transfers", body))
 
-    assert get_line_quantities(transfer) == {"MAR": "5", "MAY": "3"}
+    assert get_sent_quantities(transfer) == {"MAR": "5", "MAY": "3"}
 
 
 def test_transfer_skips_expired_stock(pair, clock):
     record_two_lots(pair)
     clock.advance(days=90)
 
-    assert get_line_quantities(send_to_northgate(pair, 2)) == {"MAY": "2"}
+    assert get_sent_quantities(send_to_northgate(pair, 2)) == {"MAY": "2"}
 
 
-def test_short_stock_names_the_line_and_sends_nothing(pair):
+def test_short_stock_names_the_line(pair):
     record_two_lots(pair)
 
     response = post_transfer(pair.riverside, pair.northgate.center_id, pair.riverside_product, 11)
 
     assert response.json()["detail"] == "Only 10 available"
     assert response.json()["params"]["field"] == "lines.0.quantity"
+
+
+def test_short_stock_sends_nothing(pair):
+    record_two_lots(pair)
+
+    post_transfer(pair.riverside, pair.northgate.center_id, pair.riverside_product, 11)
+
     assert pair.riverside.list_items("/transfers") == []
 
 
@@ -135,7 +142,7 @@ def test_cancelling_returns_the_stock_to_its_lots(pair):
 def test_received_transfer_cannot_be_cancelled(pair):
     record_two_lots(pair)
     transfer = send_to_northgate(pair, 7)
-    read_json(post_confirmation(pair.northgate, transfer))
+    read_json(post_transfer_confirmation(pair.northgate, transfer))
 
     response = post_cancellation(pair.riverside, transfer)
 

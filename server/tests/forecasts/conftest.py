@@ -1,3 +1,0 @@
-from tests.support.centers import pair
-
-__all__ = ["pair"]
