@@ -1,7 +1,6 @@
 import type { ProductFilter, ProductPrefill } from '@/models/products';
 import { ProductDetailScreen } from '@/screens/products/ProductDetailScreen';
 import { ProductEditorScreen } from '@/screens/products/ProductEditorScreen';
-import { StockScreen } from '@/screens/products/StockScreen';
 
 import type { ScreenMap } from '../types';
 
