@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any, Literal, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, Row, Select
+from sqlalchemy import ColumnElement, Executable, Integer, Row, Select, literal_column
 from sqlmodel import Session, SQLModel, func, select
 
 from lotwise.core.errors import NotFoundError
@@ -51,6 +51,12 @@ def fetch_rows(
     result = session.connection().execute(statement, parameters)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+def has_row(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Like EXISTS, but the planner cannot turn its lookup per outer row into a join."""
+    one = literal_column("1", Integer)
+    return select(one).where(*conditions).limit(one).scalar_subquery().is_not(None)
 
 
 def acquire_advisory_lock(session: Session, name: str) -> None:

@@ -28,6 +28,10 @@ class StockCount(CenterRecord, table=True):
     created_at: datetime
     closed_by: UUID | None = Field(default=None, foreign_key="users.id")
     closed_at: datetime | None = None
+    # Stored on closing, so that a list does not count the lines of every past count.
+    final_product_count: int | None = None
+    final_counted_product_count: int | None = None
+    final_difference_count: int | None = None
 
 
 class StockCountProduct(SQLModel, table=True):

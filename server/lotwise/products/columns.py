@@ -18,6 +18,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
+from lotwise.core.rows import has_row
 from lotwise.models.order import ON_ORDER_QUANTITY
 from lotwise.models.product import Product, ProductBarcode
 from lotwise.models.stock import IS_BATCH_OF_PRODUCT, IS_IN_STOCK, Batch
@@ -69,9 +70,7 @@ SUPPLIER_NAME = (
 )
 
 # Every movement has a batch. With EXISTS, the planner may hash all batches of the center.
-HAS_MOVEMENTS = (
-    select(ONE).where(IS_BATCH_OF_PRODUCT).correlate(Product).limit(ONE).scalar_subquery()
-).is_not(None)
+HAS_MOVEMENTS = has_row(IS_BATCH_OF_PRODUCT)
 
 STORED_COLUMNS = [
     column

@@ -10,7 +10,7 @@ from lotwise.core.errors import InvalidInputError
 from lotwise.core.quantities import format_quantity
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class AvailableBatch:
     id: UUID
     product_id: UUID
@@ -20,7 +20,7 @@ class AvailableBatch:
     received_at: datetime
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class BatchAllocation:
     batch: AvailableBatch
     quantity: Decimal

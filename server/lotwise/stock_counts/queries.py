@@ -4,17 +4,18 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlmodel import col, func
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
-from lotwise.core.rows import AnySelect, get_record
+from lotwise.core.rows import AnySelect, get_record, has_row
 from lotwise.core.statements import match_any_id
-from lotwise.models.product import Product
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.models.stock_count import (
     StockCount,
     StockCountLine,
@@ -38,12 +39,21 @@ COUNT_PRODUCTS = select(func.count()).where(col(StockCountProduct.stock_count_id
 COUNT_COUNTED_PRODUCTS = select(func.count(col(StockCountLine.product_id).distinct())).where(
     col(StockCountLine.stock_count_id) == StockCount.id
 )
+COUNT_DIFFERENCES = COUNT_COUNTED_PRODUCTS.where(HAS_DIFFERENCE)
+
+
+def build_total(final_total: Any, count_statement: AnySelect) -> ColumnElement[int]:
+    return func.coalesce(final_total, count_statement.scalar_subquery())
+
+
 SELECT_COUNTS: AnySelect = select(
     StockCount,
     col(User.display_name).label("created_by_name"),
-    COUNT_PRODUCTS.label("product_count"),
-    COUNT_COUNTED_PRODUCTS.label("counted_product_count"),
-    COUNT_COUNTED_PRODUCTS.where(HAS_DIFFERENCE).label("difference_count"),
+    build_total(StockCount.final_product_count, COUNT_PRODUCTS).label("product_count"),
+    build_total(StockCount.final_counted_product_count, COUNT_COUNTED_PRODUCTS).label(
+        "counted_product_count"
+    ),
+    build_total(StockCount.final_difference_count, COUNT_DIFFERENCES).label("difference_count"),
 ).join(User, col(User.id) == StockCount.created_by)
 
 
@@ -81,7 +91,7 @@ def list_count_products(
     count = get_record(context.session, StockCount, count_id, resource="stock_count")
 
     sort_key = (col(Product.sort_name), col(Product.id))
-    statement = select_count_products(count_id, search, product_filter)
+    statement = select_count_products(count, search, product_filter)
     if product_id:
         statement = statement.where(col(Product.id) == product_id)
     statement = page.paginate_statement(statement, sort_key, tuple[str, UUID])
@@ -93,29 +103,34 @@ def list_count_products(
 
 
 def select_count_products(
-    count_id: UUID, search: str, product_filter: CountProductFilter | None
+    count: StockCount, search: str, product_filter: CountProductFilter | None
 ) -> AnySelect:
-    statement: AnySelect = (
-        select(
-            col(Product.id).label("product_id"),
-            col(Product.name),
-            col(Product.sku),
-            col(Product.unit),
-            col(Product.sort_name),
-        )
-        .join(StockCountProduct)
-        .where(col(StockCountProduct.stock_count_id) == count_id)
-        .where(*[col(Product.search_text).like(word) for word in build_search_patterns(search)])
+    """Walk the catalog in name order, so that a page of a large count ends after its last row."""
+    is_covered = has_row(
+        col(StockCountProduct.stock_count_id) == count.id,
+        col(StockCountProduct.product_id) == Product.id,
     )
-    lines = select(col(StockCountLine.id)).where(
-        col(StockCountLine.stock_count_id) == count_id, col(StockCountLine.product_id) == Product.id
+    statement: AnySelect = select(
+        col(Product.id).label("product_id"),
+        col(Product.name),
+        col(Product.sku),
+        col(Product.unit),
+        col(Product.sort_name),
+    ).where(*[col(Product.search_text).like(word) for word in build_search_patterns(search)])
+    if count.status == "open":
+        # True of every product in an open count, and the condition of the index on names.
+        statement = statement.where(IS_ACTIVE_PRODUCT)
+
+    is_line = (col(StockCountLine.stock_count_id) == count.id) & (
+        col(StockCountLine.product_id) == Product.id
     )
     conditions = {
-        "uncounted": ~lines.exists(),
-        "counted": lines.exists(),
-        "differences": lines.where(HAS_DIFFERENCE).exists(),
+        None: is_covered,
+        "uncounted": is_covered & ~has_row(is_line),
+        "counted": has_row(is_line),
+        "differences": has_row(is_line, HAS_DIFFERENCE),
     }
-    return statement.where(conditions[product_filter]) if product_filter else statement
+    return statement.where(conditions[product_filter])
 
 
 def load_lot_quantities(

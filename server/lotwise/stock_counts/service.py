@@ -139,6 +139,10 @@ def lock_open_count(context: CenterContext, count_id: UUID, *, shared: bool = Fa
 def close_count(
     context: CenterContext, count: StockCount, status: StockCountStatus
 ) -> StockCountResponse:
+    totals = get_count(context, count.id)
+    count.final_product_count = totals.product_count
+    count.final_counted_product_count = totals.counted_product_count
+    count.final_difference_count = totals.difference_count
     count.status = status
     count.closed_by = context.user.id
     count.closed_at = context.now

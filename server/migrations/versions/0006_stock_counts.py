@@ -20,6 +20,9 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("closed_by", sa.Uuid(), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("final_product_count", sa.Integer(), nullable=True),
+        sa.Column("final_counted_product_count", sa.Integer(), nullable=True),
+        sa.Column("final_difference_count", sa.Integer(), nullable=True),
         sa.CheckConstraint(
             "\"status\" IN ('open', 'posted', 'cancelled')", name=op.f("ck_stock_counts_status")
         ),
