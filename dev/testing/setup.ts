@@ -1,3 +1,5 @@
+import './removeMissingBuiltIns';
+
 import 'react-native-gesture-handler/jestSetup';
 import '@/locales/i18n';
 

@@ -36,9 +36,8 @@ function createProduct() {
   };
 }
 
-function createLot({ id }) {
+function createLot() {
   return {
-    product_id: id,
     lot: 'B2701-1148',
     expiry_date: '2029-04-30',
     quantity: '250',
@@ -85,12 +84,12 @@ it('returns a list whose records have different fields', async () => {
 
 it('keeps 5,000 products with every field filled, and their 15,000 lots', async () => {
   const products = Array.from({ length: 5_000 }, createProduct);
-  const lots = products.flatMap((product) => [1, 2, 3].map(() => createLot(product)));
+  const lots = Object.fromEntries(products.map(({ id }) => [id, [1, 2, 3].map(createLot)]));
 
   await store({ products, lots });
 
   expect(await readAfterRestart('products')).toHaveLength(5_000);
-  expect(await readAfterRestart('lots')).toHaveLength(15_000);
+  expect(Object.values(await readAfterRestart('lots')).flat()).toHaveLength(15_000);
   expect(Buffer.byteLength((await getStoredValues()).join(''))).toBeLessThan(5 * MEGABYTE);
 });
 

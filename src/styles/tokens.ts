@@ -14,6 +14,9 @@ export const shadows = {
 
 export const fontWeights = { regular: '400', medium: '500', bold: '700' } as const;
 
+/** How far the system's text size enlarges text. `compact` is for large type that cannot scroll. */
+export const fontScaleLimits = { default: 2, compact: 1.4 } as const;
+
 export const typography = {
   display: { fontSize: 32, lineHeight: 40, fontWeight: fontWeights.bold },
   headline: { fontSize: 24, lineHeight: 32, fontWeight: fontWeights.bold },

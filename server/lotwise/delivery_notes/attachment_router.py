@@ -1,4 +1,4 @@
-from urllib.parse import quote
+from urllib.parse import quote, unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Response, UploadFile
@@ -16,11 +16,11 @@ def add_attachment(
     note_id: UUID, file: UploadFile, context: StaffContext, idempotency: Idempotency
 ) -> AttachmentResponse:
     """Attach a photo or a PDF of at most 10 MB to a pending note."""
+    # React Native percent-encodes the name of an uploaded file.
+    file_name = unquote(file.filename or "")
     return idempotency.run_once(
         AttachmentResponse,
-        lambda: attachments.add_attachment(
-            context, note_id, file_name=file.filename or "", file=file.file
-        ),
+        lambda: attachments.add_attachment(context, note_id, file_name=file_name, file=file.file),
     )
 
 

@@ -6,6 +6,7 @@ from fastapi import Depends, Header, Request
 from pydantic_core import from_json
 
 from lotwise.auth.dependencies import StaffContext
+from lotwise.idempotency.schemas import KEY_PATTERN
 from lotwise.idempotency.service import IdempotentRequest
 
 
@@ -39,7 +40,7 @@ async def hash_request(request: Request) -> str:
 async def get_idempotent_request(
     request: Request,
     context: StaffContext,
-    idempotency_key: Annotated[str | None, Header(pattern=r"^[ -~]{1,200}$")] = None,
+    idempotency_key: Annotated[str | None, Header(pattern=KEY_PATTERN)] = None,
 ) -> IdempotentRequest:
     request_hash = await hash_request(request) if idempotency_key else ""
     return IdempotentRequest(context, idempotency_key, request_hash)

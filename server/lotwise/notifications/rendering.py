@@ -45,7 +45,10 @@ TEMPLATES = {
             "Bajo mínimo",
             "{product_name}: {total_quantity} en stock, mínimo {min_level}",
         ),
-        "below_min_summary": ("Bajo mínimo", "{product_count} productos se han quedado bajo mínimo"),
+        "below_min_summary": (
+            "Bajo mínimo",
+            "{product_count} productos se han quedado bajo mínimo",
+        ),
         "expiry_digest_one": (
             "Caduca pronto",
             "1 producto tiene un lote caducado o que caduca en {day_count} días o menos",

@@ -59,6 +59,7 @@ PERMISSIONS = {
     "register_device": Permission("staff", "/devices", {"token": "ExponentPushToken[sample]"}),
     "list_centers": Permission("staff", "/centers"),
     "update_center": Permission("admin", "/centers/{center_id}", {"name": "Riverside"}),
+    "get_idempotency_key": Permission("staff", "/idempotency-keys/key-1"),
     "list_users": Permission("staff", "/users"),
     "get_dashboard": Permission("staff", "/dashboard"),
     "list_alerts": Permission("staff", "/alerts"),

@@ -43,6 +43,12 @@ def test_type_and_extension_come_from_the_content(staff, note):
     assert (attachment["file_name"], attachment["content_type"]) == ("albarán.jpg", "image/jpeg")
 
 
+def test_percent_encoded_file_name_is_decoded(staff, note):
+    attachment = read_json(upload_file(staff, note, PDF, "albar%C3%A1n%2012.pdf"))
+
+    assert attachment["file_name"] == "albarán 12.pdf"
+
+
 def test_file_name_loses_its_directories(staff, note):
     attachment = read_json(upload_file(staff, note, PDF, "../scans/a;b.pdf"))
 

@@ -1,5 +1,4 @@
 from functools import partial
-from uuid import uuid4
 
 from tests.support.api import (
     get_total_quantity,
@@ -80,28 +79,25 @@ def test_32_clients_that_send_each_exit_three_times_post_each_at_most_once(tenan
     assert get_total_quantity(staff, product) == "0"
 
 
-def is_key_used(client, key):
+def is_key_used(client, key="key-1"):
     return read_json(client.get(f"/idempotency-keys/{key}"))["is_used"]
 
 
 def test_key_of_an_applied_write_is_reported_as_used(staff, product):
-    key = str(uuid4())
     record_entry(staff, product, 10)
-    post_exit_with_key(staff, product, 3, key)
+    post_exit_with_key(staff, product, 3)
 
-    assert is_key_used(staff, key)
+    assert is_key_used(staff)
 
 
 def test_key_of_a_refused_write_is_reported_as_unused(staff, product):
-    key = str(uuid4())
-    post_exit_with_key(staff, product, 3, key)
+    post_exit_with_key(staff, product, 3)
 
-    assert not is_key_used(staff, key)
+    assert not is_key_used(staff)
 
 
 def test_key_of_another_user_is_reported_as_unused(staff, manager, product):
-    key = str(uuid4())
     record_entry(staff, product, 10)
-    post_exit_with_key(staff, product, 3, key)
+    post_exit_with_key(staff, product, 3)
 
-    assert not is_key_used(manager, key)
+    assert not is_key_used(manager)

@@ -9,7 +9,7 @@ import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/styles/theme';
-import { radii, spacing } from '@/styles/tokens';
+import { fontScaleLimits, radii, spacing } from '@/styles/tokens';
 
 import { Overlay } from './Overlay';
 
@@ -49,11 +49,21 @@ export function BottomSheet({
       <View style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom }]}>
         <Row gap="xs" align="flex-start" style={styles.header}>
           <Stack gap="none" fill style={styles.titles}>
-            <AppText variant="title" role="heading" numberOfLines={2}>
+            <AppText
+              variant="title"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={fontScaleLimits.compact}
+            >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="small" color="secondary" numberOfLines={2}>
+              <AppText
+                variant="small"
+                color="secondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={fontScaleLimits.compact}
+              >
                 {subtitle}
               </AppText>
             ) : null}

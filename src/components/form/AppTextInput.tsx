@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStyles, useTheme } from '@/styles/theme';
-import { sizes, typography } from '@/styles/tokens';
+import { fontScaleLimits, sizes, typography } from '@/styles/tokens';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -16,7 +16,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={fontScaleLimits.default}
       style={[styles.input, style]}
       {...inputProps}
     />

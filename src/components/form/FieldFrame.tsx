@@ -6,6 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/styles/theme';
 import { radii, sizes } from '@/styles/tokens';
 
+import { FieldError } from './FieldError';
+
 export interface FieldProps {
   label: string;
   hint?: string;
@@ -44,11 +46,7 @@ export function FieldFrame({
       >
         {children}
       </View>
-      {error ? (
-        <AppText variant="captionStrong" color="danger" role="alert" aria-live="polite">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {!error && hint ? (
         <AppText variant="caption" color="secondary">
           {hint}

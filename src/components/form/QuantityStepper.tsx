@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/styles/theme';
-import { fontWeights, sizes, typography } from '@/styles/tokens';
+import { fontScaleLimits, fontWeights, sizes, typography } from '@/styles/tokens';
 import {
   addQuantities,
   compareQuantities,
@@ -17,6 +18,10 @@ import {
 import { formatUnit } from '@/utils/units';
 
 import { AppTextInput } from './AppTextInput';
+import { FieldError } from './FieldError';
+
+const MIN_COMPACT_WIDTH = 60;
+const COMPACT_DIGIT_WIDTH = 12;
 
 export interface QuantityStepperProps {
   /** Text as typed; read it with `parseQuantity` or `quantityRule`. */
@@ -58,7 +63,9 @@ export function QuantityStepper({
   const increased = addQuantities(quantity, step);
   const isLarge = size === 'large';
   const buttonStyle = [styles.button, isLarge && styles.largeButton];
-  const compactStyle = [styles.compactInput, { width: Math.max(60, value.length * 12) }];
+  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimits.compact);
+  const compactWidth = Math.max(MIN_COMPACT_WIDTH, value.length * COMPACT_DIGIT_WIDTH * fontScale);
+  const compactStyle = [styles.compactInput, { width: compactWidth }];
 
   return (
     <Stack gap="xs">
@@ -79,6 +86,7 @@ export function QuantityStepper({
             editable={!disabled}
             keyboardType="decimal-pad"
             maxLength={13}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
             selectTextOnFocus
             style={[styles.input, isLarge ? styles.largeInput : compactStyle]}
           />
@@ -100,17 +108,7 @@ export function QuantityStepper({
           onPress={() => onChange(increased)}
         />
       </Row>
-      {error ? (
-        <AppText
-          variant="captionStrong"
-          color="danger"
-          align="center"
-          role="alert"
-          aria-live="polite"
-        >
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <FieldError message={error} align="center" /> : null}
     </Stack>
   );
 }

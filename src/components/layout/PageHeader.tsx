@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/ui/AppText';
-import { spacing } from '@/styles/tokens';
+import { fontScaleLimits, spacing } from '@/styles/tokens';
 
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -31,7 +31,12 @@ export function PageHeader({ title, subtitle, actions }: PageHeaderProps) {
         />
       )}
       <Stack gap="none" fill style={!canGoBack && styles.titleWithoutBack}>
-        <AppText variant="subtitle" role="heading" numberOfLines={2}>
+        <AppText
+          variant="subtitle"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+        >
           {title}
         </AppText>
         {subtitle ? (

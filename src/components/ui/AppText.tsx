@@ -1,7 +1,7 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useContentColor, type ContentColor } from '@/styles/theme';
-import { typography, type TextVariant } from '@/styles/tokens';
+import { fontScaleLimits, typography, type TextVariant } from '@/styles/tokens';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,7 +22,7 @@ export function AppText({
   const textColor = useContentColor(color);
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={fontScaleLimits.default}
       style={[
         typography[variant],
         { color: textColor, textAlign: align },

@@ -4,7 +4,6 @@ export const common = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
-    confirm: 'Confirm',
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',

@@ -66,9 +66,6 @@ export const session = {
     Centers: { title: 'Centers', description: 'Names, addresses and time zones' },
     Settings: { title: 'Settings', description: 'Profile, language, notifications and password' },
   },
-  write: {
-    unanswered: 'Your last change may already be saved. Retry it before making another.',
-  },
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Everything that you saved is safe.',

@@ -6,7 +6,6 @@ export const common: typeof english = {
     back: 'Atrás',
     cancel: 'Cancelar',
     close: 'Cerrar',
-    confirm: 'Confirmar',
     delete: 'Eliminar',
     done: 'Listo',
     edit: 'Editar',
@@ -29,7 +28,7 @@ export const common: typeof english = {
   },
   offlineBanner: {
     title: 'Sin conexión',
-    dataAge: 'Datos de {{time}}',
+    dataAge: 'Actualizado: {{time}}',
   },
   writes: {
     unanswered: 'Puede que tu último cambio ya esté guardado. Reinténtalo antes de hacer otro.',
@@ -81,7 +80,7 @@ export const common: typeof english = {
     none: 'Sin lote',
     noExpiry: 'Sin caducidad',
     expired: 'Caducado',
-    expiring: 'Caduca pronto',
+    expiring: 'Por caducar',
   },
   numbers: {
     decimalSeparator: ',',

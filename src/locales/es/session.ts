@@ -68,9 +68,6 @@ export const session: typeof english = {
     Centers: { title: 'Centros', description: 'Nombres, direcciones y zonas horarias' },
     Settings: { title: 'Ajustes', description: 'Perfil, idioma, notificaciones y contraseña' },
   },
-  write: {
-    unanswered: 'Puede que tu último cambio ya esté guardado. Reinténtalo antes de hacer otro.',
-  },
   crash: {
     title: 'Algo ha fallado',
     message: 'No se ha podido mostrar esta pantalla. Todo lo que guardaste está a salvo.',

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { CameraView } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 
 import { camera } from './camera';
 
@@ -25,8 +25,21 @@ it('reports the parsed text where the platform gives no raw text', () => {
   expect(onScan).toHaveBeenCalledWith('4006381333931');
 });
 
-it('does not listen for barcodes while paused', () => {
-  const { reportBarcode } = renderCamera({ isPaused: true });
+it('reports no barcode while paused', () => {
+  const { onScan, reportBarcode } = renderCamera({ isPaused: true });
 
-  expect(reportBarcode).toBeUndefined();
+  reportBarcode({ data: '4006381333931' });
+
+  expect(onScan).not.toHaveBeenCalled();
+});
+
+it.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('reads a denied permission with canAskAgain %s as %s', async (canAskAgain, expected) => {
+  jest
+    .spyOn(Camera, 'getCameraPermissionsAsync')
+    .mockResolvedValue({ status: 'denied', granted: false, canAskAgain });
+
+  expect(await camera.getPermission()).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import { type BarcodeSettings, Camera, CameraView } from 'expo-camera';
 
 import type { BarcodeCameraProps, CameraService } from '../types';
-import { toPermissionStatus } from './permissions';
+import { toPermissionStatus, toPromptableStatus } from './permissions';
 
 const SCANNER_SETTINGS: BarcodeSettings = {
   barcodeTypes: [
@@ -24,14 +24,17 @@ function BarcodeCamera({ isTorchOn, isPaused, onScan, style }: BarcodeCameraProp
       style={style}
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
-      // On Android only `raw` keeps the GS separators of a GS1 code.
-      onBarcodeScanned={isPaused ? undefined : ({ raw, data }) => onScan(raw ?? data)}
+      // Removing the handler while paused would restart the camera on Android.
+      onBarcodeScanned={({ raw, data }) => {
+        // On Android only `raw` keeps the GS separators of a GS1 code.
+        if (!isPaused) onScan(raw ?? data);
+      }}
     />
   );
 }
 
 export const camera: CameraService = {
-  getPermission: () => Camera.getCameraPermissionsAsync().then(toPermissionStatus),
+  getPermission: () => Camera.getCameraPermissionsAsync().then(toPromptableStatus),
   requestPermission: () => Camera.requestCameraPermissionsAsync().then(toPermissionStatus),
   BarcodeCamera,
 };

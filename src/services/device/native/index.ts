@@ -1,19 +1,17 @@
-import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
 
 import type { DeviceServices } from '../types';
 import { camera } from './camera';
+import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { push } from './push';
 import { sharing } from './sharing';
-
-const TOKEN_KEY = 'session_token';
+import { tokenStorage } from './tokenStorage';
 
 const FEEDBACK_TYPES = {
   success: NotificationFeedbackType.Success,
@@ -23,15 +21,12 @@ const FEEDBACK_TYPES = {
 
 export const nativeDevice: DeviceServices = {
   camera,
-  push,
+  connectivity,
   DatePicker,
   files,
+  push,
   sharing,
-  tokenStorage: {
-    getToken: () => SecureStore.getItemAsync(TOKEN_KEY),
-    setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
-    deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
-  },
+  tokenStorage,
   haptics: {
     vibrate: (feedback) => void notificationAsync(FEEDBACK_TYPES[feedback]),
   },
@@ -41,10 +36,5 @@ export const nativeDevice: DeviceServices = {
     getLanguageCode: () => getLocales()[0].languageCode,
     createUuid: randomUUID,
     hideSplashScreen: SplashScreen.hide,
-  },
-  connectivity: {
-    // `isConnected` is null until the first measurement.
-    subscribe: (listener) =>
-      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   },
 };

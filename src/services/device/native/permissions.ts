@@ -6,7 +6,10 @@ export function toPermissionStatus({ status }: PermissionResponse): PermissionSt
   return `${status}`;
 }
 
-/** Android 13 reports the notification permission as denied before its first prompt. */
+/**
+ * Android reports a permission as denied although it can still prompt: before the first prompt for
+ * notifications, and after an "Only this time" grant has ended.
+ */
 export function toPromptableStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';

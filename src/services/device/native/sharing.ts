@@ -13,7 +13,7 @@ export const sharing: SharingService = {
   async shareFile({ name, mimeType, content }) {
     const file = new File(getSharedDirectory(), name.replace(RESERVED_CHARACTERS, '-'));
     file.create({ intermediates: true, overwrite: true });
-    await file.write(new Uint8Array(content));
+    file.write(new Uint8Array(content));
     await shareAsync(file.uri, { mimeType });
   },
 
