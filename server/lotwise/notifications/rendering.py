@@ -87,6 +87,6 @@ def render_message(
 
 def format_value(value: object, language: str) -> str:
     if isinstance(value, Decimal | int):
-        return format_decimal(value, locale=language)
+        return format_decimal(value, locale=language, group_separator=False)
     text = str(value)
     return text if len(text) <= MAX_VALUE_LENGTH else f"{text[:MAX_VALUE_LENGTH]}…"

@@ -44,11 +44,16 @@ class OrderDocument:
         return f"{self.number}.pdf"
 
 
+def format_quantity(quantity: Decimal, language: str) -> str:
+    """Digits are not grouped, because a supplier abroad could read "1,500" as 1.5."""
+    return format_decimal(quantity, locale=language, group_separator=False)
+
+
 def format_line_quantity(line: DocumentLine, language: str) -> str:
     """Return the quantity with its unit, such as "40 syringes"."""
     singular, plural = UNIT_NAMES[language].get(line.unit, (line.unit, line.unit))
     unit_name = singular if line.quantity == 1 else plural
-    return f"{format_decimal(line.quantity, locale=language)} {unit_name}"
+    return f"{format_quantity(line.quantity, language)} {unit_name}"
 
 
 def format_line_packs(line: DocumentLine, language: str) -> str:
@@ -56,8 +61,8 @@ def format_line_packs(line: DocumentLine, language: str) -> str:
     if line.pack_size is None or line.quantity < line.pack_size:
         return ""
     pack_count, remainder = divmod(line.quantity, line.pack_size)
-    packs = " × ".join(format_decimal(n, locale=language) for n in (pack_count, line.pack_size))
-    return f"{packs} + {format_decimal(remainder, locale=language)}" if remainder else packs
+    packs = " × ".join(format_quantity(n, language) for n in (pack_count, line.pack_size))
+    return f"{packs} + {format_quantity(remainder, language)}" if remainder else packs
 
 
 def join_present(*parts: str, separator: str = "\n") -> str:

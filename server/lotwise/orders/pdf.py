@@ -74,7 +74,9 @@ def draw_heading(pdf: OrderPdf, document: OrderDocument) -> None:
     status_label = document.texts.status_labels.get(document.status, "")
     pdf.cell(0, 10, status_label, align="R", new_x=XPos.LMARGIN, new_y=YPos.NEXT)
     pdf.set_text_style(10, color=SECONDARY_COLOR)
-    order_date = format_date(document.order_date, "long", locale=document.language)
+    order_date = format_date(
+        document.order_date, document.texts.date_format, locale=document.language
+    )
     pdf.multi_cell(0, 5, f"{document.organization_name} · {order_date}", align="L")
     pdf.ln(7)
 
@@ -108,7 +110,7 @@ def draw_lines(pdf: OrderPdf, document: OrderDocument) -> None:
     pdf.set_draw_color(BORDER_COLOR)
     with pdf.table(
         borders_layout="HORIZONTAL_LINES",
-        col_widths=(10, 66, 26, 26, 22, 28),
+        col_widths=(10, 60, 25, 24, 27, 32),
         headings_style=FontFace(emphasis="BOLD", color=PRIMARY_COLOR, fill_color=TINT_COLOR),
         line_height=4.4,
         padding=(1.8, 1.5),

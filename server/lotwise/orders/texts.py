@@ -18,6 +18,7 @@ class DocumentTexts:
     packs: str
     quantity: str
     delivery_request: str
+    date_format: str
     page: str
     email_subject: str
     email_opening: str
@@ -41,6 +42,7 @@ TEXTS = {
             "Please quote {number} on the delivery note, "
             "with the lot and expiry date of each product."
         ),
+        date_format="d MMMM y",
         page="Page {page_number} of {page_count}",
         email_subject="Purchase order {number} from {center_name}",
         email_opening="Hello,\n\nHere is our order {number}, also attached as a PDF:",
@@ -59,17 +61,18 @@ TEXTS = {
         packs="Envases",
         quantity="Cantidad",
         delivery_request=(
-            "Por favor, indiquen {number} en el albarán, "
-            "con el lote y la caducidad de cada producto."
+            "Les rogamos que indiquen en el albarán el número de pedido {number} "
+            "y el lote y la caducidad de cada producto."
         ),
+        date_format="d 'de' MMMM 'de' y",
         page="Página {page_number} de {page_count}",
         email_subject="Pedido {number} de {center_name}",
         email_opening="Hola:\n\nLes enviamos nuestro pedido {number}, adjunto también en PDF:",
-        email_closing="Gracias,",
+        email_closing="Gracias y un saludo,",
     ),
 }
 
-# The singular and plural of the app's countable units. Any other unit prints as stored.
+# The singular and plural of the app's units. Any other unit prints as stored.
 UNIT_NAMES = {
     "en": {
         "unit": ("unit", "units"),
@@ -86,6 +89,7 @@ UNIT_NAMES = {
         "pair": ("pair", "pairs"),
         "kit": ("kit", "kits"),
         "tablet": ("tablet", "tablets"),
+        "l": ("L", "L"),
     },
     "es": {
         "unit": ("unidad", "unidades"),
@@ -102,5 +106,6 @@ UNIT_NAMES = {
         "pair": ("par", "pares"),
         "kit": ("kit", "kits"),
         "tablet": ("comprimido", "comprimidos"),
+        "l": ("L", "L"),
     },
 }
