@@ -22,7 +22,7 @@ const newLineSchema = object({
 
 export const newNoteSchema = noteHeaderSchema.shape({
   order_id: string().defined(),
-  supplier_id: string().required(() => t('deliveryNotes:form.supplierRequired')),
+  supplier_id: string().required(() => t('suppliers:select.required')),
   lines: array(newLineSchema).defined(),
 });
 

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
 import { useWrite } from '@/hooks/core/useWrite';
+import { translateError } from '@/locales/translateError';
 import type { DeliveryNote } from '@/models/deliveryNotes';
 import { useUpdateDeliveryNoteMutation } from '@/services/entities/deliveryNotes';
 
@@ -20,6 +21,11 @@ export function useNoteHeaderForm(
   const update = useWrite({
     send: (body: NoteHeaderValues) => updateNote({ noteId: id, body }).unwrap(),
     onSuccess: onSaved,
+    onError(error) {
+      if (error.code !== 'duplicate_note_number') return false;
+      form.setError('note_number', { message: translateError(error) }, { shouldFocus: true });
+      return true;
+    },
   });
   return { form, save: form.handleSubmit(update.submit), isSaving: update.isPending };
 }

@@ -22,12 +22,12 @@ export function useNoteVerification(note: DeliveryNote, startScanning: boolean) 
     lineForm.saveEdits(() => lineForm.openLine(line));
   }
 
-  function leave() {
+  function closeScreen() {
     guard.allowLeaving();
     navigation.goBack();
   }
 
-  return { note, checkedCount, lineForm, lineActions, scanner, guard, selectLine, leave };
+  return { note, checkedCount, lineForm, lineActions, scanner, guard, selectLine, closeScreen };
 }
 
 export type NoteVerification = ReturnType<typeof useNoteVerification>;

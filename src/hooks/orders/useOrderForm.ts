@@ -59,6 +59,8 @@ export function useOrderForm(
       reset(toOrderValues(saved));
       onSaved(saved, intent);
     },
+    // The order is fetched again, and `conflict` then offers both versions.
+    onError: ({ code }) => code === 'order_changed',
   });
 
   const newerOrder =

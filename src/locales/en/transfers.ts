@@ -58,7 +58,7 @@ export const transfers = {
     unmatchedQuestion: 'None of your products matches this one',
     createProduct: 'Add it as a new product',
     chooseProduct: 'Choose from my products…',
-    quantityInUnit: '{{sent}} in {{unit}}',
+    quantityInUnit: '{{sent}}, counted in {{unit}}',
     missingProduct: 'Choose a product for {{name}}',
     missingQuantity: 'Enter the quantity of {{name}}',
     confirm: 'Confirm arrival',

@@ -61,7 +61,7 @@ export const transfers: typeof english = {
     unmatchedQuestion: 'Ninguno de tus productos coincide con este',
     createProduct: 'Añadirlo como producto nuevo',
     chooseProduct: 'Elegir entre mis productos…',
-    quantityInUnit: '{{sent}} en {{unit}}',
+    quantityInUnit: 'equivalente de {{sent}} en {{unit}}',
     missingProduct: 'Elige un producto para {{name}}',
     missingQuantity: 'Escribe la cantidad de {{name}}',
     confirm: 'Confirmar llegada',

@@ -1,4 +1,4 @@
-import { DeliveryNoteListScreen } from '@/screens/deliveryNotes/DeliveryNoteListScreen';
+import { DeliveryNotesScreen } from '@/screens/deliveryNotes/DeliveryNotesScreen';
 import { NewNoteScreen } from '@/screens/deliveryNotes/NewNoteScreen';
 import { NoteVerificationScreen } from '@/screens/deliveryNotes/NoteVerificationScreen';
 
@@ -13,9 +13,9 @@ export type DeliveryNoteRoutes = {
 };
 
 export const deliveryNoteScreens: ScreenMap<DeliveryNoteRoutes> = {
-  DeliveryNotes: DeliveryNoteListScreen,
+  DeliveryNotes: DeliveryNotesScreen,
   NewDeliveryNote: NewNoteScreen,
   NoteVerification: NoteVerificationScreen,
 };
 
-export { DeliveryNoteListScreen as DeliveryNotesTabScreen };
+export { DeliveryNotesScreen as DeliveryNotesTabScreen };

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryPlaceholder } from '@/components/data/QueryPlaceholder';
-import { PageLayout } from '@/components/layout/PageLayout';
 import { useOpenOrders } from '@/hooks/deliveryNotes/useOpenOrders';
 import type { ScreenProps } from '@/navigation/types';
+import { DocumentPlaceholder } from '@/screens/documents/DocumentPlaceholder';
 
 import { NewNoteEditor } from './new/NewNoteEditor';
 
@@ -15,13 +14,8 @@ export function NewNoteScreen({ route }: ScreenProps<'NewDeliveryNote'>) {
   const [hasLoaded, setHasLoaded] = useState(false);
   if (!hasLoaded && orders && !query.isFetching) setHasLoaded(true);
 
-  if (!hasLoaded) {
-    return (
-      <PageLayout title={t('newNote')} scrollable>
-        <QueryPlaceholder query={query} />
-      </PageLayout>
-    );
-  }
+  if (!hasLoaded) return <DocumentPlaceholder title={t('newNote')} query={query} />;
+
   const initialOrder = orders?.find(({ id }) => id === route.params?.orderId);
   return <NewNoteEditor openOrders={orders ?? []} initialOrder={initialOrder} />;
 }

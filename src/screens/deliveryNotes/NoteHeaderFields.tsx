@@ -7,7 +7,7 @@ import type { NoteHeaderValues } from '@/hooks/deliveryNotes/schemas';
 
 /** The number and date fields of the enclosing `FormProvider`. */
 export function NoteHeaderFields({ autoFocus }: { autoFocus?: boolean }) {
-  const { t } = useTranslation('deliveryNotes');
+  const { t } = useTranslation(['deliveryNotes', 'documents']);
   const { control } = useFormContext<NoteHeaderValues>();
   return (
     <>
@@ -24,7 +24,7 @@ export function NoteHeaderFields({ autoFocus }: { autoFocus?: boolean }) {
         control={control}
         name="note_date"
         label={t('form.date')}
-        placeholder={t('form.datePlaceholder')}
+        placeholder={t('documents:datePlaceholder')}
       />
     </>
   );

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/layout/Row';
-import { Stack } from '@/components/layout/Stack';
-import { AppText } from '@/components/ui/AppText';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProgressRow } from '@/screens/documents/ProgressRow';
 
 interface NoteProgressProps {
   checkedCount: number;
@@ -12,12 +9,12 @@ interface NoteProgressProps {
 
 export function NoteProgress({ checkedCount, lineCount }: NoteProgressProps) {
   const { t } = useTranslation('deliveryNotes');
+  if (lineCount === 0) return null;
   return (
-    <Row gap="md">
-      <Stack fill>
-        <ProgressBar ratio={checkedCount / Math.max(lineCount, 1)} tone="success" />
-      </Stack>
-      <AppText variant="captionStrong">{t('progress', { checkedCount, lineCount })}</AppText>
-    </Row>
+    <ProgressRow
+      ratio={checkedCount / lineCount}
+      label={t('progress', { checkedCount, lineCount })}
+      tone="success"
+    />
   );
 }

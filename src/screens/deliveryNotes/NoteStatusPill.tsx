@@ -11,5 +11,5 @@ const APPEARANCES = {
 
 export function NoteStatusPill({ status }: { status: DeliveryNoteStatus }) {
   const { t } = useTranslation('deliveryNotes');
-  return <StatusPill label={t(`status.${status}`)} {...APPEARANCES[status]} />;
+  return <StatusPill label={t(`statuses.${status}`)} {...APPEARANCES[status]} />;
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { FakeApiError } from '@dev/fakeApi/errors';
 import { createDeliveryApi, openNote } from '@dev/testing/deliveryNotes';
 
 let api;
@@ -135,8 +136,19 @@ it('corrects the note number', async () => {
   expect(screen.getByText('Delivery note A-101')).toBeOnTheScreen();
 });
 
+it('shows a duplicate number beside its field', async () => {
+  api.stub('patch', '/delivery-notes/{note_id}', () => {
+    throw new FakeApiError(409, 'duplicate_note_number', '', { note_number: 'A-100' });
+  });
+  const { press } = await openNote(api, addNote());
+
+  await press(/Edit number and date/, 'Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/already entered/);
+});
+
 it('says so when the note was deleted', async () => {
   await openNote(api, { id: 'deleted' });
 
-  expect(await screen.findByText('This delivery note no longer exists.')).toBeOnTheScreen();
+  expect(await screen.findByText('This delivery note no longer exists')).toBeOnTheScreen();
 });

@@ -72,6 +72,15 @@ describe('suggestions', () => {
 describe('adding products', () => {
   it('adds a scanned product', async () => {
     stubLookup(api, gauze, {});
+    api.stub('get', '/orders/suggestions/{product_id}', {
+      product_id: gauze.id,
+      product_name: 'Gauze',
+      unit: 'unit',
+      quantity: '36',
+      total_quantity: '4',
+      on_order_quantity: '0',
+      preferred_supplier_id: null,
+    });
     const { user, device } = await renderEditor();
     await pressButtons(user, 'Scan');
 

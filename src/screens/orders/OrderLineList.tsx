@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
+import { FocusScrollView } from '@/components/layout/FocusScrollView';
 import { Stack } from '@/components/layout/Stack';
 import { Notice } from '@/components/ui/Notice';
 import type { OrderValues } from '@/hooks/orders/orderValues';
@@ -55,7 +56,7 @@ export function OrderLineList({ control, orderLines }: OrderLineListProps) {
       data={lines}
       windowSize={7}
       removeClippedSubviews={false}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={(props) => <FocusScrollView {...props} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => (

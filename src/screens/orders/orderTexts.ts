@@ -21,14 +21,15 @@ export function formatOrderDate(
   return t(sentAt ? 'orders:sentOn' : 'orders:createdOn', { date });
 }
 
-/** "3 lines", or "1 of 3 lines received" once goods have arrived. */
-export function formatLineCount({ status, lines }: Order): string {
-  const count = lines.length;
-  if (status !== 'partially_received') return t('documents:lineCount', { count });
-  const receivedCount = lines.filter(
-    (line) => !isPositiveQuantity(line.outstanding_quantity),
-  ).length;
-  return t('orders:receivedLineCount', { count, receivedCount });
+export function countCompleteLines({ lines }: Order): number {
+  return lines.filter((line) => !isPositiveQuantity(line.outstanding_quantity)).length;
+}
+
+/** "3 lines", or "1 of 3 lines complete" once goods have arrived. */
+export function formatLineCount(order: Order): string {
+  const count = order.lines.length;
+  if (order.status !== 'partially_received') return t('documents:lineCount', { count });
+  return t('orders:receivedLineCount', { count, receivedCount: countCompleteLines(order) });
 }
 
 /** "In stock 38 · max 200". */

@@ -2,13 +2,10 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageLayout } from '@/components/layout/PageLayout';
-import { Row } from '@/components/layout/Row';
-import { Stack } from '@/components/layout/Stack';
-import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { translateError } from '@/locales/translateError';
+import { ProgressRow } from '@/screens/documents/ProgressRow';
 import type { ApiError } from '@/services/core/apiError';
 
 const STEP_COUNT = 3;
@@ -24,14 +21,10 @@ export function ImportPage({ stepNumber, error, footer, ...pageProps }: ImportPa
   const center = useActiveCenter();
 
   const stepIndicator = stepNumber && (
-    <Row gap="md">
-      <Stack fill>
-        <ProgressBar ratio={stepNumber / STEP_COUNT} />
-      </Stack>
-      <AppText variant="captionStrong">
-        {t('import.step', { stepNumber, stepCount: STEP_COUNT })}
-      </AppText>
-    </Row>
+    <ProgressRow
+      ratio={stepNumber / STEP_COUNT}
+      label={t('import.step', { stepNumber, stepCount: STEP_COUNT })}
+    />
   );
   const footerWithError = footer && (
     <>

@@ -34,7 +34,7 @@ export function SupplierCard({ supplier, onPress }: SupplierCardProps) {
     </Stack>
   );
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card style={styles.card}>
       {onPress ? (
         <AppPressable aria-label={t('editNamed', { name })} onPress={onPress} style={styles.button}>
           {text}

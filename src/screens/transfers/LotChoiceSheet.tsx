@@ -7,7 +7,7 @@ import type { LotChoice, TransferLineValues } from '@/hooks/transfers/transferVa
 import type { Lot } from '@/models/stock';
 import { formatCalendarDate } from '@/utils/dates';
 import { addQuantities } from '@/utils/quantities';
-import { formatLot, joinDetails } from '@/utils/text';
+import { formatLot } from '@/utils/text';
 import { formatQuantityWithUnit } from '@/utils/units';
 
 function isChosenLot(lot: Lot, choice: LotChoice): boolean {
@@ -16,15 +16,17 @@ function isChosenLot(lot: Lot, choice: LotChoice): boolean {
   return hasChosenExpiry && lot.lot.toLowerCase() === choice.lot.toLowerCase();
 }
 
-/** "28 Feb 2027 · 34 units available", for the `lots` that `choice` allows. */
+/** "28 Feb 2027" above "34 units in date", for the `lots` that `choice` allows. */
 export function formatAvailability(lots: Lot[], choice: LotChoice | null, unit: string): string {
   const total = lots
     .filter((lot) => choice === null || isChosenLot(lot, choice))
     .reduce((sum, lot) => addQuantities(sum, lot.quantity), '0');
-  return joinDetails(
-    choice?.expiry_date && formatCalendarDate(choice.expiry_date),
-    t('transfers:form.available', { quantity: formatQuantityWithUnit(total, unit) }),
-  );
+  const availability = t('transfers:form.available', {
+    quantity: formatQuantityWithUnit(total, unit),
+  });
+  return choice?.expiry_date
+    ? `${formatCalendarDate(choice.expiry_date)}\n${availability}`
+    : availability;
 }
 
 interface LotChoiceSheetProps {

@@ -92,7 +92,7 @@ it('requires the quantity for a product with another unit', async () => {
 it('sends the quantity in the receiver’s unit', async () => {
   const { user } = await renderIncoming({ match: { ...MATCH, kind: 'proposed', unit: 'box' } });
   await user.press(screen.getByRole('radio', { name: /Sterile gauze/ }));
-  await user.type(screen.getByLabelText('Lot L1 · 10 packs in boxes'), '2,5');
+  await user.type(screen.getByLabelText('Lot L1 · 10 packs, counted in boxes'), '2,5');
 
   await confirmArrival(user);
 

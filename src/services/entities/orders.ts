@@ -1,3 +1,5 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+
 import type {
   DraftsBySupplier,
   Order,
@@ -20,21 +22,29 @@ const refreshOrderedProducts = refreshProductsOnSuccess((order: OrderDetail) =>
   order.lines.map((line) => line.product_id),
 );
 
-export const {
-  useGetOrdersInfiniteQuery,
-  useGetOrderQuery,
-  useLazyGetOrderSuggestionsQuery,
-  useGetProductSuggestionQuery,
-  useLazyGetProductSuggestionQuery,
-  useCreateOrderMutation,
-  useUpdateOrderMutation,
-  useDeleteOrderMutation,
-  useAddProductToOrderMutation,
-  useDraftOrdersBySupplierMutation,
-  useSendOrderMutation,
-  useResendOrderEmailMutation,
-  useEndOrderMutation,
-} = api.injectEndpoints({
+interface OrderLifecycle {
+  dispatch: ThunkDispatch<{ api: ReturnType<typeof api.reducer> }, unknown, UnknownAction>;
+  queryFulfilled: Promise<{ data: OrderDetail }>;
+}
+
+/** Shows the order that a write returned, so that the next screen does not open on the old one. */
+async function cacheReturnedOrder(
+  _request: unknown,
+  { dispatch, queryFulfilled }: OrderLifecycle,
+): Promise<void> {
+  const response = await queryFulfilled.catch(() => null);
+  if (!response) return;
+  dispatch(ordersApi.util.updateQueryData('getOrder', response.data.id, () => response.data));
+}
+
+async function applyStatusChange(request: unknown, lifecycle: OrderLifecycle): Promise<void> {
+  await Promise.all([
+    cacheReturnedOrder(request, lifecycle),
+    refreshOrderedProducts(request, lifecycle),
+  ]);
+}
+
+const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
     getOrders: build.infiniteQuery<Page<Order>, { status?: OrderFilter }, Cursor>({
       infiniteQueryOptions: cursorPagination,
@@ -65,6 +75,7 @@ export const {
     updateOrder: build.mutation<OrderDetail, { orderId: string; body: OrderUpdate }>({
       query: ({ orderId, body }) => ({ url: `/orders/${orderId}`, method: 'PATCH', body }),
       invalidatesTags: ['Order'],
+      onQueryStarted: cacheReturnedOrder,
     }),
     deleteOrder: build.mutation<null, string>({
       query: (orderId) => ({ url: `/orders/${orderId}`, method: 'DELETE' }),
@@ -81,7 +92,7 @@ export const {
     sendOrder: build.mutation<OrderDetail, { orderId: string; body: OrderSend }>({
       query: ({ orderId, body }) => ({ url: `/orders/${orderId}/send`, method: 'POST', body }),
       invalidatesTags: ['Order'],
-      onQueryStarted: refreshOrderedProducts,
+      onQueryStarted: applyStatusChange,
     }),
     resendOrderEmail: build.mutation<OrderDetail, { orderId: string; idempotencyKey: string }>({
       query: ({ orderId, idempotencyKey }) => ({
@@ -94,7 +105,23 @@ export const {
     endOrder: build.mutation<OrderDetail, { orderId: string; action: 'cancel' | 'close' }>({
       query: ({ orderId, action }) => ({ url: `/orders/${orderId}/${action}`, method: 'POST' }),
       invalidatesTags: ['Order'],
-      onQueryStarted: refreshOrderedProducts,
+      onQueryStarted: applyStatusChange,
     }),
   }),
 });
+
+export const {
+  useGetOrdersInfiniteQuery,
+  useGetOrderQuery,
+  useLazyGetOrderSuggestionsQuery,
+  useGetProductSuggestionQuery,
+  useLazyGetProductSuggestionQuery,
+  useCreateOrderMutation,
+  useUpdateOrderMutation,
+  useDeleteOrderMutation,
+  useAddProductToOrderMutation,
+  useDraftOrdersBySupplierMutation,
+  useSendOrderMutation,
+  useResendOrderEmailMutation,
+  useEndOrderMutation,
+} = ordersApi;

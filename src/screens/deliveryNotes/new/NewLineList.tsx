@@ -1,25 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
-import { Row } from '@/components/layout/Row';
-import { SectionHeading } from '@/components/layout/SectionHeading';
 import { AppText } from '@/components/ui/AppText';
 import type { NewNoteLines } from '@/hooks/deliveryNotes/useNewNoteLines';
-import { ProductSearchSheet } from '@/screens/products/ProductSearchSheet';
+import { AddLineButtons } from '@/screens/documents/AddLineButtons';
+import { LinesHeading } from '@/screens/documents/LinesHeading';
 
 import { NewLineCard } from './NewLineCard';
 import { NewLineScanner } from './NewLineScanner';
 
 export function NewLineList({ noteLines }: { noteLines: NewNoteLines }) {
   const { t } = useTranslation('deliveryNotes');
-  const [picker, setPicker] = useState<'scanner' | 'search' | null>(null);
+  const [isScanning, setIsScanning] = useState(false);
   const { lines, missingOrderLineCount } = noteLines;
 
   return (
     <>
-      <SectionHeading title={t('form.products')} detail={t('lineCount', { count: lines.length })} />
+      <LinesHeading lineCount={lines.length} />
       {lines.length === 0 && (
         <AppText variant="small" color="secondary">
           {t('form.noLines')}
@@ -41,37 +39,8 @@ export function NewLineList({ noteLines }: { noteLines: NewNoteLines }) {
           onPress={noteLines.addOrderLines}
         />
       )}
-      <Row gap="md" align="stretch">
-        <AppButton
-          variant="dashed"
-          icon="qr-code-scanner"
-          label={t('form.scan')}
-          style={styles.button}
-          onPress={() => setPicker('scanner')}
-        />
-        <AppButton
-          variant="dashed"
-          icon="search"
-          label={t('form.search')}
-          style={styles.button}
-          onPress={() => setPicker('search')}
-        />
-      </Row>
-      {picker === 'scanner' && (
-        <NewLineScanner noteLines={noteLines} onClose={() => setPicker(null)} />
-      )}
-      <ProductSearchSheet
-        visible={picker === 'search'}
-        onSelect={(product) => {
-          setPicker(null);
-          noteLines.addProduct(product);
-        }}
-        onClose={() => setPicker(null)}
-      />
+      <AddLineButtons onSelect={noteLines.addProduct} onScan={() => setIsScanning(true)} />
+      {isScanning && <NewLineScanner noteLines={noteLines} onClose={() => setIsScanning(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

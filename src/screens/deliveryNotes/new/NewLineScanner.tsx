@@ -14,12 +14,12 @@ interface NewLineScannerProps {
 }
 
 export function NewLineScanner({ noteLines, onClose }: NewLineScannerProps) {
-  const { t } = useTranslation('deliveryNotes');
+  const { t } = useTranslation(['deliveryNotes', 'documents']);
   const [product, setProduct] = useState<ScannedProduct | null>(null);
   return (
     <ProductScannerModal
       title={t('form.scanTitle')}
-      subtitle={t('lineCount', { count: noteLines.lines.length })}
+      subtitle={t('documents:lineCount', { count: noteLines.lines.length })}
       isPaused={product !== null}
       onProduct={(scanned) =>
         setProduct(scanned.recall_id || noteLines.acceptScan(scanned) ? scanned : null)

@@ -1,15 +1,15 @@
-import { Controller, FormProvider } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectInput } from '@/components/form/SelectInput';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useNewNoteForm } from '@/hooks/deliveryNotes/useNewNoteForm';
 import { useNewNoteLines } from '@/hooks/deliveryNotes/useNewNoteLines';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { Order } from '@/models/orders';
-import { SupplierSelect } from '@/screens/suppliers/SupplierSelect';
+import { ControlledSupplierSelect } from '@/screens/suppliers/ControlledSupplierSelect';
 import { joinDetails } from '@/utils/text';
 
 import { NoteHeaderFields } from '../NoteHeaderFields';
@@ -23,7 +23,7 @@ interface NewNoteEditorProps {
 export function NewNoteEditor({ openOrders, initialOrder }: NewNoteEditorProps) {
   const { t } = useTranslation('deliveryNotes');
   const center = useActiveCenter();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { form, guard, save, isSaving } = useNewNoteForm(initialOrder);
   const noteLines = useNewNoteLines(form, openOrders);
   const orderOptions = openOrders.map((order) => ({
@@ -35,7 +35,7 @@ export function NewNoteEditor({ openOrders, initialOrder }: NewNoteEditorProps) 
     <FormFooter
       secondary={{
         label: t('actions.save'),
-        disabled: !isOnline || isSaving,
+        disabled: offlineReason !== null || isSaving,
         onPress: () => save({ startScanning: false }),
       }}
       primary={{
@@ -44,7 +44,7 @@ export function NewNoteEditor({ openOrders, initialOrder }: NewNoteEditorProps) 
         loading: isSaving,
         onPress: () => save({ startScanning: true }),
       }}
-      disabledReason={isOnline ? null : t('errors.offline')}
+      disabledReason={offlineReason}
     />
   );
 
@@ -60,17 +60,7 @@ export function NewNoteEditor({ openOrders, initialOrder }: NewNoteEditorProps) 
           />
         )}
         {noteLines.orderId === '' && (
-          <Controller
-            control={form.control}
-            name="supplier_id"
-            render={({ field, fieldState }) => (
-              <SupplierSelect
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
+          <ControlledSupplierSelect control={form.control} name="supplier_id" />
         )}
         <NoteHeaderFields autoFocus={initialOrder !== undefined} />
         <NewLineList noteLines={noteLines} />

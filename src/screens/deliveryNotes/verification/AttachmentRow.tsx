@@ -17,7 +17,7 @@ interface AttachmentRowProps {
 }
 
 export function AttachmentRow({ noteId, attachment, onRemove }: AttachmentRowProps) {
-  const { t } = useTranslation('deliveryNotes');
+  const { t } = useTranslation(['deliveryNotes', 'documents']);
   const timeZone = useTimeZone();
   const download = useShareDownload();
   const { id, file_name: fileName, content_type: mimeType } = attachment;
@@ -46,7 +46,7 @@ export function AttachmentRow({ noteId, attachment, onRemove }: AttachmentRowPro
         <IconButton
           icon="delete-outline"
           color="secondary"
-          label={t('removeNamed', { name: fileName })}
+          label={t('documents:remove', { name: fileName })}
           onPress={onRemove}
         />
       )}

@@ -10,8 +10,8 @@ import { FormFooter } from '@/components/layout/FormFooter';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useAttachments } from '@/hooks/deliveryNotes/useAttachments';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import type { DeliveryNote } from '@/models/deliveryNotes';
 
 import { AttachmentRow } from './AttachmentRow';
@@ -23,7 +23,7 @@ interface AttachmentSheetProps {
 
 export function AttachmentSheet({ note, onClose }: AttachmentSheetProps) {
   const { t } = useTranslation('deliveryNotes');
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason(t('attachments.offline'));
   const actions = useAttachments(note.id);
   const [removedId, setRemovedId] = useState<string | null>(null);
   const removedAttachment = note.attachments.find(({ id }) => id === removedId);
@@ -31,7 +31,7 @@ export function AttachmentSheet({ note, onClose }: AttachmentSheetProps) {
   const buttonProps = {
     variant: 'tinted',
     size: 'medium',
-    disabled: !isOnline || actions.isUploading,
+    disabled: offlineReason !== null || actions.isUploading,
     style: styles.button,
   } as const;
 
@@ -58,7 +58,7 @@ export function AttachmentSheet({ note, onClose }: AttachmentSheetProps) {
           loading: actions.isUploading,
           onPress: actions.takePhoto,
         }}
-        disabledReason={isOnline ? null : t('errors.offline')}
+        disabledReason={offlineReason}
       />
     </Stack>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
+import { FormFooter } from '@/components/layout/FormFooter';
 import { Row } from '@/components/layout/Row';
 import type { LineForm } from '@/hooks/deliveryNotes/useLineForm';
 import { useIsOnline } from '@/hooks/session/useIsOnline';
@@ -20,21 +21,15 @@ export function LineCheckButtons({ lineForm, onChecked }: LineCheckButtonsProps)
 
   if (isReportingDiscrepancy) {
     return (
-      <Row gap="md" align="stretch">
-        <AppButton
-          variant="tinted"
-          label={t('actions.cancel')}
-          style={styles.button}
-          onPress={() => setIsReportingDiscrepancy(false)}
-        />
-        <AppButton
-          label={t('line.saveDiscrepancy')}
-          loading={isSaving}
-          disabled={!isOnline}
-          style={styles.button}
-          onPress={() => checkLine('discrepancy', onChecked)}
-        />
-      </Row>
+      <FormFooter
+        secondary={{ label: t('actions.cancel'), onPress: () => setIsReportingDiscrepancy(false) }}
+        primary={{
+          label: t('line.saveDiscrepancy'),
+          loading: isSaving,
+          disabled: !isOnline,
+          onPress: () => checkLine('discrepancy', onChecked),
+        }}
+      />
     );
   }
   return (

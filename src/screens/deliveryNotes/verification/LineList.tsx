@@ -9,8 +9,8 @@ import { Stack } from '@/components/layout/Stack';
 import type { NoteVerification } from '@/hooks/deliveryNotes/useNoteVerification';
 import { useScrollToIndex } from '@/hooks/deliveryNotes/useScrollToIndex';
 import type { DeliveryNoteLine } from '@/models/deliveryNotes';
+import { AddLineButtons } from '@/screens/documents/AddLineButtons';
 
-import { AddLineButton } from './AddLineButton';
 import { LineCard } from './LineCard';
 import { NoteOutcome } from './NoteOutcome';
 import { OpenLineCard } from './OpenLineCard';
@@ -57,7 +57,11 @@ export function LineList({ verification, query, details }: LineListProps) {
       }}
       ListFooterComponent={
         <Stack gap="sm">
-          {isEditable && <AddLineButton lineActions={lineActions} />}
+          {isEditable && (
+            <AddLineButtons
+              onSelect={({ id }) => lineActions.addLine({ product_id: id, received_quantity: '1' })}
+            />
+          )}
           {details}
         </Stack>
       }

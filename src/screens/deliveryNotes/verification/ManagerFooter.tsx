@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmModal } from '@/components/dialogs/ConfirmModal';
 import { FormFooter } from '@/components/layout/FormFooter';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useNoteDecision } from '@/hooks/deliveryNotes/useNoteDecision';
 import type { NoteVerification } from '@/hooks/deliveryNotes/useNoteVerification';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 
 import { ConfirmNoteModal } from './ConfirmNoteModal';
 
@@ -14,11 +14,10 @@ export function ManagerFooter({
   verification: NoteVerification;
 }) {
   const { t } = useTranslation('deliveryNotes');
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { dialog, setDialog, confirm, reject, isPending } = useNoteDecision(note);
 
   function getDisabledReason() {
-    if (!isOnline) return t('errors.offline');
     if (note.line_count === 0) return t('errors.empty_delivery_note');
     if (checkedCount < note.line_count)
       return t('confirm.checkMore', { count: note.line_count - checkedCount });
@@ -31,11 +30,11 @@ export function ManagerFooter({
         secondary={{
           label: t('reject.action'),
           tone: 'danger',
-          disabled: !isOnline,
+          disabled: offlineReason !== null,
           onPress: () => setDialog('reject'),
         }}
         primary={{ label: t('confirm.action'), onPress: () => setDialog('confirm') }}
-        disabledReason={getDisabledReason()}
+        disabledReason={offlineReason ?? getDisabledReason()}
       />
       {dialog === 'confirm' && (
         <ConfirmNoteModal

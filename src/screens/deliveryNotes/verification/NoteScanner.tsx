@@ -15,7 +15,7 @@ export function NoteScanner({ verification }: { verification: NoteVerification }
   return (
     <ProductScannerModal
       visible={scanner.isOpen}
-      title={t('noteTitle', { number: note.note_number })}
+      title={t('named', { number: note.note_number })}
       subtitle={t('progress', { checkedCount, lineCount: note.line_count })}
       isPaused={product !== null || lineForm.isSaving}
       onProduct={scanner.showScannedLine}

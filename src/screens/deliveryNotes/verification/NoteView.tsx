@@ -29,15 +29,16 @@ export function NoteView({ note, query, startScanning }: NoteViewProps) {
   const { t } = useTranslation('deliveryNotes');
   const isOnline = useIsOnline();
   const Footer = useRole().canManage ? ManagerFooter : StaffFooter;
-  // The open line needs the room while one types, and has its own buttons.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [isAttaching, setIsAttaching] = useState(false);
   const verification = useNoteVerification(note, startScanning);
   const isPending = note.status === 'pending';
+  // The open line needs the room while one types, and has its own buttons.
+  const isTyping = isKeyboardVisible || (isOnline && verification.lineForm.isReportingDiscrepancy);
 
   return (
     <PageLayout
-      title={t('noteTitle', { number: note.note_number })}
+      title={t('named', { number: note.note_number })}
       subtitle={joinDetails(
         note.supplier_name,
         note.order_number && t('linkedOrder', { number: note.order_number }),
@@ -62,11 +63,12 @@ export function NoteView({ note, query, startScanning }: NoteViewProps) {
         </>
       }
       toolbar={
-        isPending && (
+        isPending &&
+        note.line_count > 0 && (
           <NoteProgress checkedCount={verification.checkedCount} lineCount={note.line_count} />
         )
       }
-      footer={isPending && !isKeyboardVisible && <Footer verification={verification} />}
+      footer={isPending && !isTyping && <Footer verification={verification} />}
     >
       <LineList
         verification={verification}
@@ -75,7 +77,7 @@ export function NoteView({ note, query, startScanning }: NoteViewProps) {
           <NoteDetails
             note={note}
             onOpenAttachments={() => setIsAttaching(true)}
-            onDeleted={verification.leave}
+            onDeleted={verification.closeScreen}
           />
         }
       />

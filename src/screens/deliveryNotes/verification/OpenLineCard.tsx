@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
 import { ConfirmModal } from '@/components/dialogs/ConfirmModal';
@@ -10,6 +11,7 @@ import type { NoteVerification } from '@/hooks/deliveryNotes/useNoteVerification
 import type { DeliveryNoteLine } from '@/models/deliveryNotes';
 import { formatQuantity } from '@/utils/quantities';
 
+import { AddLotButton } from './AddLotButton';
 import { LineCheckButtons } from './LineCheckButtons';
 import { LineFields } from './LineFields';
 import { LineWarnings } from './LineWarnings';
@@ -27,8 +29,9 @@ export function OpenLineCard({
   const [isRemoving, setIsRemoving] = useState(false);
   return (
     <Card selected>
-      <Row align="flex-start">
-        <AppText variant="bodyStrong" fill>
+      <Row wrap justify="space-between" style={styles.title}>
+        {' '}
+        <AppText variant="bodyStrong" style={styles.name}>
           {line.product_name}
         </AppText>
         {line.expected_quantity !== null && (
@@ -41,13 +44,7 @@ export function OpenLineCard({
       <LineFields lineForm={lineForm} unit={line.unit} onScan={scanner.open} />
       {!lineForm.isReportingDiscrepancy && (
         <Row justify="space-between" wrap gap="none">
-          <AppButton
-            variant="text"
-            icon="add"
-            label={t('line.addLot')}
-            disabled={lineActions.isPending}
-            onPress={() => lineActions.splitLine(line, {})}
-          />
+          <AddLotButton line={line} lineActions={lineActions} />
           <AppButton
             variant="text"
             tone="neutral"
@@ -70,3 +67,8 @@ export function OpenLineCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { rowGap: 0 },
+  name: { flexShrink: 1 },
+});

@@ -11,6 +11,7 @@ import type { ScannedProduct } from '@/models/scan';
 import { joinDetails } from '@/utils/text';
 import { formatQuantityWithUnit } from '@/utils/units';
 
+import { AddLotButton } from './AddLotButton';
 import { LineCheckButtons } from './LineCheckButtons';
 import { LineFields } from './LineFields';
 
@@ -67,13 +68,7 @@ export function ScannedLineSheet({
       <LineFields lineForm={lineForm} unit={line.unit} onScan={scanner.resume} />
       {!hasLotConflict && !lineForm.isReportingDiscrepancy && (
         <Row>
-          <AppButton
-            variant="text"
-            icon="add"
-            label={t('line.addLot')}
-            disabled={lineActions.isPending}
-            onPress={() => lineActions.splitLine(line, {})}
-          />
+          <AddLotButton line={line} lineActions={lineActions} />
         </Row>
       )}
     </BottomSheet>

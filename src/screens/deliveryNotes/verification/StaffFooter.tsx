@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { Stack } from '@/components/layout/Stack';
 import { Notice } from '@/components/ui/Notice';
+import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import type { NoteVerification } from '@/hooks/deliveryNotes/useNoteVerification';
-import { useIsOnline } from '@/hooks/session/useIsOnline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function StaffFooter({
@@ -14,7 +14,7 @@ export function StaffFooter({
 }) {
   const { t } = useTranslation('deliveryNotes');
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
   if (checkedCount > 0 && checkedCount === note.line_count) {
     return (
@@ -27,7 +27,7 @@ export function StaffFooter({
   return (
     <FormFooter
       primary={{ label: t('scanner.next'), icon: 'qr-code-scanner', onPress: scanner.open }}
-      disabledReason={isOnline ? null : t('errors.offline')}
+      disabledReason={offlineReason}
     />
   );
 }

@@ -7,25 +7,27 @@ import { FilterChips } from '@/components/form/FilterChips';
 import { SearchField } from '@/components/form/SearchField';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { useDebouncedValue } from '@/hooks/core/useDebouncedValue';
+import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import type { DeliveryNoteStatus } from '@/models/deliveryNotes';
-import { TabHeader } from '@/screens/shared/TabHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsTab } from '@/navigation/useIsTab';
+import { TabHeader } from '@/screens/shared/TabHeader';
 import { flattenPages } from '@/services/core/pagination';
 import { useGetDeliveryNotesInfiniteQuery } from '@/services/entities/deliveryNotes';
 
-import { DeliveryNoteRow } from './list/DeliveryNoteRow';
 import { ExpectedDeliveries } from './list/ExpectedDeliveries';
+import { NoteCard } from './list/NoteCard';
 
 const FILTERS = ['all', 'pending', 'verified', 'rejected'] as const;
 
-interface DeliveryNoteListScreenProps {
+interface DeliveryNotesScreenProps {
   route: { params?: { status?: DeliveryNoteStatus } };
 }
 
-export function DeliveryNoteListScreen({ route }: DeliveryNoteListScreenProps) {
+export function DeliveryNotesScreen({ route }: DeliveryNotesScreenProps) {
   const { t } = useTranslation('deliveryNotes');
   const navigation = useAppNavigation();
+  const center = useActiveCenter();
   const isTab = useIsTab();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>(route.params?.status ?? 'all');
   const [searchText, setSearchText] = useState('');
@@ -50,6 +52,7 @@ export function DeliveryNoteListScreen({ route }: DeliveryNoteListScreenProps) {
   return (
     <PageLayout
       title={t('title')}
+      subtitle={center.name}
       header={isTab ? <TabHeader title={t('title')} /> : undefined}
       toolbar={
         <>
@@ -70,7 +73,7 @@ export function DeliveryNoteListScreen({ route }: DeliveryNoteListScreenProps) {
         items={notes}
         query={query}
         header={notes && !isFiltered ? <ExpectedDeliveries notes={notes} /> : null}
-        renderItem={({ item }) => <DeliveryNoteRow note={item} />}
+        renderItem={({ item }) => <NoteCard note={item} />}
         empty={{
           icon: 'receipt-long',
           title: t(`${emptyTexts}.title`),

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { addOrder } from '@dev/fakeApi/records/orders';
 import { createDeliveryApi, openDeliveryScreen } from '@dev/testing/deliveryNotes';
 
 let api;
@@ -54,6 +55,16 @@ it("starts an expected delivery's note in one tap", async () => {
   await press(/PO-0001/);
 
   expect(await screen.findByLabelText('Quantity of Gauze')).toHaveDisplayValue('10');
+});
+
+it('shows a fourth expected delivery on request', async () => {
+  const [supplier] = api.state.suppliers;
+  for (let index = 0; index < 3; index += 1) addOrder(api.state, { supplier, status: 'sent' });
+  const { press } = await openTab();
+
+  await press('Show all 4');
+
+  expect(screen.getAllByRole('button', { name: /^Receive order/ })).toHaveLength(4);
 });
 
 it('no longer expects an order that has a pending note', async () => {
