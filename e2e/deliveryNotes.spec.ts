@@ -43,7 +43,7 @@ async function checkScannedPackage(app: AppDriver, gtin: string, lot: string) {
 }
 
 async function startExpectedDelivery(app: AppDriver, noteNumber: string) {
-  await app.tap(/Tap to record its delivery/);
+  await app.tap(/^Receive order/);
   await expect(app.getField('Note number')).toBeFocused();
   await app.page.keyboard.type(noteNumber);
   await app.tap('Save and scan');

@@ -1,13 +1,8 @@
-import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from './fixtures';
+import { openMenuEntry } from './menu';
+import { LONG_NAME } from './support';
 
 const DRESSING = 'Hydrocolloid dressing 10 × 10 cm';
-const LONG_NAME = 'Absorbable braided polyglactin suture 4-0, reverse cutting needle 19 mm, 75 cm';
-
-async function openFromMenu(app: AppDriver, tabName: string, title: string) {
-  await app.openTab(tabName);
-  await app.tap(app.getText(title));
-}
 
 test('forecast', async ({ app, signInToDemo, capture, t }) => {
   await signInToDemo('manager');
@@ -28,8 +23,11 @@ test('forecast', async ({ app, signInToDemo, capture, t }) => {
 
 test('transfers', async ({ app, page, signInToDemo, capture, t }) => {
   await signInToDemo('manager');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('transfers:title'));
+  await openMenuEntry(app, t, 'Transfers');
   await capture('transfers');
+  await app.tap(page.getByRole('radio', { name: t('transfers:filters.cancelled') }));
+  await capture('transfers-no-matches');
+  await app.tap(t('lists.clearFilters'));
   await app.tap(app.getText(t('transfers:to', { center: 'Northgate Medical' })));
   await capture('transfer-received');
   await app.tap(t('actions.back'));
@@ -46,10 +44,10 @@ test('transfers', async ({ app, page, signInToDemo, capture, t }) => {
 
 test('new transfer', async ({ app, page, signInToDemo, capture, t }) => {
   await signInToDemo('manager');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('transfers:title'));
+  await openMenuEntry(app, t, 'Transfers');
   await app.tap(t('transfers:new'));
   await capture('transfer-new');
-  await app.tap(t('transfers:form.addProduct'));
+  await app.tap(t('documents:addProduct'));
   await app.tap(app.getText('Composite A2 syringe 4 g'));
   await app.tap(app.getText(t('transfers:form.earliestExpiry')));
   await capture('transfer-lot-choice');
@@ -78,7 +76,7 @@ test('outgoing transfer with a long name and a recalled lot', async ({
     await route.fulfill({ json: transfer });
   });
   await signInToDemo('manager', 'Northgate Medical');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('transfers:title'));
+  await openMenuEntry(app, t, 'Transfers');
   await app.tap(app.getText(t('transfers:to', { center: 'Riverside Dental' })));
   await capture('transfer-outgoing');
   await page.context().setOffline(true);
@@ -87,7 +85,7 @@ test('outgoing transfer with a long name and a recalled lot', async ({
 
 test('empty center', async ({ app, signInToDemo, capture, t }) => {
   await signInToDemo('manager', 'Lumen Aesthetics');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('transfers:title'));
+  await openMenuEntry(app, t, 'Transfers');
   await capture('transfers-empty');
   await app.tap(t('actions.back'));
   await app.tap(app.getText(t('recalls:trace.title')));
@@ -96,7 +94,7 @@ test('empty center', async ({ app, signInToDemo, capture, t }) => {
 
 test('lot trace and recall', async ({ app, signInToDemo, capture, t }) => {
   await signInToDemo('manager');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await openMenuEntry(app, t, 'LotTrace');
   await capture('lot-trace-start');
   const lotField = app.getField(t('recalls:trace.placeholder'));
   await lotField.fill('X999');
@@ -125,7 +123,7 @@ test('recall with a proposed match', async ({ app, page, apiUrl, signInToDemo, c
     await route.fulfill({ json: coverage });
   });
   await signInToDemo('manager');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await openMenuEntry(app, t, 'LotTrace');
   await app.getField(t('recalls:trace.placeholder')).fill('D7730');
   await app.tap(t('recalls:trace.recall'));
   await app.tap(page.getByRole('checkbox'));
@@ -139,7 +137,7 @@ test('lifted recall', async ({ app, page, apiUrl, signInToDemo, capture, t }) =>
     await route.fulfill({ json: { ...recall, ...lifting, covered: [] } });
   });
   await signInToDemo('manager');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await openMenuEntry(app, t, 'LotTrace');
   await app.tap(app.getText('Heparin flush 5 ml'));
   await capture('recall-lifted');
 });
@@ -158,7 +156,7 @@ test('long list of stock at risk', async ({ app, page, apiUrl, signInToDemo, cap
 
 test('staff', async ({ app, signInToDemo, capture, t }) => {
   await signInToDemo('staff');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await openMenuEntry(app, t, 'LotTrace');
   await app.tap(app.getText('Heparin flush 5 ml'));
   await capture('recall-staff');
   await app.tap(t('actions.back'));
@@ -177,7 +175,7 @@ test('lot trace while loading and failing', async ({
   t,
 }) => {
   await signInToDemo('manager');
-  await openFromMenu(app, t('session:tabs.MoreTab'), t('recalls:trace.title'));
+  await openMenuEntry(app, t, 'LotTrace');
   const lotField = app.getField(t('recalls:trace.placeholder'));
   await page.route(`${apiUrl}/lot-trace?lot=D7730`, () => {});
   await lotField.fill('D7730');

@@ -1,5 +1,6 @@
 import { pickFile } from '../support/pickFile';
 import { expect, test } from './fixtures';
+import { openMenuEntry } from './menu';
 
 const FILE_NAME = 'Inventario almacén planta baja enero 2027 (revisado).csv';
 const CLINIC_FILE = Buffer.from(
@@ -14,8 +15,7 @@ const CLINIC_FILE = Buffer.from(
 
 test('import', async ({ app, page, signInToDemo, capture, t }) => {
   await signInToDemo('manager');
-  await app.openTab(t('session:tabs.MoreTab'));
-  await app.tap(app.getText(t('session:menu.ImportProducts.title')));
+  await openMenuEntry(app, t, 'ImportProducts');
   await capture('import-file');
 
   await pickFile(app, t('spreadsheets:file.choose'), 'empty.csv', Buffer.from('Name'));
@@ -64,8 +64,7 @@ test('import of a workbook with several sheets', async ({
     }),
   );
   await signInToDemo('manager');
-  await app.openTab(t('session:tabs.MoreTab'));
-  await app.tap(app.getText(t('session:menu.ImportProducts.title')));
+  await openMenuEntry(app, t, 'ImportProducts');
   await pickFile(app, t('spreadsheets:file.choose'), 'stock.xlsx', CLINIC_FILE);
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('import-sheets');
@@ -73,8 +72,7 @@ test('import of a workbook with several sheets', async ({
 
 test('export', async ({ app, page, signInToDemo, capture, t }) => {
   await signInToDemo('staff');
-  await app.openTab(t('session:tabs.MoreTab'));
-  await app.tap(app.getText(t('session:menu.ExportRecords.title')));
+  await openMenuEntry(app, t, 'ExportRecords');
   await capture('export-stock');
 
   await app.tap(app.getText(t('spreadsheets:export.movements.description')));
