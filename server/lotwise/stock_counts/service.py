@@ -56,6 +56,7 @@ def reject_products_in_open_count(
     statement = (
         select(StockCount, StockCountProduct.product_id)
         .join(StockCountProduct)
+        .where(StockCount.status == "open")
         .where(col(StockCountProduct.is_open), match_any_id(StockCountProduct.product_id, products))
         .limit(1)
     )
