@@ -6,7 +6,8 @@ the policies, and serves only accounts, background jobs, the CLI and migrations.
 
 import logging
 import select
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager
 from typing import Any
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from sqlmodel import Session, create_engine
 logger = logging.getLogger(__name__)
 
 REQUEST_ROLE = "lotwise_request"
+REQUEST_OPTIONS = f"-c role={REQUEST_ROLE}"
 REQUEST_POOL_SIZE = 10
 OWNER_POOL_SIZE = 4
 LOCK_TIMEOUT_SECONDS = 5
@@ -75,8 +77,10 @@ class Database:
         # Shares the owner's pool, and saves a single read the BEGIN and COMMIT round trips.
         self.autocommit_engine = self.owner_engine.execution_options(isolation_level="AUTOCOMMIT")
         self.request_engine = create_pooled_engine(
-            database_url, pool_size=REQUEST_POOL_SIZE, options=f"-c role={REQUEST_ROLE}"
+            database_url, pool_size=REQUEST_POOL_SIZE, options=REQUEST_OPTIONS
         )
+        # A pool of its own, because every connection of the other may be waiting for this one.
+        self.side_engine = create_pooled_engine(database_url, pool_size=1, options=REQUEST_OPTIONS)
 
     def create_owner_session(self) -> Session:
         return Session(self.owner_engine, expire_on_commit=False, info=self.session_info)
@@ -84,12 +88,14 @@ class Database:
     def create_request_session(self, *, user_id: UUID, center_id: UUID) -> Session:
         """Return a session that sees the rows of `center_id`, if `user_id` belongs to it."""
         session = Session(self.request_engine, expire_on_commit=False, info=self.session_info)
+        session.info["side_engine"] = self.side_engine
         set_session_scope(session, user_id=user_id, center_id=center_id)
         return session
 
     def dispose_engines(self) -> None:
         self.owner_engine.dispose()
         self.request_engine.dispose()
+        self.side_engine.dispose()
 
 
 def set_session_scope(session: Session, *, user_id: UUID, center_id: UUID) -> None:
@@ -99,6 +105,14 @@ def set_session_scope(session: Session, *, user_id: UUID, center_id: UUID) -> No
     if session.in_transaction() and scope != session.info.get("scope"):
         session.connection().execute(SET_SCOPE, scope)
     session.info["scope"] = scope
+
+
+@contextmanager
+def open_side_transaction(session: Session) -> Iterator[Connection]:
+    """Run a short transaction with the scope of request session `session`, and commit it now."""
+    with session.info["side_engine"].begin() as connection:
+        connection.execute(SET_SCOPE, session.info["scope"])
+        yield connection
 
 
 def commit_session(session: Session) -> None:

@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Field, Session, SQLModel, col
 
 from lotwise.core.clock import get_utc_now
+from lotwise.core.database import open_side_transaction
 from lotwise.models.base import Record, build_choice_check, define_choice_field
 
 CenterType = Literal["clinic", "medical_center", "aesthetic_center"]
@@ -43,7 +44,10 @@ class NumberSequence(SQLModel, table=True):
 def allocate_numbers(
     session: Session, *, organization_id: UUID, name: str, count: int = 1
 ) -> range:
-    """Take the next `count` numbers of sequence `name`. It stays locked until the commit."""
+    """Take the next `count` numbers of sequence `name`. A failed request leaves a gap.
+
+    Locked until the request's commit, the sequence would make all centers wait for each other.
+    """
     statement = (
         insert(NumberSequence)
         .values(organization_id=organization_id, name=name, last_number=count)
@@ -53,5 +57,6 @@ def allocate_numbers(
         )
         .returning(col(NumberSequence.last_number))
     )
-    last_number = session.connection().execute(statement).scalar_one()
+    with open_side_transaction(session) as connection:
+        last_number = connection.execute(statement).scalar_one()
     return range(last_number - count + 1, last_number + 1)

@@ -5,6 +5,7 @@ For a longer run, set FUZZ_EXAMPLE_COUNT and FUZZ_SEED.
 
 import os
 
+import httpx
 import pytest
 import schemathesis
 from hypothesis import HealthCheck, Phase, given, seed
@@ -16,6 +17,7 @@ from tests.contract.operations import OPENAPI, OPERATIONS, get_test_id
 from tests.contract.permissions import PERMISSIONS
 from tests.support.deployment import Deployment
 from tests.support.samples import SampleCenter
+from tests.support.tenant import Tenant
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "4"))
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
@@ -41,11 +43,14 @@ UUID_LENGTH = 36
 
 
 @pytest.fixture(scope="module")
-def served_tenant(settings):
+def create_center(settings):
+    """Each center gets its own organization, because some routes visit all of its centers."""
     with Deployment(settings) as deployment:
         # Orders can then be emailed. No worker runs, so nothing is sent.
         deployment.environment |= {"SMTP_URL": "smtp://127.0.0.1", "EMAIL_FROM": "a@clinic.example"}
-        yield deployment.create_tenant(deployment.start_api())
+        api = deployment.start_api()
+        http_client = deployment.enter_context(httpx.Client(base_url=api.url, timeout=30))
+        yield lambda: SampleCenter(Tenant(http_client, deployment.database, settings))
 
 
 def replace_generated_ids(value, center, name=None):
@@ -68,9 +73,9 @@ def address_stored_records(case, operation, center):
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=get_test_id)
-def test_response_is_no_server_error_and_matches_the_schema(served_tenant, operation):
+def test_response_is_no_server_error_and_matches_the_schema(create_center, operation):
     route = SCHEMA[operation.path][operation.method]
-    center = SampleCenter(served_tenant)
+    center = create_center()
 
     @seed(SEED)
     @hypothesis_settings(
@@ -85,7 +90,7 @@ def test_response_is_no_server_error_and_matches_the_schema(served_tenant, opera
         nonlocal center
         address_stored_records(case, operation, center)
         response = case.call_and_validate(
-            base_url=str(served_tenant.http_client.base_url),
+            base_url=str(center.tenant.http_client.base_url),
             headers={
                 "Authorization": f"Bearer {center.admin.token}",
                 "X-Center-Id": str(center.center_id),
@@ -94,7 +99,7 @@ def test_response_is_no_server_error_and_matches_the_schema(served_tenant, opera
         )
         # An earlier example may have ended the login session, or deleted or closed the record.
         if operation.method != "GET" and response.status_code in (401, 404, 409):
-            center = SampleCenter(served_tenant)
+            center = create_center()
 
     check_case()
 

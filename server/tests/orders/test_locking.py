@@ -1,4 +1,4 @@
-"""An order locks its products against deletion only."""
+"""What a new order waits for: the deletion of one of its products, and nothing else."""
 
 from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
@@ -7,6 +7,7 @@ from sqlalchemy import text
 
 from lotwise.auth.context import open_center_context
 from lotwise.auth.users import get_user_by_email
+from lotwise.orders.drafts import create_empty_draft
 from lotwise.products.deletion import archive_product
 from lotwise.stock.batches import lock_products
 from tests.support.api import read_error
@@ -39,6 +40,13 @@ def test_order_does_not_wait_for_a_stock_write(database, manager, supplier, prod
         lock_products(context, [UUID(product["id"])])
 
         assert post_order(manager, supplier, product).status_code == 201
+
+
+def test_order_does_not_wait_for_the_number_of_another_order(database, manager, supplier, product):
+    with open_transaction(database, manager) as context:
+        create_empty_draft(context, UUID(supplier["id"]))
+
+        assert post_order(manager, supplier, product).json()["number"] == "PO-0002"
 
 
 def test_order_is_refused_after_waiting_for_its_products_deletion(
