@@ -22,6 +22,7 @@ export const products = {
     inStock: 'In stock',
     noStock: 'No stock',
     onOrder: 'On order',
+    expiredLot: 'Expired lot',
     expires: 'Expires {{when}}',
     expiredQuantity: '({{quantity}}\u00a0expired)',
   },

@@ -24,6 +24,7 @@ export const products: typeof english = {
     inStock: 'En stock',
     noStock: 'Sin stock',
     onOrder: 'En camino',
+    expiredLot: 'Lote caducado',
     expires: 'Caduca {{when}}',
     expiredQuantity: '(caducado:\u00a0{{quantity}})',
   },

@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { RecordList } from '@/components/data/RecordList';
 import { SectionHeading } from '@/components/layout/SectionHeading';
-import { Stack } from '@/components/layout/Stack';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
 import { useProfile } from '@/hooks/session/useProfile';
 import type { Alert, AlertKind } from '@/models/alerts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { DiscardSheet } from '@/screens/movements/DiscardSheet';
+import { spacing } from '@/styles/tokens';
 
 import { AlertCard } from './AlertCard';
 
@@ -35,12 +36,14 @@ export function AlertList({ kind, header, footer }: AlertListProps) {
         header={header}
         {...(alerts && !query.hasNextPage && { ListFooterComponent: footer })}
         renderItem={({ item: alert, index }) => (
-          <Stack gap="xs">
+          <>
             {alert.urgency !== alerts?.[index - 1]?.urgency && (
-              <SectionHeading title={t(`urgencies.${alert.urgency}`, { count: dayCount })} />
+              <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+                <SectionHeading title={t(`urgencies.${alert.urgency}`, { count: dayCount })} />
+              </View>
             )}
             <AlertCard alert={alert} onDiscard={setDiscardedAlert} />
-          </Stack>
+          </>
         )}
         empty={{
           icon: 'task-alt',
@@ -68,3 +71,8 @@ export function AlertList({ kind, header, footer }: AlertListProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: spacing.sm },
+  laterHeading: { marginTop: spacing.sm },
+});

@@ -5,7 +5,6 @@ import { useToday } from '@/components/ComponentContext';
 import { Row } from '@/components/layout/Row';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { Product } from '@/models/products';
-import { ExpiredPill } from '@/screens/shared/ExpiredPill';
 import { spacing } from '@/styles/tokens';
 import { formatRelativeDate, type CalendarDate } from '@/utils/dates';
 import { isPositiveQuantity } from '@/utils/quantities';
@@ -14,7 +13,7 @@ function ExpiryPill({ expiryDate }: { expiryDate: CalendarDate }) {
   const { t } = useTranslation('products');
   const today = useToday();
   return expiryDate < today ? (
-    <ExpiredPill />
+    <StatusPill tone="danger" icon="event-busy" label={t('status.expiredLot')} />
   ) : (
     <StatusPill
       tone="warning"
