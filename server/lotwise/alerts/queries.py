@@ -1,6 +1,5 @@
 """Reads the open alerts: the stored below-minimum ones, and the lots in the user's window."""
 
-from datetime import date
 from decimal import Decimal
 from typing import Annotated, Any, NamedTuple, get_args
 from uuid import UUID
@@ -92,10 +91,6 @@ def select_with_products(alerts: FromClause) -> Select[Any]:
     )
 
 
-def build_date_parameters(context: CenterContext) -> dict[str, date]:
-    return {"today": context.today, "expiry_warning_date": context.expiry_warning_date}
-
-
 def build_alert(row: Row[Any]) -> AlertResponse:
     return AlertResponse(**row._asdict(), urgency=URGENCIES[row.urgency_index])
 
@@ -110,6 +105,6 @@ def list_alerts(
     if sort_key := page.decode_cursor(SortKey):
         alerts = alerts.where(tuple_(*SORT_COLUMNS) > tuple_(*sort_key))
     statement = select_with_products(alerts.subquery())
-    rows = context.session.connection().execute(statement, build_date_parameters(context)).all()
+    rows = context.session.connection().execute(statement, context.date_parameters).all()
     sort_keys = {row.id: (row.urgency_index, row.remainder, row.id) for row in rows}
     return page.build_page([build_alert(row) for row in rows], lambda alert: sort_keys[alert.id])

@@ -74,6 +74,11 @@ class CenterContext:
         """The last expiry date that counts as expiring soon for this user."""
         return self.today + timedelta(days=self.user.expiry_warning_days)
 
+    @property
+    def date_parameters(self) -> dict[str, date]:
+        """The values for a prebuilt statement that compares expiry dates."""
+        return {"today": self.today, "expiry_warning_date": self.expiry_warning_date}
+
 
 @contextmanager
 def visit_center(context: CenterContext, center_id: UUID) -> Iterator[CenterContext]:

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import typer
-from psycopg.errors import UndefinedTable
+from psycopg.errors import UndefinedColumn, UndefinedTable
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
@@ -25,7 +25,7 @@ def exit_on_error() -> Iterator[None]:
     except OperationalError as error:
         message = f"the database at DATABASE_URL is unavailable: {error.orig}"
     except ProgrammingError as error:
-        if not isinstance(error.orig, UndefinedTable):
+        if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
             raise
         message = "the database at DATABASE_URL is not migrated: run `alembic upgrade head`"
     else:

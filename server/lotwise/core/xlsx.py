@@ -62,11 +62,11 @@ def write_workbook(
         sheet.freeze_panes(1, 0)
         for row_index, row in enumerate(rows, start=1):
             for column_index, value in enumerate(row):
-                _write_cell(sheet, row_index, column_index, value)
+                write_cell(sheet, row_index, column_index, value)
     return output.getvalue()
 
 
-def _write_cell(sheet: Worksheet, row_index: int, column_index: int, value: XlsxValue) -> None:
+def write_cell(sheet: Worksheet, row_index: int, column_index: int, value: XlsxValue) -> None:
     if isinstance(value, Decimal):
         sheet.write_number(row_index, column_index, value)
     elif isinstance(value, date):

@@ -8,7 +8,6 @@ from lotwise.alerts.queries import (
     OPEN_ALERTS,
     SORT_COLUMNS,
     build_alert,
-    build_date_parameters,
     select_with_products,
 )
 from lotwise.auth.context import CenterContext
@@ -22,7 +21,7 @@ from lotwise.models.order import (
     OrderLine,
     PurchaseOrder,
 )
-from lotwise.models.product import Product
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.models.stock import Batch
 
 URGENT_ALERT_COUNT = 4
@@ -59,7 +58,7 @@ ORDER_COUNTS = (
     .subquery()
 )
 PENDING_NOTE_COUNT = select(func.count()).where(col(DeliveryNote.status) == "pending")
-HAS_PRODUCTS = select(col(Product.id)).where(col(Product.archived_at).is_(None)).exists()
+HAS_PRODUCTS = select(col(Product.id)).where(IS_ACTIVE_PRODUCT).exists()
 
 SELECT_COUNTS = select(
     BELOW_MIN_COUNTS,
@@ -83,7 +82,7 @@ SELECT_URGENT_ALERTS = select_with_products(
 
 def get_dashboard(context: CenterContext) -> DashboardResponse:
     connection = context.session.connection()
-    parameters = build_date_parameters(context)
+    parameters = context.date_parameters
     counts = connection.execute(SELECT_COUNTS, parameters).one()
     urgent_rows = connection.execute(SELECT_URGENT_ALERTS, parameters)
     return DashboardResponse(

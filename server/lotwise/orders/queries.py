@@ -2,17 +2,16 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
-from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select, tuple_
+from pydantic import AwareDatetime
+from sqlalchemy import ColumnElement, exists, select
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
-from lotwise.core.rows import fetch_rows
+from lotwise.core.rows import AnySelect, fetch_rows
 from lotwise.core.settings import Settings
 from lotwise.core.statements import match_any_id
 from lotwise.models.delivery_note import DeliveryNote
@@ -30,7 +29,7 @@ from lotwise.orders.schemas import OrderDetailResponse, OrderFilters, OrderRespo
 from lotwise.orders.sending import is_email_configured
 from lotwise.orders.suggestions import PRODUCT_COLUMNS, SUPPLY_COLUMNS
 
-SELECT_ORDERS: Select[*tuple[Any, ...]] = select(
+SELECT_ORDERS: AnySelect = select(
     PurchaseOrder,
     IS_OPEN_ORDER.label("is_open"),
     col(Supplier.name).label("supplier_name"),
@@ -57,13 +56,12 @@ def list_orders(
 ) -> Page[OrderResponse]:
     """List the newest orders first."""
     sort_key = (col(PurchaseOrder.created_at), col(PurchaseOrder.id))
-    statement = (
-        SELECT_ORDERS.where(*build_conditions(filters))
-        .order_by(*[column.desc() for column in sort_key])
-        .limit(page.fetch_count)
+    statement = page.paginate_statement(
+        SELECT_ORDERS.where(*build_conditions(filters)),
+        sort_key,
+        tuple[AwareDatetime, UUID],
+        descending=True,
     )
-    if cursor := page.decode_cursor(tuple[datetime, UUID]):
-        statement = statement.where(tuple_(*sort_key) < cursor)
     orders = fetch_rows(context.session, statement)
 
     lines_by_order_id = defaultdict(list)

@@ -4,7 +4,7 @@ from decimal import ROUND_CEILING, Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, SQLColumnExpression, func, select, tuple_
+from sqlalchemy import Executable, SQLColumnExpression, func, select
 from sqlmodel import col
 
 from lotwise.auth.context import CenterContext
@@ -14,7 +14,7 @@ from lotwise.core.rows import fetch_rows
 from lotwise.core.text import normalize_search_text
 from lotwise.models.alert import HAS_BELOW_MIN_ALERT
 from lotwise.models.order import DRAFT_QUANTITY, ON_ORDER_QUANTITY
-from lotwise.models.product import Product
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.models.stock import TOTAL_QUANTITY
 from lotwise.orders.schemas import SuggestionResponse
 
@@ -37,16 +37,14 @@ SELECT_SUGGESTIONS = select(
     *SUPPLY_COLUMNS,
     DRAFT_QUANTITY.label("draft_quantity"),
     func.coalesce(col(Product.max_level) - TOTAL_QUANTITY, 0).label("quantity"),
-).where(col(Product.archived_at).is_(None))
+).where(IS_ACTIVE_PRODUCT)
 
 SELECT_LOW_STOCK = SELECT_SUGGESTIONS.where(HAS_BELOW_MIN_ALERT).order_by(*SORT_KEY)
 
 
 def list_suggestions(context: CenterContext, page: PageRequest) -> Page[SuggestionResponse]:
     """Suggest exactly the maximum less the stock for each product below its minimum."""
-    statement = SELECT_LOW_STOCK.limit(page.fetch_count)
-    if cursor := page.decode_cursor(tuple[str, UUID]):
-        statement = statement.where(tuple_(*SORT_KEY) > cursor)
+    statement = page.paginate_statement(SELECT_LOW_STOCK.order_by(None), SORT_KEY, tuple[str, UUID])
     return page.build_page(
         fetch_suggestions(context, statement),
         lambda item: (normalize_search_text(item.product_name), item.product_id),

@@ -1,6 +1,4 @@
-"""The SQL that computes a `ProductResponse`, with the parameters of `build_date_parameters`."""
-
-from datetime import date
+"""The SQL that computes a `ProductResponse`, with `CenterContext.date_parameters`."""
 
 from sqlalchemy import (
     Date,
@@ -17,10 +15,9 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
-from lotwise.auth.context import CenterContext
 from lotwise.core.rows import has_row
 from lotwise.models.order import ON_ORDER_QUANTITY
-from lotwise.models.product import Product, ProductBarcode
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product, ProductBarcode
 from lotwise.models.stock import IS_BATCH_OF_PRODUCT, IS_IN_STOCK, Batch
 from lotwise.models.supplier import Supplier
 from lotwise.products.schemas import ProductResponse
@@ -28,7 +25,6 @@ from lotwise.products.schemas import ProductResponse
 ZERO = literal_column("0", Integer)
 ONE = literal_column("1", Integer)
 
-IS_ACTIVE_PRODUCT = col(Product.archived_at).is_(None)
 IS_BARCODE_OF_PRODUCT = (col(ProductBarcode.center_id) == Product.center_id) & (
     col(ProductBarcode.product_id) == Product.id
 )
@@ -94,7 +90,3 @@ SELECT_PRODUCTS = (
     .join_from(Product, STOCK, true())
     .where(IS_ACTIVE_PRODUCT)
 )
-
-
-def build_date_parameters(context: CenterContext) -> dict[str, date]:
-    return {"today": context.today, "expiry_warning_date": context.expiry_warning_date}

@@ -9,7 +9,7 @@ from lotwise.models.delivery_note import DeliveryNote, DeliveryNoteLine
 from lotwise.models.order import IS_OPEN_ORDER, IS_OUTSTANDING_LINE, OrderLine, PurchaseOrder
 from lotwise.models.product import Product
 from lotwise.models.stock_count import StockCount, StockCountProduct
-from lotwise.models.transfer import Transfer, TransferLine
+from lotwise.models.transfer import IS_IN_TRANSIT, Transfer, TransferLine
 from lotwise.products.columns import ONE
 
 
@@ -43,7 +43,7 @@ PENDING_NOTE = select_first(
 )
 TRANSFER_IN_TRANSIT = select_first(
     select_reference(Transfer, Transfer.number, TransferLine, TransferLine.transfer_id),
-    col(Transfer.status) == "in_transit",
+    IS_IN_TRANSIT,
 )
 OPEN_STOCK_COUNT = select_first(
     select_reference(

@@ -14,14 +14,8 @@ from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
 from lotwise.core.rows import fetch_rows
 from lotwise.models.alert import HAS_BELOW_MIN_ALERT
-from lotwise.models.product import Product, ProductBarcode
-from lotwise.products.columns import (
-    FILTER_CONDITIONS,
-    IS_ACTIVE_PRODUCT,
-    SELECT_PRODUCTS,
-    STOCK,
-    build_date_parameters,
-)
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product, ProductBarcode
+from lotwise.products.columns import FILTER_CONDITIONS, SELECT_PRODUCTS, STOCK
 from lotwise.products.schemas import ProductCountsResponse, ProductFilter, ProductResponse
 from lotwise.products.search import build_search_patterns, build_sort_name
 
@@ -83,7 +77,7 @@ def list_products(
         product_filter, has_search=bool(patterns), has_ids=bool(ids), has_cursor=bool(last_id)
     )
     parameters = {
-        **build_date_parameters(context),
+        **context.date_parameters,
         "patterns": patterns,
         "codes": list_lookup_codes(search),
         "ids": list(ids),
@@ -97,7 +91,7 @@ def list_products(
 
 
 def get_product(context: CenterContext, product_id: UUID) -> ProductResponse:
-    parameters = {**build_date_parameters(context), "product_id": product_id}
+    parameters = {**context.date_parameters, "product_id": product_id}
     row = context.session.connection().execute(SELECT_PRODUCT, parameters).mappings().first()
     if row is None:
         raise NotFoundError("product", product_id)
@@ -105,5 +99,5 @@ def get_product(context: CenterContext, product_id: UUID) -> ProductResponse:
 
 
 def count_products(context: CenterContext) -> ProductCountsResponse:
-    result = context.session.connection().execute(COUNT_PRODUCTS, build_date_parameters(context))
+    result = context.session.connection().execute(COUNT_PRODUCTS, context.date_parameters)
     return ProductCountsResponse(**result.mappings().one())

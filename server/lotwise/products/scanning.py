@@ -16,14 +16,9 @@ from lotwise.barcodes import (
 from lotwise.core.errors import ApiError, InvalidInputError, NotFoundError
 from lotwise.core.rows import fetch_rows
 from lotwise.core.text import normalize_identifier
-from lotwise.models.product import Product, ProductBarcode
-from lotwise.models.recall import Recall
-from lotwise.products.columns import (
-    IS_ACTIVE_PRODUCT,
-    IS_BARCODE_OF_PRODUCT,
-    SELECT_PRODUCTS,
-    build_date_parameters,
-)
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product, ProductBarcode
+from lotwise.models.recall import IS_ACTIVE_RECALL, Recall
+from lotwise.products.columns import IS_BARCODE_OF_PRODUCT, SELECT_PRODUCTS
 from lotwise.products.documents import OUTSTANDING_ORDER, PENDING_NOTE
 from lotwise.products.schemas import OpenDocumentsResponse, ScannedProductResponse, ScanResponse
 
@@ -35,7 +30,7 @@ ACTIVE_RECALL_ID = (
         col(Recall.center_id) == Product.center_id,
         col(Recall.product_id) == Product.id,
         col(Recall.lot_key) == bindparam("lot_key"),
-        col(Recall.lifted_at).is_(None),
+        IS_ACTIVE_RECALL,
     )
     .correlate(Product)
     .scalar_subquery()
@@ -86,7 +81,7 @@ def get_scanned_product(
         scan = merge_secondary_code(scan, secondary_code)
 
     parameters = {
-        **build_date_parameters(context),
+        **context.date_parameters,
         "lot_key": normalize_identifier(scan.lot) if scan.lot else None,
     }
     for lookup_code in lookup_codes:

@@ -22,7 +22,7 @@ router = APIRouter(tags=["spreadsheets"])
 
 @router.post("/imports/products/layout")
 def describe_import_layout(
-    context: ManagerContext, file: UploadFile, options: Annotated[TableOptions, Query()]
+    file: UploadFile, options: Annotated[TableOptions, Query()], context: ManagerContext
 ) -> ImportLayoutResponse:
     """Propose the sheet and the field of each column. Writes nothing."""
     return layout.describe_layout(file.file.read(), options)
@@ -30,12 +30,12 @@ def describe_import_layout(
 
 @router.post("/imports/products")
 def import_products(
-    context: ManagerContext,
-    idempotency: Idempotency,
-    database: AppDatabase,
     background_tasks: BackgroundTasks,
     file: UploadFile,
     options: Annotated[ImportOptions, Query()],
+    context: ManagerContext,
+    database: AppDatabase,
+    idempotency: Idempotency,
 ) -> ImportResponse:
     """Import a CSV, XLSX or XLS file in one transaction.
 
@@ -56,9 +56,9 @@ def export_stock(context: StaffContext, language: Language | None = None) -> Xls
 
 @router.get("/exports/movements", **XLSX_ROUTE_OPTIONS)
 def export_movements(
-    context: StaffContext,
     start_date: CalendarDate,
     end_date: CalendarDate,
+    context: StaffContext,
     language: Language | None = None,
 ) -> XlsxResponse:
     content = movement_export.export_movements(

@@ -2,11 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import Row, bindparam, select, tuple_
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col, func
 
@@ -14,6 +13,7 @@ from lotwise.auth.context import CenterContext
 from lotwise.core.clock import get_start_of_day
 from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.rows import AnyRow
 from lotwise.core.schemas import CalendarDate
 from lotwise.models.delivery_note import DeliveryNote
 from lotwise.models.product import Product
@@ -76,7 +76,7 @@ class MovementFilter:
     end_date: CalendarDate | None = None
 
 
-def build_movement(context: CenterContext, row: Row[*tuple[Any, ...]]) -> MovementResponse:
+def build_movement(context: CenterContext, row: AnyRow) -> MovementResponse:
     movement = MovementResponse.model_validate(row._asdict())
     movement.can_undo = find_reversal_error(context, movement) is None
     return movement
@@ -112,10 +112,10 @@ def list_movements(
     if filters.end_date:
         end_time = get_start_of_day(filters.end_date + timedelta(days=1), time_zone)
         statement = statement.where(col(Movement.created_at) < end_time)
-    if cursor := page.decode_cursor(tuple[AwareDatetime, UUID]):
-        statement = statement.where(tuple_(col(Movement.created_at), col(Movement.id)) < cursor)
-
-    statement = statement.order_by(col(Movement.created_at).desc(), col(Movement.id).desc())
-    rows = context.session.connection().execute(statement.limit(page.fetch_count))
+    sort_key = (col(Movement.created_at), col(Movement.id))
+    statement = page.paginate_statement(
+        statement, sort_key, tuple[AwareDatetime, UUID], descending=True
+    )
+    rows = context.session.connection().execute(statement)
     movements = [build_movement(context, row) for row in rows]
     return page.build_page(movements, lambda movement: (movement.created_at, movement.id))

@@ -1,15 +1,15 @@
 """Lists the stock on hand in FEFO order, by batch or added up by lot."""
 
 from datetime import date
-from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import ColumnElement, Select, select, tuple_
+from sqlalchemy import ColumnElement, select, tuple_
 from sqlmodel import col, func
 
 from lotwise.auth.context import CenterContext
 from lotwise.core.pagination import Page, PageRequest
+from lotwise.core.rows import AnySelect
 from lotwise.models.product import Product
 from lotwise.models.stock import IS_BATCH_OF_PRODUCT, IS_IN_STOCK, Batch
 from lotwise.stock.fefo import is_expired
@@ -61,7 +61,7 @@ def list_lots(
 ) -> Page[LotResponse]:
     received_at = func.min(Batch.received_at)
     tie_breakers = (received_at, col(Product.id), col(Batch.lot))
-    statement: Select[*tuple[Any, ...]] = (
+    statement: AnySelect = (
         select(
             col(Product.id).label("product_id"),
             col(Product.name).label("product_name"),
