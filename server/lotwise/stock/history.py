@@ -16,7 +16,7 @@ from lotwise.core.pagination import Page, PageRequest
 from lotwise.core.rows import AnyRow
 from lotwise.core.schemas import CalendarDate
 from lotwise.models.delivery_note import DeliveryNote
-from lotwise.models.product import Product
+from lotwise.models.product import IS_ACTIVE_PRODUCT, Product
 from lotwise.models.stock import IS_BATCH_OF_MOVEMENT, TOTAL_QUANTITY, Batch, Movement, MovementType
 from lotwise.models.stock_count import StockCount
 from lotwise.models.transfer import Transfer
@@ -45,6 +45,7 @@ SELECT_MOVEMENTS = (
         *Movement.metadata.tables["movements"].columns,
         col(Product.name).label("product_name"),
         col(Product.unit),
+        IS_ACTIVE_PRODUCT.label("is_product_active"),
         col(Batch.lot),
         col(Batch.expiry_date),
         col(User.display_name).label("user_name"),
@@ -78,7 +79,7 @@ class MovementFilter:
 
 def build_movement(context: CenterContext, row: AnyRow) -> MovementResponse:
     movement = MovementResponse.model_validate(row._asdict())
-    movement.can_undo = find_reversal_error(context, movement) is None
+    movement.can_undo = row.is_product_active and find_reversal_error(context, movement) is None
     return movement
 
 

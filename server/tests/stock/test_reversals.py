@@ -94,3 +94,12 @@ def test_history_offers_undo_only_where_it_is_allowed(staff, manager, product):
     record_entry(staff, product, 1)
 
     assert [movement["can_undo"] for movement in staff.list_items("/movements")] == [True, False]
+
+
+def test_history_offers_no_undo_for_a_deleted_product(manager, product):
+    record_entry(manager, product, 1)
+    record_exit(manager, product, 1)
+
+    manager.delete(f"/products/{product['id']}")
+
+    assert [movement["can_undo"] for movement in manager.list_items("/movements")] == [False, False]
