@@ -1,7 +1,7 @@
 import type { Schemas } from './api';
 
 export type DeliveryNote = Schemas['DeliveryNoteResponse'];
-export type DeliveryNoteSummary = Schemas['DeliveryNoteSummary'];
+export type DeliveryNoteSummary = Schemas['DeliveryNoteSummaryResponse'];
 export type DeliveryNoteStatus = DeliveryNote['status'];
 export type DeliveryNoteLine = Schemas['NoteLineResponse'];
 export type LineCheck = DeliveryNoteLine['check'];

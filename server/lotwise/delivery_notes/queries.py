@@ -15,7 +15,7 @@ from lotwise.delivery_notes.quantities import find_excesses
 from lotwise.delivery_notes.schemas import (
     AttachmentResponse,
     DeliveryNoteResponse,
-    DeliveryNoteSummary,
+    DeliveryNoteSummaryResponse,
     NoteLineResponse,
 )
 from lotwise.models.delivery_note import (
@@ -82,7 +82,7 @@ def list_delivery_notes(
     status: DeliveryNoteStatus | None = None,
     order_id: UUID | None = None,
     search: str = "",
-) -> Page[DeliveryNoteSummary]:
+) -> Page[DeliveryNoteSummaryResponse]:
     """List the notes, newest first. `search` matches note numbers and supplier names."""
     statement = page.paginate_statement(
         SELECT_SUMMARIES, [col(DeliveryNote.id)], tuple[UUID], descending=True
@@ -96,7 +96,7 @@ def list_delivery_notes(
             col(DeliveryNote.note_number_key).contains(normalize_identifier(word), autoescape=True)
             | col(Supplier.search_text).contains(normalize_search_text(word), autoescape=True)
         )
-    notes = [DeliveryNoteSummary(**row) for row in fetch_rows(context.session, statement)]
+    notes = [DeliveryNoteSummaryResponse(**row) for row in fetch_rows(context.session, statement)]
     return page.build_page(notes, lambda note: (note.id,))
 
 
@@ -104,7 +104,7 @@ def get_delivery_note(context: CenterContext, note_id: UUID) -> DeliveryNoteResp
     rows = fetch_rows(context.session, SELECT_SUMMARIES.where(col(DeliveryNote.id) == note_id))
     if not rows:
         raise NotFoundError("delivery_note", note_id)
-    note = DeliveryNoteSummary(**rows[0])
+    note = DeliveryNoteSummaryResponse(**rows[0])
 
     outstanding_quantities = {}
     if note.order_id:
@@ -123,7 +123,7 @@ def get_delivery_note(context: CenterContext, note_id: UUID) -> DeliveryNoteResp
 
 
 def list_lines(
-    context: CenterContext, note: DeliveryNoteSummary, ordered_product_ids: Container[UUID]
+    context: CenterContext, note: DeliveryNoteSummaryResponse, ordered_product_ids: Container[UUID]
 ) -> list[NoteLineResponse]:
     recalled_lots = {
         (row["product_id"], row["lot_key"])

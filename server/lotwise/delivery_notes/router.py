@@ -10,7 +10,7 @@ from lotwise.delivery_notes import attachment_router, confirmation, line_router,
 from lotwise.delivery_notes.schemas import (
     DeliveryNoteRequest,
     DeliveryNoteResponse,
-    DeliveryNoteSummary,
+    DeliveryNoteSummaryResponse,
     DeliveryNoteUpdateRequest,
     NoteConfirmationRequest,
 )
@@ -29,7 +29,7 @@ def list_delivery_notes(
     status: DeliveryNoteStatus | None = None,
     order_id: UUID | None = None,
     search: Annotated[ShortText, Query(description="Note number or supplier name.")] = "",
-) -> Page[DeliveryNoteSummary]:
+) -> Page[DeliveryNoteSummaryResponse]:
     return queries.list_delivery_notes(
         context, page=page, status=status, order_id=order_id, search=search
     )

@@ -108,7 +108,7 @@ class AttachmentResponse(ResponseModel):
     created_at: datetime
 
 
-class DeliveryNoteSummary(ResponseModel):
+class DeliveryNoteSummaryResponse(ResponseModel):
     id: UUID
     supplier_id: UUID
     supplier_name: str
@@ -126,7 +126,7 @@ class DeliveryNoteSummary(ResponseModel):
     discrepancy_count: int
 
 
-class DeliveryNoteResponse(DeliveryNoteSummary):
+class DeliveryNoteResponse(DeliveryNoteSummaryResponse):
     lines: list[NoteLineResponse]
     excesses: list[ExcessResponse] = Field(description="Confirming needs `confirm_excess`.")
     attachments: list[AttachmentResponse]
