@@ -12,7 +12,7 @@ import {
 import { ROUTES } from './routes';
 import { createFakeState } from './state';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   query: URLSearchParams;

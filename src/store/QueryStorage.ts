@@ -17,7 +17,7 @@ interface StoredEntry {
   timestamp: number;
 }
 
-export interface StoredResult {
+interface StoredResult {
   data: unknown;
   timestamp: number;
 }

@@ -1,6 +1,6 @@
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'info' | 'neutral';
 
-export interface ToneColors {
+interface ToneColors {
   /** Text and icons, on `background`, the page or a surface. */
   foreground: string;
   /** Tint of a pill, a notice or a secondary button. */

@@ -24,10 +24,6 @@ export function subtractQuantities(minuend: Quantity, subtrahend: Quantity): Qua
   return Big(minuend).minus(subtrahend).toFixed();
 }
 
-export function multiplyQuantities(left: Quantity, right: Quantity): Quantity {
-  return Big(left).times(right).toFixed();
-}
-
 /** Returns -1, 0 or 1 as `left` is less than, equal to or greater than `right`. */
 export function compareQuantities(left: Quantity, right: Quantity): number {
   return Big(left).cmp(right);

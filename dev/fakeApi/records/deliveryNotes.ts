@@ -8,7 +8,7 @@ import { FakeApiError } from '../errors';
 import type { FakeState } from '../state';
 import type { CenterContext } from './batches';
 
-export type FakeNoteLine = Omit<
+type FakeNoteLine = Omit<
   DeliveryNoteLine,
   'product_name' | 'unit' | 'is_expired' | 'is_recalled' | 'is_unordered'
 >;

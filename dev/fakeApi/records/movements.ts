@@ -16,7 +16,7 @@ import { watchMinimums } from './pushes';
 
 export type FakeMovement = Omit<Movement, 'product_name' | 'unit' | 'is_reversed' | 'can_undo'>;
 
-export interface StockChange extends Partial<FakeMovement> {
+interface StockChange extends Partial<FakeMovement> {
   /** A stored batch, or one from `createBatch`. */
   batch: FakeBatch;
   /** Signed. */

@@ -6,7 +6,7 @@ import { requireRole } from '../authorization';
 import { FakeApiError, requireFound } from '../errors';
 import { defineRoute, paginate } from '../route';
 
-export type FakeCenter = Omit<Center, 'role'>;
+type FakeCenter = Omit<Center, 'role'>;
 
 export interface FakeUser {
   profile: Profile;
@@ -17,7 +17,7 @@ export interface FakeUser {
   roles: Record<string, Role>;
 }
 
-export interface AccountState {
+interface AccountState {
   centers: [FakeCenter, FakeCenter];
   users: Record<Role, FakeUser>;
   /** The user of each valid token. */

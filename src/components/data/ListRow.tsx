@@ -9,7 +9,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import type { Tone } from '@/styles/theme';
 import { sizes, spacing } from '@/styles/tokens';
 
-export interface ListRowProps {
+interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;

@@ -11,7 +11,7 @@ import { sizes, spacing } from '@/styles/tokens';
 
 import { BottomSheet } from './BottomSheet';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   icon: IconName;
   onPress: () => void;

@@ -20,20 +20,42 @@ const { Context: ScrollContext } = ScrollView as unknown as { Context: Context<n
 /** iOS stacks overlays in the order of mounting, so a nested one waits for its parent. */
 const IsParentMountedContext = createContext(true);
 
+const visibilitySetters = new Set<(isVisible: boolean) => void>();
+
+/** Hides the open windows while `showSystemScreen` runs, because they would cover its picker. */
+export async function hideIosWindowsDuring<Result>(
+  showSystemScreen: () => Promise<Result>,
+): Promise<Result> {
+  const setters = [...visibilitySetters];
+  setters.forEach((setIsVisible) => setIsVisible(false));
+  try {
+    return await showSystemScreen();
+  } finally {
+    setters.forEach((setIsVisible) => setIsVisible(true));
+  }
+}
+
 function MountedWindow({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
   const [rootView, setRootView] = useState<View | null>(null);
+  const [isVisible, setIsVisible] = useState(true);
+
+  useLayoutEffect(() => {
+    visibilitySetters.add(setIsVisible);
+    return () => void visibilitySetters.delete(setIsVisible);
+  }, []);
+
   // The keyboard would otherwise stay open for an input behind the window.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={isVisible}>
       <View
         ref={setRootView}
         collapsable={false}
         onAccessibilityEscape={onClose}
         // Keeps a touch from bubbling to a pressable that renders this window.
         onStartShouldSetResponder={() => true}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
       >
         <IsParentMountedContext value={rootView !== null}>
           <ListContextResetter>
@@ -52,3 +74,7 @@ function MountedWindow({ onClose, children }: PropsWithChildren<{ onClose: () =>
 export function IosWindow(props: PropsWithChildren<{ onClose: () => void }>) {
   return use(IsParentMountedContext) && <MountedWindow {...props} />;
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

@@ -4,7 +4,7 @@ const SUCCESS_DURATION_MS = 4000;
 /** For a toast that the user must read or can act on. */
 const LONG_DURATION_MS = 10000;
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'success' | 'error' | 'info';
   action?: { label: string; onPress: () => void };

@@ -5,7 +5,7 @@ import { Row } from '@/components/layout/Row';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 
-export interface ChipOption<Value> {
+interface ChipOption<Value> {
   value: Value;
   label: string;
   count?: number;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { createStyles, useTheme, type Tone } from '@/styles/theme';
 import { radii, sizes, spacing } from '@/styles/tokens';
 
-export interface Segment<Value extends string> {
+interface Segment<Value extends string> {
   value: Value;
   label: string;
   icon?: IconName;

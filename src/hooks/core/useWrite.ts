@@ -22,7 +22,7 @@ export interface WriteOptions<Input, Result> {
   onError?: (error: ApiError, input: Input) => boolean | void;
 }
 
-export interface Write<Input> {
+interface Write<Input> {
   /** Never rejects: the outcome goes to `onSuccess`, `onError` or a toast. */
   submit: (input: Input) => Promise<void>;
   isPending: boolean;

@@ -20,7 +20,7 @@ function isErrorBody(value: unknown): value is Omit<ApiError, 'status'> {
   return typeof value === 'object' && value !== null && 'code' in value && 'detail' in value;
 }
 
-export function isApiError(value: unknown): value is ApiError {
+function isApiError(value: unknown): value is ApiError {
   return isErrorBody(value) && 'status' in value;
 }
 

@@ -76,11 +76,11 @@ export interface SharingService {
   deleteSharedFiles: () => void;
 }
 
-export interface HapticsService {
+interface HapticsService {
   vibrate: (feedback: 'success' | 'warning' | 'error') => void;
 }
 
-export interface SystemService {
+interface SystemService {
   openSettings: () => Promise<void>;
   /** Opens a `tel:` or `mailto:` URL. Rejects if no app handles it. */
   openUrl: (url: string) => Promise<void>;

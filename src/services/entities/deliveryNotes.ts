@@ -14,7 +14,7 @@ const LIST_TAG = { type: 'DeliveryNote', id: 'LIST' } as const;
 /** Orders list their notes, and Home counts the pending ones. */
 const STATUS_TAGS = [LIST_TAG, 'Order', 'Dashboard'] as const;
 
-export interface DeliveryNoteFilters {
+interface DeliveryNoteFilters {
   status?: DeliveryNoteStatus;
   search?: string;
 }

@@ -3,7 +3,7 @@ import { toApiError } from '../core/apiError';
 import type { ServiceContext } from '../core/baseQuery';
 import type { PermissionStatus } from '../device/types';
 
-export const pushApi = api.injectEndpoints({
+const pushApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Reads the device, not the server. As a query, one result serves every screen. */
     getPushPermission: build.query<PermissionStatus, void>({

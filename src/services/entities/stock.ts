@@ -21,7 +21,7 @@ export const refreshOperationProducts = refreshProductsOnSuccess((operation: Ope
   operation.movements.map((movement) => movement.product_id),
 );
 
-export const stockApi = api.injectEndpoints({
+const stockApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** One row per lot and expiry, in FEFO order. */
     getProductLots: build.query<Lot[], string>({

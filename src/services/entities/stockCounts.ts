@@ -16,7 +16,7 @@ interface CountRequest {
   idempotencyKey: string;
 }
 
-export const stockCountsApi = api.injectEndpoints({
+const stockCountsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getStockCounts: build.infiniteQuery<Page<StockCount>, void, Cursor>({
       infiniteQueryOptions: cursorPagination,

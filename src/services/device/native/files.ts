@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
+import { hideIosWindowsDuring } from '@/components/dialogs/IosWindow';
+
 import type { FileService, PickedFile } from '../types';
 
 const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = {
@@ -34,11 +36,15 @@ function toPickedPhoto({ assets }: ImagePicker.ImagePickerResult): PickedFile | 
 }
 
 export const files: FileService = {
-  takePhoto: () => ImagePicker.launchCameraAsync(PHOTO_OPTIONS).then(toPickedPhoto),
-  pickPhoto: () => ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS).then(toPickedPhoto),
+  takePhoto: () =>
+    hideIosWindowsDuring(() => ImagePicker.launchCameraAsync(PHOTO_OPTIONS)).then(toPickedPhoto),
+  pickPhoto: () =>
+    hideIosWindowsDuring(() => ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS)).then(
+      toPickedPhoto,
+    ),
 
   async pickDocument(mimeTypes) {
-    const { assets } = await getDocumentAsync({ type: mimeTypes });
+    const { assets } = await hideIosWindowsDuring(() => getDocumentAsync({ type: mimeTypes }));
     const document = assets?.[0];
     if (!document) return null;
     const mimeType = document.mimeType ?? 'application/octet-stream';

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { hideIosWindowsDuring } from '@/components/dialogs/IosWindow';
+
 import type { SharingService } from '../types';
 
 const RESERVED_CHARACTERS = /[/\\:*?"<>|#%]/g;
@@ -14,7 +16,7 @@ export const sharing: SharingService = {
     const file = new File(getSharedDirectory(), name.replace(RESERVED_CHARACTERS, '-'));
     file.create({ intermediates: true, overwrite: true });
     file.write(new Uint8Array(content));
-    await shareAsync(file.uri, { mimeType });
+    await hideIosWindowsDuring(() => shareAsync(file.uri, { mimeType }));
   },
 
   deleteSharedFiles() {
