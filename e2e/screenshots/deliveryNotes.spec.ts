@@ -33,6 +33,13 @@ test('list and new note, as staff', async ({ app, page, signInToDemo, capture, t
   await capture('note-new-from-order');
 });
 
+test("pending notes, from Home's tile", async ({ app, signInToDemo, capture, t }) => {
+  await signInToDemo('manager');
+  await app.tap(new RegExp(t('home:tiles.pendingNotes')));
+  await app.getText(t('deliveryNotes:list.expected')).waitFor();
+  await capture('notes-pending');
+});
+
 test('empty list', async ({ app, signInToDemo, capture, t }) => {
   await signInToDemo('manager', 'Lumen Aesthetics');
   await openMenuEntry(app, t, 'DeliveryNotes');

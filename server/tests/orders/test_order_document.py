@@ -9,7 +9,12 @@ from uuid import uuid4
 import pytest
 from pypdf import PdfReader
 
-from lotwise.orders.document import DocumentLine, OrderDocument, format_line_packs
+from lotwise.orders.document import (
+    DocumentLine,
+    OrderDocument,
+    format_line_packs,
+    format_line_quantity,
+)
 from lotwise.orders.email_message import build_order_email
 from lotwise.orders.pdf import render_order_pdf
 
@@ -57,6 +62,13 @@ def build_parsed_email(**changes):
 )
 def test_packs_show_whole_packs_and_the_remainder(quantity, expected):
     assert format_line_packs(replace(LINE, quantity=Decimal(quantity)), "en") == expected
+
+
+@pytest.mark.parametrize(("language", "expected"), [("en", "1500.5 L"), ("es", "1500,5 L")])
+def test_quantity_has_no_group_separator(language, expected):
+    line = replace(LINE, quantity=Decimal("1500.5"), unit="l")
+
+    assert format_line_quantity(line, language) == expected
 
 
 def test_pdf_shows_the_delivery_address():

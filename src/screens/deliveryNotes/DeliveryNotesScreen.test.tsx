@@ -57,14 +57,26 @@ it("starts an expected delivery's note in one tap", async () => {
   expect(await screen.findByLabelText('Quantity of Gauze')).toHaveDisplayValue('10');
 });
 
-it('shows a fourth expected delivery on request', async () => {
-  const [supplier] = api.state.suppliers;
-  for (let index = 0; index < 3; index += 1) addOrder(api.state, { supplier, status: 'sent' });
-  const { press } = await openTab();
+describe('with four expected deliveries beside a note', () => {
+  beforeEach(() => {
+    const [supplier] = api.state.suppliers;
+    for (let index = 0; index < 4; index += 1) addOrder(api.state, { supplier, status: 'sent' });
+    addNote();
+  });
 
-  await press('Show all 4');
+  it('shows the fourth on request', async () => {
+    const { press } = await openTab();
 
-  expect(screen.getAllByRole('button', { name: /^Receive order/ })).toHaveLength(4);
+    await press('Show all 4');
+
+    expect(screen.getAllByRole('button', { name: /^Receive order/ })).toHaveLength(4);
+  });
+
+  it("shows them all at once for Home's tile", async () => {
+    await openDeliveryScreen(api, 'DeliveryNotes', { status: 'pending' });
+
+    expect(await screen.findAllByRole('button', { name: /^Receive order/ })).toHaveLength(4);
+  });
 });
 
 it('no longer expects an order that has a pending note', async () => {

@@ -38,6 +38,13 @@ export function DeliveryNotesScreen({ route }: DeliveryNotesScreenProps) {
   });
   const notes = query.currentData && flattenPages(query.currentData);
   const isFiltered = search !== undefined || filter === 'verified' || filter === 'rejected';
+  const hasNotes = Boolean(notes?.length);
+  // Home's tile counts the pending notes, so they come before the orders that have none yet.
+  const showsNotesFirst = filter === 'pending' && hasNotes && !isFiltered && !query.hasNextPage;
+  const expectedDeliveries =
+    notes && !isFiltered ? (
+      <ExpectedDeliveries notes={notes} precedesNotes={hasNotes && !showsNotesFirst} />
+    ) : null;
   const emptyTexts = filter === 'pending' ? 'list.nonePending' : 'list.empty';
   const newNoteAction = {
     label: t('newNote'),
@@ -72,7 +79,9 @@ export function DeliveryNotesScreen({ route }: DeliveryNotesScreenProps) {
       <RecordList
         items={notes}
         query={query}
-        header={notes && !isFiltered ? <ExpectedDeliveries notes={notes} /> : null}
+        {...(showsNotesFirst
+          ? { ListFooterComponent: expectedDeliveries }
+          : { header: expectedDeliveries })}
         renderItem={({ item }) => <NoteCard note={item} />}
         empty={{
           icon: 'receipt-long',

@@ -10,7 +10,7 @@ beforeEach(() => {
   ({ api, addNote } = createDeliveryApi());
 });
 
-it('saves a checked line and opens the next one', async () => {
+it('saves a checked line with its lot and expiry', async () => {
   const note = addNote();
   const { fill, press } = await openNote(api, note);
 
@@ -19,6 +19,14 @@ it('saves a checked line and opens the next one', async () => {
   await press('OK');
 
   expect(note.lines[0]).toMatchObject({ check: 'ok', lot: 'L1', expiry_date: '2029-04-30' });
+});
+
+it('opens the next line with its own values after a check', async () => {
+  const { fill, press } = await openNote(api, addNote());
+  await fill('Lot', 'L1');
+
+  await press('OK');
+
   expect(screen.getByLabelText('Received quantity')).toHaveDisplayValue('5');
   expect(screen.getByLabelText('Lot')).toHaveDisplayValue('');
 });

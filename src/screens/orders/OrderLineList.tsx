@@ -1,17 +1,15 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
-import { FocusScrollView } from '@/components/layout/FocusScrollView';
 import { Stack } from '@/components/layout/Stack';
 import { Notice } from '@/components/ui/Notice';
 import type { OrderValues } from '@/hooks/orders/orderValues';
 import type { OrderLines } from '@/hooks/orders/useOrderLines';
+import { CardList } from '@/screens/documents/CardList';
 import { LinesHeading } from '@/screens/documents/LinesHeading';
 import { NoticeAction } from '@/screens/documents/NoticeAction';
 import { ControlledSupplierSelect } from '@/screens/suppliers/ControlledSupplierSelect';
-import { spacing } from '@/styles/tokens';
 
 import { AddOrderLineButtons } from './AddOrderLineButtons';
 import { OrderLineCard } from './OrderLineCard';
@@ -21,7 +19,7 @@ interface OrderLineListProps {
   orderLines: OrderLines;
 }
 
-/** The body of the order editor. It is virtualized, because Suggest can add hundreds of lines. */
+/** The body of the order editor. */
 export function OrderLineList({ control, orderLines }: OrderLineListProps) {
   const { t } = useTranslation('orders');
   const { lines, supplierId, markedLineCount, removeLine } = orderLines;
@@ -52,12 +50,8 @@ export function OrderLineList({ control, orderLines }: OrderLineListProps) {
   );
 
   return (
-    <FlatList
+    <CardList
       data={lines}
-      windowSize={7}
-      removeClippedSubviews={false}
-      renderScrollComponent={(props) => <FocusScrollView {...props} />}
-      contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => (
         <OrderLineCard
@@ -72,7 +66,3 @@ export function OrderLineList({ control, orderLines }: OrderLineListProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.sm },
-});

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportDraft } from '@/hooks/spreadsheets/importDraft';
 import type { ImportFlow } from '@/hooks/spreadsheets/useImportFlow';
+import { CardList } from '@/screens/documents/CardList';
 
 import { ColumnCard } from './ColumnCard';
 import { ConnectedFooter } from './ConnectedFooter';
-import { ImportList } from './ImportList';
 import { ImportPage } from './ImportPage';
 import { TableChoice } from './TableChoice';
 
@@ -31,7 +31,7 @@ export function ColumnsStep({ flow, draft }: ColumnsStepProps) {
 
   return (
     <ImportPage stepNumber={2} error={flow.error} footer={footer}>
-      <ImportList
+      <CardList
         data={filledColumns}
         ListHeaderComponent={
           <TableChoice draft={draft} onChange={(options) => flow.readFile(draft.file, options)} />

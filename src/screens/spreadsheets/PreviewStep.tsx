@@ -5,9 +5,9 @@ import { ChoiceRow } from '@/components/form/ChoiceRow';
 import type { ImportDraft } from '@/hooks/spreadsheets/importDraft';
 import type { ImportFlow } from '@/hooks/spreadsheets/useImportFlow';
 import type { ImportReport } from '@/models/spreadsheets';
+import { CardList } from '@/screens/documents/CardList';
 
 import { ConnectedFooter } from './ConnectedFooter';
-import { ImportList } from './ImportList';
 import { ImportPage } from './ImportPage';
 import { PreviewChanges } from './PreviewChanges';
 import { PreviewSummary } from './PreviewSummary';
@@ -54,7 +54,7 @@ export function PreviewStep({ flow, draft, report }: PreviewStepProps) {
 
   return (
     <ImportPage stepNumber={3} error={flow.error} footer={footer}>
-      <ImportList
+      <CardList
         data={report.errors}
         ListHeaderComponent={<PreviewSummary report={report} onPickFile={flow.pickFile} />}
         renderItem={({ item }) => <RowErrorCard error={item} />}

@@ -5,6 +5,7 @@ import { showToast } from '@/components/dialogs/toast';
 import { SelectInput } from '@/components/form/SelectInput';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { PageLayout } from '@/components/layout/PageLayout';
+import { Stack } from '@/components/layout/Stack';
 import { useOfflineReason } from '@/hooks/core/useOfflineReason';
 import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
@@ -12,6 +13,7 @@ import type { TransferValues } from '@/hooks/transfers/transferValues';
 import { useTransferForm } from '@/hooks/transfers/useTransferForm';
 import type { Transfer, TransferDestination } from '@/models/transfers';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { CardList } from '@/screens/documents/CardList';
 import { LinesHeading } from '@/screens/documents/LinesHeading';
 
 import { AddTransferLineButtons } from './AddTransferLineButtons';
@@ -37,23 +39,9 @@ export function TransferForm({ destinations, defaultValues }: TransferFormProps)
   }
 
   const emptyReason = form.lines.length === 0 ? t('form.noLines') : null;
-  return (
-    <PageLayout
-      scrollable
-      title={t('new')}
-      subtitle={t('from', { center: center.name })}
-      footer={
-        <FormFooter
-          primary={{
-            label: t('form.send'),
-            icon: 'send',
-            loading: form.isSending,
-            onPress: form.send,
-          }}
-          disabledReason={offlineReason ?? emptyReason}
-        />
-      }
-    >
+  const header = (
+    <Stack>
+      {' '}
       <Controller
         control={form.control}
         name="destinationCenterId"
@@ -69,16 +57,38 @@ export function TransferForm({ destinations, defaultValues }: TransferFormProps)
         )}
       />
       <LinesHeading lineCount={form.lines.length} />
-      {form.lines.map((line, index) => (
-        <TransferLineCard
-          key={line.id}
-          control={form.control}
-          index={index}
-          product={line.product}
-          onRemove={() => form.removeLine(index)}
+    </Stack>
+  );
+
+  return (
+    <PageLayout
+      title={t('new')}
+      subtitle={t('from', { center: center.name })}
+      footer={
+        <FormFooter
+          primary={{
+            label: t('form.send'),
+            icon: 'send',
+            loading: form.isSending,
+            onPress: form.send,
+          }}
+          disabledReason={offlineReason ?? emptyReason}
         />
-      ))}
-      <AddTransferLineButtons onAdd={form.addLine} />
+      }
+    >
+      <CardList
+        data={form.lines}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <TransferLineCard
+            control={form.control}
+            index={index}
+            product={item.product}
+            onRemove={() => form.removeLine(index)}
+          />
+        )}
+        ListFooterComponent={<AddTransferLineButtons onAdd={form.addLine} />}
+      />
       {guard.modal}
     </PageLayout>
   );

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { usePullToRefresh } from '@/components/data/usePullToRefresh';
 import { PageLayout } from '@/components/layout/PageLayout';
 import { SectionHeading } from '@/components/layout/SectionHeading';
+import { Stack } from '@/components/layout/Stack';
 import { Notice } from '@/components/ui/Notice';
 import { useUnsavedChangesGuard } from '@/hooks/core/useUnsavedChangesGuard';
 import { useActiveCenter } from '@/hooks/session/useActiveCenter';
 import { useRole } from '@/hooks/session/useRole';
 import { useTransferReceipt } from '@/hooks/transfers/useTransferReceipt';
 import type { Transfer } from '@/models/transfers';
+import { CardList } from '@/screens/documents/CardList';
 import { HeaderStatus } from '@/screens/documents/HeaderStatus';
 
 import { CancelTransferFooter } from './CancelTransferFooter';
@@ -26,6 +29,7 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
   const center = useActiveCenter();
   const { canManage } = useRole();
   const receipt = useTransferReceipt(transfer);
+  const refreshControl = usePullToRefresh(onRefresh);
 
   const isInTransit = transfer.status === 'in_transit';
   const isIncoming = transfer.direction === 'incoming';
@@ -44,19 +48,9 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
     <CancelTransferFooter transfer={transfer} />
   );
 
-  return (
-    <PageLayout
-      scrollable
-      title={t('named', { number: transfer.number })}
-      subtitle={center.name}
-      actions={
-        <HeaderStatus>
-          <TransferStatusPill transfer={transfer} />
-        </HeaderStatus>
-      }
-      footer={canManage && isInTransit && footer}
-      onRefresh={onRefresh}
-    >
+  const header = (
+    <Stack>
+      {' '}
       {transfer.lines.some((line) => line.is_recalled) && (
         <Notice tone="danger" icon="block" message={t('detail.recalledWarning')} />
       )}
@@ -66,13 +60,32 @@ export function TransferPage({ transfer, onRefresh }: TransferPageProps) {
         title={t('documents:products')}
         detail={t('productCount', { count: productIds.length })}
       />
-      {productIds.map((productId) => (
-        <SentProductCard
-          key={productId}
-          lines={transfer.lines.filter((line) => line.product_id === productId)}
-          receipt={isReceiving ? receipt : null}
-        />
-      ))}
+    </Stack>
+  );
+
+  return (
+    <PageLayout
+      title={t('named', { number: transfer.number })}
+      subtitle={center.name}
+      actions={
+        <HeaderStatus>
+          <TransferStatusPill transfer={transfer} />
+        </HeaderStatus>
+      }
+      footer={canManage && isInTransit && footer}
+    >
+      <CardList
+        data={productIds}
+        keyExtractor={(productId) => productId}
+        refreshControl={refreshControl}
+        ListHeaderComponent={header}
+        renderItem={({ item: productId }) => (
+          <SentProductCard
+            lines={transfer.lines.filter((line) => line.product_id === productId)}
+            receipt={isReceiving ? receipt : null}
+          />
+        )}
+      />
       {guard.modal}
     </PageLayout>
   );

@@ -11,8 +11,14 @@ import { ExpectedDeliveryRow } from './ExpectedDeliveryRow';
 
 const COLLAPSED_ORDER_COUNT = 3;
 
+interface ExpectedDeliveriesProps {
+  notes: DeliveryNoteSummary[];
+  /** Above a list of notes, it starts collapsed and ends with that list's heading. */
+  precedesNotes: boolean;
+}
+
 /** Open orders without a pending note. */
-export function ExpectedDeliveries({ notes }: { notes: DeliveryNoteSummary[] }) {
+export function ExpectedDeliveries({ notes, precedesNotes }: ExpectedDeliveriesProps) {
   const { t } = useTranslation('deliveryNotes');
   const { orders = [] } = useOpenOrders();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -21,7 +27,8 @@ export function ExpectedDeliveries({ notes }: { notes: DeliveryNoteSummary[] }) 
   );
   if (expectedOrders.length === 0) return null;
 
-  const shownOrders = isExpanded ? expectedOrders : expectedOrders.slice(0, COLLAPSED_ORDER_COUNT);
+  const shownOrders =
+    precedesNotes && !isExpanded ? expectedOrders.slice(0, COLLAPSED_ORDER_COUNT) : expectedOrders;
   const expandAction = {
     label: t('list.showAll', { orderCount: expectedOrders.length }),
     onPress: () => setIsExpanded(true),
@@ -37,7 +44,7 @@ export function ExpectedDeliveries({ notes }: { notes: DeliveryNoteSummary[] }) 
           <ExpectedDeliveryRow key={order.id} order={order} />
         ))}
       </RowGroup>
-      {notes.length > 0 && <SectionHeading title={t('list.recorded')} />}
+      {precedesNotes && <SectionHeading title={t('list.recorded')} />}
     </Stack>
   );
 }

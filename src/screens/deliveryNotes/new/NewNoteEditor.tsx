@@ -50,20 +50,21 @@ export function NewNoteEditor({ openOrders, initialOrder }: NewNoteEditorProps) 
 
   return (
     <FormProvider {...form}>
-      <PageLayout title={t('newNote')} subtitle={center.name} footer={footer} scrollable>
-        {openOrders.length > 0 && (
-          <SelectInput
-            label={t('form.order')}
-            value={noteLines.orderId}
-            options={[{ value: '', label: t('form.noOrder') }, ...orderOptions]}
-            onChange={noteLines.selectOrder}
-          />
-        )}
-        {noteLines.orderId === '' && (
-          <ControlledSupplierSelect control={form.control} name="supplier_id" />
-        )}
-        <NoteHeaderFields autoFocus={initialOrder !== undefined} />
-        <NewLineList noteLines={noteLines} />
+      <PageLayout title={t('newNote')} subtitle={center.name} footer={footer}>
+        <NewLineList noteLines={noteLines}>
+          {openOrders.length > 0 && (
+            <SelectInput
+              label={t('form.order')}
+              value={noteLines.orderId}
+              options={[{ value: '', label: t('form.noOrder') }, ...orderOptions]}
+              onChange={noteLines.selectOrder}
+            />
+          )}
+          {noteLines.orderId === '' && (
+            <ControlledSupplierSelect control={form.control} name="supplier_id" />
+          )}
+          <NoteHeaderFields autoFocus={initialOrder !== undefined} />
+        </NewLineList>
         {guard.modal}
       </PageLayout>
     </FormProvider>

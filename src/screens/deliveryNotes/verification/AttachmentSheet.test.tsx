@@ -60,6 +60,19 @@ it("shows the server's refusal of a file", async () => {
   expect(screen.getByText('An attachment must be a photo or a PDF')).toBeOnTheScreen();
 });
 
+it('confirms a note whose upload failed', async () => {
+  api.stub('post', UPLOAD_ROUTE, () => {
+    throw new FakeApiError(422, 'unsupported_attachment');
+  });
+  const { device, press } = await openSheet();
+  device.files.pickDocument.mockResolvedValue(PHOTO);
+  await press('PDF', 'Close');
+
+  await press('Confirm into stock', 'Add to stock');
+
+  expect(note.status).toBe('verified');
+});
+
 it('links to the system settings when the camera is denied', async () => {
   const { device, press } = await openSheet();
   device.camera.status = 'denied';

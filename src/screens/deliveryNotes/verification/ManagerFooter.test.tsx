@@ -38,18 +38,38 @@ it('shows a confirmed note as read-only', async () => {
   expect(screen.queryByRole('button', { name: /Gauze/ })).toBeNull();
 });
 
-it.each([
+describe.each([
   ['Already expired', { expiry_date: '2027-01-10' }],
   ['More than ordered', { received_quantity: '12' }],
-])('confirms after the warning "%s"', async (warning, fields) => {
-  const note = addNote([{ ...CHECKED, ...fields }]);
-  const { press } = await openNote(api, note);
+])('a line that is "%s"', (warning, fields) => {
+  it('is named before the confirmation', async () => {
+    const { press } = await openNote(api, addNote([{ ...CHECKED, ...fields }]));
+
+    await press('Confirm into stock');
+
+    expect(screen.getByText(warning)).toBeOnTheScreen();
+  });
+
+  it('is confirmed once acknowledged', async () => {
+    const note = addNote([{ ...CHECKED, ...fields }]);
+    const { press } = await openNote(api, note);
+
+    await press('Confirm into stock', 'Add anyway');
+
+    expect(note.status).toBe('verified');
+  });
+});
+
+it('counts a discrepancy line but no zero line as entering stock', async () => {
+  const shortLine = { check: 'discrepancy', comment: 'Short', received_quantity: '6' };
+  const { press } = await openNote(
+    api,
+    addNote([shortLine, { ...CHECKED, received_quantity: '0' }]),
+  );
 
   await press('Confirm into stock');
-  expect(screen.getByText(warning)).toBeOnTheScreen();
-  await press('Add anyway');
 
-  expect(note.status).toBe('verified');
+  expect(screen.getByText(/^1 line enters stock/)).toBeOnTheScreen();
 });
 
 it('does not acknowledge an excess that arose after the dialog opened', async () => {

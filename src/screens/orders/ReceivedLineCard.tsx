@@ -5,6 +5,7 @@ import { ListRow } from '@/components/data/ListRow';
 import { Row } from '@/components/layout/Row';
 import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { Order, OrderLine } from '@/models/orders';
@@ -12,13 +13,13 @@ import { spacing } from '@/styles/tokens';
 import { formatQuantity, getQuantityRatio, isPositiveQuantity } from '@/utils/quantities';
 import { formatUnit } from '@/utils/units';
 
-export function ReceivedLineRow({ line, order }: { line: OrderLine; order: Order }) {
+export function ReceivedLineCard({ line, order }: { line: OrderLine; order: Order }) {
   const { t } = useTranslation('orders');
   const hasReceipts = order.status === 'partially_received' || order.status === 'received';
   const isComplete = !isPositiveQuantity(line.outstanding_quantity);
   const quantity = formatQuantity(line.outstanding_quantity);
   return (
-    <Stack accessible gap="none">
+    <Card accessible style={styles.card}>
       <ListRow
         title={line.product_name}
         value={formatQuantity(line.quantity)}
@@ -51,10 +52,12 @@ export function ReceivedLineRow({ line, order }: { line: OrderLine; order: Order
           </Row>
         </Stack>
       )}
-    </Stack>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  // The row has its own padding.
+  card: { gap: 0, paddingVertical: 0 },
   progress: { paddingBottom: spacing.md },
 });
