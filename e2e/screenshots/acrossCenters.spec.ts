@@ -27,7 +27,7 @@ test('transfers', async ({ app, page, signInToDemo, capture, t }) => {
   await capture('transfers');
   await app.tap(page.getByRole('radio', { name: t('transfers:filters.cancelled') }));
   await capture('transfers-no-matches');
-  await app.tap(t('lists.clearFilters'));
+  await app.tap(t('transfers:empty.showAll'));
   await app.tap(app.getText(t('transfers:to', { center: 'Northgate Medical' })));
   await capture('transfer-received');
   await app.tap(t('actions.back'));

@@ -5,6 +5,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useLineActions } from './useLineActions';
 import { useLineForm } from './useLineForm';
 import { useLineScanner } from './useLineScanner';
+import { useNoteDecision } from './useNoteDecision';
 
 /** The state that the parts of Note verification share. */
 export function useNoteVerification(note: DeliveryNote, startScanning: boolean) {
@@ -12,6 +13,8 @@ export function useNoteVerification(note: DeliveryNote, startScanning: boolean) 
   const lineForm = useLineForm(note);
   const lineActions = useLineActions(note, lineForm);
   const scanner = useLineScanner(lineForm, startScanning);
+  // Not in the footer, which unmounts while an unanswered confirmation still needs its Retry.
+  const decision = useNoteDecision(note);
   const guard = useUnsavedChangesGuard(lineForm.hasEdits);
 
   // An edit unchecks its line at once, before it is stored.
@@ -27,7 +30,17 @@ export function useNoteVerification(note: DeliveryNote, startScanning: boolean) 
     navigation.goBack();
   }
 
-  return { note, checkedCount, lineForm, lineActions, scanner, guard, selectLine, closeScreen };
+  return {
+    note,
+    checkedCount,
+    lineForm,
+    lineActions,
+    scanner,
+    decision,
+    guard,
+    selectLine,
+    closeScreen,
+  };
 }
 
 export type NoteVerification = ReturnType<typeof useNoteVerification>;

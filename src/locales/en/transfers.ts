@@ -21,7 +21,12 @@ export const transfers = {
     cancelled: 'Cancelled',
   },
   empty: {
-    title: 'No transfers yet',
+    all: 'No transfers yet',
+    incoming: 'No transfers to receive',
+    outgoing: 'No transfers on their way',
+    received: 'No received transfers',
+    cancelled: 'No cancelled transfers',
+    showAll: 'Show all transfers',
     message: 'Send stock to another of your organization’s centers, with its lot and expiry.',
     staffMessage: 'Stock that a manager sends between centers shows up here.',
   },

@@ -23,7 +23,12 @@ export const transfers: typeof english = {
     cancelled: 'Cancelados',
   },
   empty: {
-    title: 'Aún no hay traspasos',
+    all: 'Aún no hay traspasos',
+    incoming: 'No hay traspasos por recibir',
+    outgoing: 'No hay traspasos en camino',
+    received: 'No hay traspasos recibidos',
+    cancelled: 'No hay traspasos cancelados',
+    showAll: 'Ver todos los traspasos',
     message: 'Envía stock a otro centro de tu organización, con su lote y caducidad.',
     staffMessage: 'Aquí aparece lo que un responsable envía entre centros.',
   },

@@ -34,7 +34,7 @@ export function TransfersScreen({ navigation }: ScreenProps<'Transfers'>) {
   const transfers = query.currentData && flattenPages(query.currentData);
 
   const newAction = { label: t('new'), onPress: () => navigation.navigate('NewTransfer') };
-  const isEmpty = filterName === 'all' && transfers?.length === 0;
+  const isFiltered = filterName !== 'all';
 
   return (
     <PageLayout
@@ -62,14 +62,15 @@ export function TransfersScreen({ navigation }: ScreenProps<'Transfers'>) {
         )}
         empty={{
           icon: 'sync-alt',
-          title: t('empty.title'),
-          message: t(canManage ? 'empty.message' : 'empty.staffMessage'),
+          title: t(`empty.${filterName}`),
+          message: isFiltered ? undefined : t(canManage ? 'empty.message' : 'empty.staffMessage'),
           action: canManage ? { ...newAction, icon: 'add' } : undefined,
+          secondaryAction: isFiltered
+            ? { label: t('empty.showAll'), onPress: () => setFilterName('all') }
+            : undefined,
         }}
-        isFiltered={filterName !== 'all'}
-        onClearFilters={() => setFilterName('all')}
       />
-      {canManage && !isEmpty && <AddButton {...newAction} />}
+      {canManage && transfers?.length !== 0 && <AddButton {...newAction} />}
     </PageLayout>
   );
 }

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmModal } from '@/components/dialogs/ConfirmModal';
 import { FormFooter } from '@/components/layout/FormFooter';
 import { useOfflineReason } from '@/hooks/core/useOfflineReason';
-import { useNoteDecision } from '@/hooks/deliveryNotes/useNoteDecision';
 import type { NoteVerification } from '@/hooks/deliveryNotes/useNoteVerification';
 
 import { ConfirmNoteModal } from './ConfirmNoteModal';
 
 export function ManagerFooter({
-  verification: { note, checkedCount },
+  verification: { note, checkedCount, decision },
 }: {
   verification: NoteVerification;
 }) {
   const { t } = useTranslation('deliveryNotes');
   const offlineReason = useOfflineReason();
-  const { dialog, setDialog, confirm, reject, isPending } = useNoteDecision(note);
+  const { dialog, setDialog, confirm, reject, isPending } = decision;
 
   function getDisabledReason() {
     if (note.line_count === 0) return t('errors.empty_delivery_note');
