@@ -49,6 +49,12 @@ describe('a write that was applied without an answer', () => {
     expect(countWrites()).toBe(1);
   });
 
+  it('offers no Retry once its form is closed', async () => {
+    await abandonAppliedWrite();
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('stops the next write only once', async () => {
     const { user } = await abandonAppliedWrite();
     await createSupplier(user);

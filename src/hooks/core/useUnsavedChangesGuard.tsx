@@ -2,6 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useRef, useState } from 'react';
 
 import { useOpenFormRegistration } from '@/components/dialogs/openForms';
+import { hideToast } from '@/components/dialogs/toast';
 import { UnsavedChangesModal } from '@/components/dialogs/UnsavedChangesModal';
 
 /** Asks before a screen with unsaved changes is closed, by Android's back button too. */
@@ -27,6 +28,8 @@ export function useUnsavedChangesGuard(hasChanges: boolean) {
         onStay={() => setBlockedAction(null)}
         onLeave={() => {
           setBlockedAction(null);
+          // A successful Retry of the closed form would navigate away from another screen.
+          hideToast();
           navigation.dispatch(blockedAction);
         }}
       />

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { hideToast, showToast } from '@/components/dialogs/toast';
+import { showToast } from '@/components/dialogs/toast';
 import { translateError } from '@/locales/translateError';
 import { type ApiError, isUnansweredError, toApiError } from '@/services/core/apiError';
 import { useDevice } from '@/services/dependencies';
@@ -63,14 +63,6 @@ export function useWrite<Input = void, Result = unknown>(
   useLayoutEffect(() => {
     latestOptions.current = options;
   });
-
-  // The Retry toast of a closed form would run its `onSuccess` on another screen.
-  useEffect(
-    () => () => {
-      if (unansweredAttempt.current) hideToast();
-    },
-    [],
-  );
 
   async function runExclusively(task: () => Promise<void>) {
     if (isBusy.current || selectCacheScope(store.getState()) !== scope) return;
