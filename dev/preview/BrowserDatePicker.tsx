@@ -1,4 +1,4 @@
-import type { DatePickerProps } from '@/services/device/types';
+import type { DatePickerProps } from '@/components/ComponentContext';
 
 export function BrowserDatePicker({ value, onSelect, onDismiss }: DatePickerProps) {
   return (

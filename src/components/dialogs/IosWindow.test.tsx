@@ -1,7 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { FlatList, ScrollView, Text } from 'react-native';
+import { FlatList, Platform, ScrollView, Text } from 'react-native';
 
 import { hideIosWindowsDuring, IosWindow } from './IosWindow';
+
+beforeAll(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
 
 function renderWindow() {
   render(

@@ -50,7 +50,6 @@ export function ExpiryInput({
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad'}
         autoCorrect={false}
         selectTextOnFocus
-
         onBlur={() => setTypedText(null)}
         onChangeText={(text) => {
           setTypedText(text);

@@ -1,9 +1,7 @@
 import { Image } from 'react-native';
 
-type Props = { size?: number };
-
 /** Decorative: render the app's name as text beside it. */
-export function AppLogo({ size = 88 }: Props) {
+export function AppLogo({ size = 88 }: { size?: number }) {
   return (
     <Image
       source={require('../../../assets/splash-icon.png')}

@@ -1,7 +1,7 @@
-import { type DownloadRequest, useShareDownloadMutation } from '@/services/entities/downloads';
 import { showToast } from '@/components/dialogs/toast';
 import { translateError } from '@/locales/translateError';
 import { toApiError } from '@/services/core/apiError';
+import { type DownloadRequest, useShareDownloadMutation } from '@/services/entities/downloads';
 
 /** Downloads a file from the server and offers it in the system's share sheet. */
 export function useShareDownload() {

@@ -36,6 +36,12 @@ async function pressRetry() {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
 }
 
+function switchCenter(api, store) {
+  const { centers, users } = api.state;
+  const account = { profile: users.manager.profile, centers, activeCenterId: centers[1].id };
+  store.dispatch(signedIn({ token: 'token', account }));
+}
+
 function getKeyCount(send) {
   return new Set(send.mock.calls.map(([, idempotencyKey]) => idempotencyKey)).size;
 }
@@ -133,11 +139,21 @@ it('does not retry in a center other than the one where the form opened', async 
   const { api, store, send, submit } = renderWrite();
   send.mockRejectedValueOnce(TIMEOUT);
   await submit(3);
-  const { centers, users } = api.state;
-  const account = { profile: users.manager.profile, centers, activeCenterId: centers[1].id };
-  store.dispatch(signedIn({ token: 'token', account }));
+  switchCenter(api, store);
 
   await pressRetry();
 
   expect(send).toHaveBeenCalledTimes(1);
+});
+
+it('remembers a write whose response a center switch dropped', async () => {
+  const { api, store, send, submit } = renderWrite();
+  send.mockImplementationOnce(async () => {
+    switchCenter(api, store);
+    throw createLocalError('cancelled', 'Dropped the response');
+  });
+
+  await submit(3);
+
+  expect(store.getState().writes).toMatchObject([{ isPending: false }]);
 });

@@ -64,8 +64,10 @@ export function useWrite<Input = void, Result = unknown>(
     latestOptions.current = options;
   });
 
+  const isInScope = () => selectCacheScope(store.getState()) === scope;
+
   async function runExclusively(task: () => Promise<void>) {
-    if (isBusy.current || selectCacheScope(store.getState()) !== scope) return;
+    if (isBusy.current || !isInScope()) return;
     isBusy.current = true;
     setStatus('pending');
     await task();
@@ -98,7 +100,9 @@ export function useWrite<Input = void, Result = unknown>(
         unansweredAttempt.current = isUnansweredError(error) ? attempt : null;
       reportFailure(error, input);
     }
-    dispatch((unansweredAttempt.current ? writeLeftUnanswered : writeResolved)(idempotencyKey));
+    // A center switch drops the response.
+    const isAnswered = !unansweredAttempt.current && isInScope();
+    dispatch(isAnswered ? writeResolved(idempotencyKey) : writeLeftUnanswered(idempotencyKey));
   }
 
   /** Stops once if an unanswered write was applied after all, because `input` may repeat it. */

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { DatePickerProps } from '@/components/ComponentContext';
+
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 export type Unsubscribe = () => void;
 
@@ -39,13 +41,6 @@ export interface PushService {
   clearToken: () => Promise<void>;
   /** Reports each tapped notification once, including the one that launched the app. */
   subscribeToTaps: (listener: (data: PushData) => void) => Unsubscribe;
-}
-
-export interface DatePickerProps {
-  /** The initial date, as `YYYY-MM-DD`. */
-  value: string;
-  onSelect: (date: string) => void;
-  onDismiss: () => void;
 }
 
 export interface PickedFile {

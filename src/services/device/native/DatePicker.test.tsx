@@ -16,6 +16,17 @@ it('opens at local midnight of the given date', () => {
   expect(screen.getByTestId('native-picker').props.value).toEqual(new Date(2027, 2, 31));
 });
 
+it('selects nothing when it is dismissed', () => {
+  const [onSelect, onDismiss] = [jest.fn(), jest.fn()];
+  render(<DatePicker value="2027-03-31" onSelect={onSelect} onDismiss={onDismiss} />);
+
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  else fireEvent(screen.getByTestId('native-picker'), 'dismiss');
+
+  expect(onDismiss).toHaveBeenCalledTimes(1);
+  expect(onSelect).not.toHaveBeenCalled();
+});
+
 it('selects the local calendar date once', () => {
   const onSelect = jest.fn();
   render(<DatePicker value="2027-03-31" onSelect={onSelect} onDismiss={jest.fn()} />);

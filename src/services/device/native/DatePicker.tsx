@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/buttons/AppButton';
+import type { DatePickerProps } from '@/components/ComponentContext';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
-
-import type { DatePickerProps } from '../types';
 
 /** Converts in local time: through UTC, a date could move by a day. */
 function formatLocalDate(date: Date): string {
