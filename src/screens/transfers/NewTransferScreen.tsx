@@ -11,7 +11,7 @@ import { TransferForm } from './TransferForm';
 export function NewTransferScreen({ navigation, route }: ScreenProps<'NewTransfer'>) {
   const { t } = useTranslation('transfers');
   const query = useGetTransferDestinationsQuery();
-  const destinations = query.data?.items;
+  const destinations = query.data;
 
   if (destinations?.[0]) {
     const destinationCenterId = destinations.length === 1 ? destinations[0].id : '';

@@ -9,7 +9,7 @@ import type {
 
 import { api } from '../core/api';
 import type { IdempotentRequest } from '../core/baseQuery';
-import { type Cursor, cursorPagination, type Page } from '../core/pagination';
+import { type Cursor, cursorPagination, fetchAllPages, type Page } from '../core/pagination';
 import { refreshProductsOnSuccess } from './products';
 
 const refreshSentProducts = refreshProductsOnSuccess((transfer: Transfer) =>
@@ -30,8 +30,9 @@ const transfersApi = api.injectEndpoints({
       query: (transferId) => `/transfers/${transferId}`,
       providesTags: ['Transfer'],
     }),
-    getTransferDestinations: build.query<Page<TransferDestination>, void>({
-      query: () => '/transfers/destinations',
+    getTransferDestinations: build.query<TransferDestination[], void>({
+      queryFn: (_argument, _queryApi, _options, sendRequest) =>
+        fetchAllPages<TransferDestination>(sendRequest, { url: '/transfers/destinations' }),
       providesTags: ['Center'],
     }),
     sendTransfer: build.mutation<Transfer, IdempotentRequest<TransferRequest>>({
