@@ -17,7 +17,7 @@ export const products: typeof english = {
     emptyMessage: 'Añade el primero en Stock.',
   },
   status: {
-    all: 'Todos',
+    all: 'Todo',
     below_min: 'Bajo mínimo',
     above_max: 'Sobre máximo',
     expiring: 'Por caducar',

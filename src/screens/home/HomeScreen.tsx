@@ -46,8 +46,8 @@ export function HomeScreen() {
         {dashboard && !dashboard.has_products && <FirstSteps />}
         {dashboard?.has_products && (
           <>
-            <UrgentAlerts dashboard={dashboard} />
             <PushPrompt />
+            <UrgentAlerts dashboard={dashboard} />
           </>
         )}
       </ScrollView>
