@@ -9,7 +9,10 @@ import { selectIsOnline, storedDataShown } from './connectionSlice';
 import { selectCacheScope } from './sessionSlice';
 import type { AppThunk, StartListening } from './types';
 
-/** The lists that a cold start shows first. No form takes its initial values from them. */
+/**
+ * The lists that a cold start shows first. Only the product editor can start from one of them, and
+ * the server refuses its save if the product has changed.
+ */
 const START_UP_ENDPOINT_NAMES = [
   'getDashboard',
   'getAlerts',
@@ -38,7 +41,7 @@ function restoreQuery(cacheKey: string): AppThunk {
 
 /**
  * Copies every query result to storage, keyed by user and center. Online, only the start-up lists
- * show their stored result while they load, so that no form starts from outdated values.
+ * show their stored result while they load, so that no document is edited from an old copy.
  */
 export function startCacheListeners(startListening: StartListening) {
   startListening({
