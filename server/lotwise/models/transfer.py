@@ -63,6 +63,8 @@ class TransferLine(CenterRecord, table=True):
     quantity: QuantityColumn
     # Set when the sender recalls the lot in transit, so that the recall follows the goods.
     recall_group_id: UUID | None = None
+    # The receiver's product, once the transfer has arrived.
+    received_product_id: UUID | None = None
 
 
 IS_TRANSFER_OF_LINE = (col(Transfer.center_id) == TransferLine.center_id) & (

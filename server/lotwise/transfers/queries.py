@@ -12,7 +12,6 @@ from lotwise.core.errors import NotFoundError
 from lotwise.core.pagination import Page, PageRequest
 from lotwise.core.rows import AnyRow
 from lotwise.models.organization import Center
-from lotwise.models.stock import Movement
 from lotwise.models.transfer import IS_TRANSFER_OF_LINE, Transfer, TransferLine, TransferStatus
 from lotwise.models.user import User
 from lotwise.products.matching import ProductMatch, find_matches, get_only_exact_match
@@ -99,7 +98,7 @@ def get_transfer(context: CenterContext, transfer_id: UUID) -> TransferResponse:
     is_in_transit = summary.status == "in_transit"
     if summary.direction == "incoming" and is_in_transit:
         matches = find_matches(context.session, get_sent_products(lines).values())
-    recalled_line_ids = find_recalled_line_ids(context, transfer_id, lines, matches)
+    recalled_line_ids = find_recalled_line_ids(context, lines, matches)
     return TransferResponse(
         **dict(summary),
         lines=[
@@ -116,20 +115,12 @@ def get_transfer(context: CenterContext, transfer_id: UUID) -> TransferResponse:
 
 def find_recalled_line_ids(
     context: CenterContext,
-    transfer_id: UUID,
     lines: list[TransferLine],
     matches: dict[UUID, list[ProductMatch]],
 ) -> set[UUID]:
-    """Return the lines whose lot this center has recalled.
-
-    A line does not store the product that received it, so any product that did counts.
-    """
-    statement = select(col(Movement.product_id)).where(
-        col(Movement.transfer_id) == transfer_id, col(Movement.reason) == "transfer_received"
-    )
-    received_ids = set(context.session.connection().scalars(statement))
+    """Return the lines whose lot this center has recalled, as sender or as receiver."""
     product_ids = {
-        line.id: {line.product_id, *received_ids}
+        line.id: {line.product_id, line.received_product_id or line.product_id}
         | {match.product.id for match in matches.get(line.product_id, [])}
         for line in lines
     }
@@ -137,8 +128,7 @@ def find_recalled_line_ids(
     return {
         line.id
         for line in lines
-        for product_id, lot_key in recalls
-        if lot_key == line.lot_key and product_id in product_ids[line.id]
+        if any((product_id, line.lot_key) in recalls for product_id in product_ids[line.id])
     }
 
 

@@ -37,6 +37,7 @@ def confirm_transfer(
 
     changes = []
     for resolved in resolved_lines:
+        resolved.line.received_product_id = resolved.product_id
         increase = StockChange(
             product_id=resolved.product_id,
             batch=NewBatch(resolved.line.lot, resolved.line.expiry_date),

@@ -57,6 +57,7 @@ def upgrade() -> None:
         sa.Column("expiry_date", sa.Date(), nullable=True),
         sa.Column("quantity", sa.Numeric(precision=15, scale=3), nullable=False),
         sa.Column("recall_group_id", sa.Uuid(), nullable=True),
+        sa.Column("received_product_id", sa.Uuid(), nullable=True),
         sa.CheckConstraint("quantity > 0", name=op.f("ck_transfer_lines_quantity")),
         sa.ForeignKeyConstraint(
             ["center_id", "product_id"],

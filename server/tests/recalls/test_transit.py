@@ -71,17 +71,32 @@ def test_receiver_is_warned_of_its_own_recall(tenant, pair, transfer):
     assert read_json(receiver.get(f"/transfers/{transfer['id']}"))["lines"][0]["is_recalled"]
 
 
-def test_recall_does_not_mark_another_product_with_the_same_lot(pair):
-    products = [pair.riverside_product, create_product(pair.riverside, name="Gloves")]
+def send_two_products_of_one_lot(pair):
+    gloves = create_product(pair.riverside, name="Gloves", barcode="GLOVES")
+    create_product(pair.northgate, name="Gloves", barcode="GLOVES")
+    products = [pair.riverside_product, gloves]
     for product in products:
         record_entry(pair.riverside, product, 1, lot="L1")
     lines = [{"product_id": product["id"], "quantity": 1} for product in products]
     body = {"destination_center_id": str(pair.northgate.center_id), "lines": lines}
-    transfer = read_json(pair.riverside.post("/transfers", body))
+    return read_json(pair.riverside.post("/transfers", body))
+
+
+def test_recall_does_not_mark_another_product_with_the_same_lot(pair):
+    transfer = send_two_products_of_one_lot(pair)
 
     recall_lot(pair.riverside, pair.riverside_product, "L1")
 
     transfer = read_json(pair.northgate.get(f"/transfers/{transfer['id']}"))
+    assert [line["is_recalled"] for line in transfer["lines"]] == [True, False]
+
+
+def test_arrival_does_not_mark_another_product_with_the_same_lot(pair):
+    transfer = send_two_products_of_one_lot(pair)
+    recall_lot(pair.riverside, pair.riverside_product, "L1")
+
+    transfer = read_json(post_transfer_confirmation(pair.northgate, transfer))
+
     assert [line["is_recalled"] for line in transfer["lines"]] == [True, False]
 
 
