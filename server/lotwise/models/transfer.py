@@ -36,6 +36,9 @@ class Transfer(CenterRecord, table=True):
     created_at: datetime
     closed_by: UUID | None = Field(default=None, foreign_key="users.id")
     closed_at: datetime | None = None
+    # The receiver's product id by line id. It is not on the lines, because a recall writes those
+    # between its product locks and would deadlock with a confirmation that wrote them too.
+    received_product_ids: dict[str, str] | None = Field(default=None, sa_type=JSONB)
 
 
 class TransferLine(CenterRecord, table=True):
@@ -63,8 +66,6 @@ class TransferLine(CenterRecord, table=True):
     quantity: QuantityColumn
     # Set when the sender recalls the lot in transit, so that the recall follows the goods.
     recall_group_id: UUID | None = None
-    # The receiver's product, once the transfer has arrived.
-    received_product_id: UUID | None = None
 
 
 IS_TRANSFER_OF_LINE = (col(Transfer.center_id) == TransferLine.center_id) & (

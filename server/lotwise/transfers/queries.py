@@ -98,7 +98,7 @@ def get_transfer(context: CenterContext, transfer_id: UUID) -> TransferResponse:
     is_in_transit = summary.status == "in_transit"
     if summary.direction == "incoming" and is_in_transit:
         matches = find_matches(context.session, get_sent_products(lines).values())
-    recalled_line_ids = find_recalled_line_ids(context, lines, matches)
+    recalled_line_ids = find_recalled_line_ids(context, transfer_id, lines, matches)
     return TransferResponse(
         **dict(summary),
         lines=[
@@ -115,15 +115,21 @@ def get_transfer(context: CenterContext, transfer_id: UUID) -> TransferResponse:
 
 def find_recalled_line_ids(
     context: CenterContext,
+    transfer_id: UUID,
     lines: list[TransferLine],
     matches: dict[UUID, list[ProductMatch]],
 ) -> set[UUID]:
     """Return the lines whose lot this center has recalled, as sender or as receiver."""
     product_ids = {
-        line.id: {line.product_id, line.received_product_id or line.product_id}
-        | {match.product.id for match in matches.get(line.product_id, [])}
+        line.id: {
+            line.product_id,
+            *(match.product.id for match in matches.get(line.product_id, [])),
+        }
         for line in lines
     }
+    transfer = context.session.get_one(Transfer, transfer_id)
+    for line_id, product_id in (transfer.received_product_ids or {}).items():
+        product_ids[UUID(line_id)].add(UUID(product_id))
     recalls = load_active_recalls(context, set().union(*product_ids.values()))
     return {
         line.id

@@ -37,7 +37,6 @@ def confirm_transfer(
 
     changes = []
     for resolved in resolved_lines:
-        resolved.line.received_product_id = resolved.product_id
         increase = StockChange(
             product_id=resolved.product_id,
             batch=NewBatch(resolved.line.lot, resolved.line.expiry_date),
@@ -48,6 +47,9 @@ def confirm_transfer(
         recall = recalls.get((resolved.product_id, resolved.line.lot_key))
         changes += append_withdrawal(increase, recall)
     post_operation(context, changes)
+    transfer.received_product_ids = {
+        str(resolved.line.id): str(resolved.product_id) for resolved in resolved_lines
+    }
     close_transfer(context, transfer, "received")
     return get_transfer(context, transfer_id)
 

@@ -22,6 +22,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("closed_by", sa.Uuid(), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_product_ids", JSONB(), nullable=True),
         sa.CheckConstraint(
             "\"status\" IN ('in_transit', 'received', 'cancelled')",
             name=op.f("ck_transfers_status"),
@@ -57,7 +58,6 @@ def upgrade() -> None:
         sa.Column("expiry_date", sa.Date(), nullable=True),
         sa.Column("quantity", sa.Numeric(precision=15, scale=3), nullable=False),
         sa.Column("recall_group_id", sa.Uuid(), nullable=True),
-        sa.Column("received_product_id", sa.Uuid(), nullable=True),
         sa.CheckConstraint("quantity > 0", name=op.f("ck_transfer_lines_quantity")),
         sa.ForeignKeyConstraint(
             ["center_id", "product_id"],
