@@ -44,7 +44,7 @@ function readLinkedOrder(context: CenterContext, orderId: string, supplierId: st
     .filter((line) => isPositiveQuantity(line.expected_quantity));
 }
 
-function createNote(context: CenterContext, body: Schemas['DeliveryNoteRequest']): FakeNote {
+function createNote(context: CenterContext, body: Schemas['DeliveryNoteCreateRequest']): FakeNote {
   requireSupplier(context.state, body.supplier_id);
   const orderLines = body.order_id ? readLinkedOrder(context, body.order_id, body.supplier_id) : [];
   requireUnusedNoteNumber(context.state, body);

@@ -10,7 +10,7 @@ from dev.demo.organization import Demo
 from lotwise.core.clock import get_utc_now
 from lotwise.delivery_notes.confirmation import confirm_delivery_note
 from lotwise.delivery_notes.schemas import (
-    DeliveryNoteRequest,
+    DeliveryNoteCreateRequest,
     NoteConfirmationRequest,
     NoteLineRequest,
 )
@@ -113,7 +113,7 @@ def create_note(
     days_ago: float,
     order_id: UUID | None = None,
 ) -> UUID:
-    request = DeliveryNoteRequest(
+    request = DeliveryNoteCreateRequest(
         supplier_id=demo.supplier_ids[supplier_name],
         order_id=order_id,
         note_number=note_number,

@@ -8,7 +8,7 @@ from lotwise.core.pagination import Page, Pagination
 from lotwise.core.schemas import ShortText
 from lotwise.delivery_notes import attachment_router, confirmation, line_router, queries, service
 from lotwise.delivery_notes.schemas import (
-    DeliveryNoteRequest,
+    DeliveryNoteCreateRequest,
     DeliveryNoteResponse,
     DeliveryNoteSummaryResponse,
     DeliveryNoteUpdateRequest,
@@ -37,7 +37,7 @@ def list_delivery_notes(
 
 @router.post("", status_code=201)
 def create_delivery_note(
-    body: DeliveryNoteRequest, context: StaffContext, idempotency: Idempotency
+    body: DeliveryNoteCreateRequest, context: StaffContext, idempotency: Idempotency
 ) -> DeliveryNoteResponse:
     return idempotency.run_once(
         DeliveryNoteResponse, lambda: service.create_delivery_note(context, body)

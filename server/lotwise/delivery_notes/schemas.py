@@ -52,7 +52,7 @@ class NoteLineSplitRequest(RequestModel):
     expiry_date: CalendarDate | None = None
 
 
-class DeliveryNoteRequest(RequestModel):
+class DeliveryNoteCreateRequest(RequestModel):
     supplier_id: UUID
     order_id: UUID | None = None
     note_number: NoteNumber

@@ -13,7 +13,7 @@ from lotwise.delivery_notes.editing import build_read_only_error, lock_note, loc
 from lotwise.delivery_notes.lines import add_lines
 from lotwise.delivery_notes.queries import get_delivery_note
 from lotwise.delivery_notes.schemas import (
-    DeliveryNoteRequest,
+    DeliveryNoteCreateRequest,
     DeliveryNoteResponse,
     DeliveryNoteUpdateRequest,
     NoteLineRequest,
@@ -28,7 +28,7 @@ NOTE_NUMBER_CONSTRAINT = "uq_delivery_notes_supplier_id_note_number_key"
 
 
 def create_delivery_note(
-    context: CenterContext, request: DeliveryNoteRequest
+    context: CenterContext, request: DeliveryNoteCreateRequest
 ) -> DeliveryNoteResponse:
     require_supplier(context.session, request.supplier_id)
     lines = request.lines

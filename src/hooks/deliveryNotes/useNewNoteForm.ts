@@ -14,7 +14,7 @@ import { buildMissingOrderLines } from './newLines';
 import { newNoteSchema, type NewNoteValues } from './schemas';
 
 interface NoteCreation {
-  body: Schemas['DeliveryNoteRequest'];
+  body: Schemas['DeliveryNoteCreateRequest'];
   startScanning: boolean;
 }
 

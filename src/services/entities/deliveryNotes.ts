@@ -64,7 +64,7 @@ const deliveryNotesApi = api.injectEndpoints({
     }),
     createDeliveryNote: build.mutation<
       DeliveryNote,
-      IdempotentRequest<Schemas['DeliveryNoteRequest']>
+      IdempotentRequest<Schemas['DeliveryNoteCreateRequest']>
     >({
       query: (request) => ({ url: '/delivery-notes', method: 'POST', ...request }),
       invalidatesTags: STATUS_TAGS,
